@@ -1,0 +1,95 @@
+import type { BodyStatData } from '@ironcue/domain/records/body-stat';
+import type { Exercise, ExerciseData } from '@ironcue/domain/records/exercise';
+import type { TemplateData } from '@ironcue/domain/records/template';
+import type { Bests } from '@ironcue/domain/training/bests';
+import type { Performance } from '@ironcue/domain/training/performance';
+import type { WorkoutSummary } from '@ironcue/domain/training/summary';
+import type { Workout } from '@ironcue/domain/training/workout';
+import type { z } from 'zod';
+
+// A write resolves once it is on disk, marked as not yet sent. It rejects with
+// a ZodError or a Refusal for bad data, and with StorageFailure if the device
+// could not keep it; either way nothing has changed. Results are read-only.
+
+export interface Collection<Data> {
+  list(): Promise<(Data & { id: string })[]>;
+  get(id: string): Promise<(Data & { id: string }) | null>;
+  put(id: string, data: Data): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export interface Workouts {
+  get(id: string): Promise<Workout | null>;
+  /** Of several active sessions, the one that started last. */
+  active(): Promise<Workout | null>;
+  /** Stores a new workout, or brings a removed one back. */
+  create(workout: Workout): Promise<void>;
+  /**
+   * Runs `edit` on the latest state, one edit at a time, and stamps only the
+   * records that it changed. A set that it leaves out is deleted.
+   */
+  update(id: string, edit: (workout: Workout) => Workout): Promise<Workout>;
+  remove(id: string): Promise<void>;
+}
+
+/** Where the user stands on one exercise, over the sessions that count. */
+export interface Standing {
+  sessions: number;
+  lastSessionId: string;
+  lastStartedAt: string;
+  bests: Bests;
+}
+
+/** Indexes over finished workouts. No read here opens the whole history. */
+export interface History {
+  /** Each YYYY-MM that has a workout, oldest first. */
+  months(): Promise<string[]>;
+  /** Oldest first. */
+  month(month: string): Promise<WorkoutSummary[]>;
+  /** Oldest first. */
+  performances(exerciseId: string): Promise<Performance[]>;
+  standings(): Promise<ReadonlyMap<string, Standing>>;
+}
+
+/** A value of this account that stays on this device, such as a rest timer. */
+export interface LocalValue<Value> {
+  key: string;
+  schema: z.ZodType<Value>;
+  initial: Value;
+}
+
+export interface LocalValues {
+  get<Value>(slot: LocalValue<Value>): Promise<Value>;
+  set<Value>(slot: LocalValue<Value>, value: Value): Promise<void>;
+}
+
+/** What a write touched. `active` covers any change to the active workout. */
+export type Topic =
+  | 'exercises'
+  | 'templates'
+  | 'body-stats'
+  | 'active'
+  | 'history'
+  | 'outbox'
+  | `workout:${string}`
+  | `local:${string}`;
+
+export interface LocalStore {
+  exercises: Collection<ExerciseData>;
+  templates: Collection<TemplateData>;
+  bodyStats: Collection<BodyStatData>;
+  workouts: Workouts;
+  history: History;
+  local: LocalValues;
+  /** The user's own exercises, archived too; the same array until one changes. */
+  customExercises(): Exercise[];
+  /** Hears of the user's writes and of pulled ones. */
+  subscribe(listener: (topics: ReadonlySet<Topic>) => void): () => void;
+}
+
+/** A read that a repository declares and `useStoreQuery` keeps current. */
+export interface StoreQuery<Result> {
+  key: unknown[];
+  topics: Topic[];
+  read(store: LocalStore): Promise<Result>;
+}

@@ -1,0 +1,16 @@
+import type { Api } from '@/services/api/api';
+import type { Network } from '@/services/network/network';
+import type { Realtime } from '@/services/realtime/realtime';
+import type { Storage } from '@/services/storage/storage';
+import type { TokenStorage } from '@/services/tokens/tokens';
+import type { Clock } from '@ironcue/domain/clock';
+
+/** The outside things that an entry point builds and hands to the app. */
+export interface Services {
+  api: Api;
+  clock: Clock;
+  network: Network;
+  realtime: Realtime;
+  storage: Storage;
+  tokens: TokenStorage;
+}

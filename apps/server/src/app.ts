@@ -1,0 +1,63 @@
+import { LIMITS } from '@ironcue/domain/limits';
+import { Refusal } from '@ironcue/domain/problems';
+import type { Context } from '@server/context';
+import { handleError } from '@server/lib/errors';
+import { logRequests } from '@server/lib/logger';
+import { successStatus, type Authenticate } from '@server/lib/route';
+import { serveWebApp } from '@server/lib/web-app';
+import { allRoutes } from '@server/routes';
+import compression from 'compression';
+import cors from 'cors';
+import express, { json, type Express } from 'express';
+import helmet from 'helmet';
+
+const CONTENT_POLICY = {
+  // CanvasKit, which draws the charts, is WebAssembly.
+  'script-src': ["'self'", "'wasm-unsafe-eval'"],
+  // TLS is the proxy's job; upgrading would break a plain-HTTP home network.
+  'upgrade-insecure-requests': null
+};
+
+export function createApp(
+  context: Context,
+  authenticate: Authenticate,
+  webRoot?: string
+): Express {
+  const { settings, logger } = context;
+  const app = express();
+
+  app.set('trust proxy', settings.TRUST_PROXY);
+  app.set('etag', false);
+  app.use(
+    logRequests(logger),
+    helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } }),
+    cors({
+      origin: settings.CORS_ORIGINS,
+      exposedHeaders: 'Retry-After',
+      maxAge: 7200
+    }),
+    compression(),
+    json({ limit: LIMITS.requestBytes })
+  );
+
+  for (const route of allRoutes(context)) {
+    app[route.method](route.path, async (request, response) => {
+      const reply = await route.run(request, authenticate);
+
+      response
+        .status(successStatus(route))
+        .set('Cache-Control', 'no-store')
+        .send(reply);
+    });
+  }
+
+  if (webRoot) {
+    app.use(serveWebApp(webRoot));
+  }
+
+  app.use(() => {
+    throw new Refusal('not_found');
+  }, handleError);
+
+  return app;
+}

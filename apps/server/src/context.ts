@@ -1,0 +1,26 @@
+import type { Database } from '@server/db/client';
+import type { Clock } from '@ironcue/domain/clock';
+import type { Mailer } from '@server/services/mailer';
+import type { Settings } from '@server/settings';
+import type { EventEmitter } from 'node:events';
+import type { Logger } from 'pino';
+
+/** The outside things that an entry point builds and hands in. */
+export interface Services {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+}
+
+/** Raised in this process once a write has committed. */
+export interface ServerEvents {
+  /** `signInId` is the writer, which needs no telling. */
+  recordsChanged: [{ userId: string; signInId?: string }];
+  signInsEnded: [{ signInIds: string[] }];
+}
+
+export interface Context extends Services {
+  db: Database;
+  events: EventEmitter<ServerEvents>;
+  settings: Settings;
+}

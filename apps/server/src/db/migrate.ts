@@ -1,0 +1,16 @@
+import type { Database } from '@server/db/client';
+import { sql } from 'drizzle-orm';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+
+/** Holds a lock meanwhile, so that servers starting together take turns. */
+export async function migrateDatabase(
+  db: Database,
+  migrationsFolder: string
+): Promise<void> {
+  await db.transaction(async tx => {
+    await tx.execute(
+      sql`select pg_advisory_xact_lock(hashtext('ironcue migrations'))`
+    );
+    await migrate(db, { migrationsFolder });
+  });
+}

@@ -1,0 +1,40 @@
+import { ROLES } from '@ironcue/domain/accounts/user';
+import { UNITS } from '@ironcue/domain/units';
+import { checkOneOf } from '@server/db/checks';
+import {
+  boolean,
+  index,
+  pgTable,
+  text,
+  timestamp,
+  uuid,
+  type AnyPgColumn
+} from 'drizzle-orm/pg-core';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    emailConfirmed: boolean().notNull().default(false),
+    passwordHash: text().notNull(),
+    role: text({ enum: ROLES }).notNull().default('lifter'),
+    displayName: text(),
+    username: text().unique(),
+    units: text({ enum: UNITS }).notNull().default('kg'),
+    timeZone: text().notNull().default('UTC'),
+    trainerId: uuid().references((): AnyPgColumn => users.id, {
+      onDelete: 'set null'
+    }),
+    allowLive: boolean().notNull().default(false),
+    shareHistory: boolean().notNull().default(false),
+    shareBodyStats: boolean().notNull().default(false),
+    shareByDefault: boolean().notNull().default(false),
+    createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull()
+  },
+  table => [
+    index('users_trainer').on(table.trainerId),
+    checkOneOf('users_role', table.role, ROLES),
+    checkOneOf('users_units', table.units, UNITS)
+  ]
+);

@@ -1,0 +1,28 @@
+import { createLogger } from '@server/lib/logger';
+import { closeOnSignal } from '@server/lib/shutdown';
+import { startServer } from '@server/server';
+import { systemClock } from '@ironcue/domain/clock';
+import { createSmtpMailer } from '@server/services/smtp-mailer';
+import { readSettings } from '@server/settings';
+import { fileURLToPath } from 'node:url';
+
+const WEB_ROOT = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+
+async function main(): Promise<void> {
+  const settings = readSettings(process.env);
+  const logger = createLogger(settings.LOG_LEVEL);
+  const mailer = createSmtpMailer(settings, logger);
+  const server = await startServer(
+    settings,
+    { clock: systemClock, logger, mailer },
+    WEB_ROOT
+  );
+
+  closeOnSignal(server.close, logger);
+  logger.info(`Ironcue is at ${server.url}`);
+}
+
+main().catch((error: NodeJS.ErrnoException) => {
+  console.error(`Ironcue could not start: ${error.message || error.code}`);
+  process.exit(1);
+});

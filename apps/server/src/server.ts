@@ -1,0 +1,53 @@
+import { createApp } from '@server/app';
+import type { Context, Services } from '@server/context';
+import { openDatabase } from '@server/db/client';
+import { migrateDatabase } from '@server/db/migrate';
+import { createAuthenticator } from '@server/features/auth/sign-in.service';
+import type { Settings } from '@server/settings';
+import { EventEmitter, once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { fileURLToPath, format } from 'node:url';
+
+// One level up from both src/ and the built dist/.
+const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
+
+export interface RunningServer {
+  url: string;
+  context: Context;
+  /** Lets requests under way finish, then closes the database. */
+  close(): Promise<void>;
+}
+
+/** Migrates, then listens. With `webRoot` it serves the browser app too. */
+export async function startServer(
+  settings: Settings,
+  services: Services,
+  webRoot?: string
+): Promise<RunningServer> {
+  const db = openDatabase(settings.DATABASE_URL, services.logger);
+  const context: Context = {
+    ...services,
+    db,
+    settings,
+    events: new EventEmitter()
+  };
+
+  await migrateDatabase(db, MIGRATIONS);
+
+  const authenticate = createAuthenticator(context);
+  const http = createServer(createApp(context, authenticate, webRoot));
+
+  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+
+  const { port } = http.address() as AddressInfo;
+
+  return {
+    url: format({ protocol: 'http', hostname: settings.HOST, port }),
+    context,
+    async close() {
+      await once(http.close(), 'close');
+      await db.$client.end();
+    }
+  };
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error:
+      'Set it to a PostgreSQL address: postgres://user:password@host/database'
+  }),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().default('Ironcue <ironcue@localhost>'),
+  /** How many proxies stand in front of the server. */
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  CORS_ORIGINS: z
+    .string()
+    .default('')
+    .transform(list =>
+      list
+        .split(',')
+        .map(origin => origin.trim())
+        .filter(Boolean)
+    )
+    .pipe(z.array(z.url())),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info')
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export function readSettings(
+  env: Record<string, string | undefined>
+): Settings {
+  const result = settingsSchema.safeParse(env);
+
+  if (!result.success) {
+    throw new Error(
+      `The server's settings are not valid.\n${z.prettifyError(result.error)}`
+    );
+  }
+
+  return result.data;
+}

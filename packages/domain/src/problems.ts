@@ -1,0 +1,95 @@
+import { LIMITS } from '@ironcue/domain/limits';
+
+function span({ min, max }: { min: number; max: number }): string {
+  return `${min} to ${max}`;
+}
+
+/**
+ * Why input is refused. Schemas and API errors carry the code; the server
+ * sends this sentence with it and the app uses the table as its English text.
+ */
+export const PROBLEMS = {
+  required: 'Fill this in.',
+  not_a_number: 'Enter a number, such as 62.5.',
+  not_whole: 'Enter a whole number.',
+  bad_id:
+    'An id is 1 to 100 letters, digits, dots, colons, dashes or underscores.',
+  bad_instant: 'Use a date and time such as 2027-01-07T18:30:00.000Z.',
+  bad_date: 'Use a real date, such as 2027-01-07.',
+  bad_text: 'This text has a character that cannot be stored.',
+  duplicate_id: 'Each exercise in a workout needs its own id.',
+  weight_range: `Weight must be 0 to ${LIMITS.weightKg} kg.`,
+  reps_range: `Reps must be 0 to ${LIMITS.reps}.`,
+  rep_span: 'The top of a rep range cannot be below its start.',
+  rpe_range: 'RPE must be 1 to 10.',
+  seconds_range: 'A set can last up to 24 hours.',
+  metres_range: `Distance must be 0 to ${LIMITS.metres / 1000} km.`,
+  rest_range: `Rest can be up to ${LIMITS.restSeconds / 60} minutes.`,
+  sets_range: `Sets must be 1 to ${LIMITS.targetSets}.`,
+  percent_range: `A percentage must be 1 to ${LIMITS.targetPercent}.`,
+  bpm_range: `Heart rate must be ${span(LIMITS.bpm)} bpm.`,
+  name_length: `A name can have up to ${LIMITS.name} characters.`,
+  note_length: `This text can have up to ${LIMITS.note} characters.`,
+  template_name: `A name needs 1 to ${LIMITS.templateName} characters.`,
+  template_exercises: `A template holds at most ${LIMITS.templateExercises} exercises.`,
+  session_exercises: `A workout holds at most ${LIMITS.sessionExercises} exercises.`,
+  session_sets: `A workout holds at most ${LIMITS.sessionSets} sets.`,
+  end_before_start: 'The end cannot be before the start.',
+  body_weight_range: `Body weight must be ${span(LIMITS.bodyWeightKg)} kg.`,
+  body_fat_range: `Body fat must be ${span(LIMITS.bodyFatPct)}%.`,
+  waist_range: `Waist must be ${span(LIMITS.waistCm)} cm.`,
+  body_stat_empty: 'Enter at least one measurement.',
+  built_in_exercise: 'Built-in exercises cannot be changed.',
+  clock_ahead: 'This change is dated in the future. Check the device’s clock.',
+
+  bad_email: 'Enter an e-mail address, such as you@example.com.',
+  email_taken: 'An account with this e-mail address already exists.',
+  password_length: `A password needs ${span(LIMITS.password)} characters.`,
+  wrong_credentials: 'That e-mail address and password don’t match.',
+  wrong_password: 'That password isn’t right.',
+  bad_code: 'Enter the six digits from the e-mail.',
+  wrong_code: 'That code is wrong or has expired.',
+  bad_username: `A username is ${span(LIMITS.username)} letters, digits, dots, dashes or underscores.`,
+  username_taken: 'That username is taken.',
+  display_name: `A name needs 1 to ${LIMITS.displayName} characters.`,
+  bad_time_zone: 'Use a time zone name, such as Europe/Lisbon.',
+
+  malformed: 'The request could not be read.',
+  unauthorized: 'Sign in to continue.',
+  forbidden: 'Your account cannot do this.',
+  not_found: 'That could not be found.',
+  too_large: 'A request can be at most 1 MB.',
+  too_many_changes: `A push holds at most ${LIMITS.pushChanges} changes.`,
+  invalid: 'Some values are not valid.',
+  rate_limited: 'Too many tries. Wait a while, then try again.',
+  unavailable: 'The server is unavailable. Try again shortly.',
+  internal: 'Something went wrong on our side. Try again.'
+} as const;
+
+export type Problem = keyof typeof PROBLEMS;
+
+export function isProblem(code: string): code is Problem {
+  return Object.hasOwn(PROBLEMS, code);
+}
+
+/** Zod's error option, with the code checked by the compiler. */
+export function because(problem: Problem): { error: Problem } {
+  return { error: problem };
+}
+
+/** The sentence for a zod issue's message, which is a code or zod's own text. */
+export function explain(message: string): string {
+  return isProblem(message) ? PROBLEMS[message] : message;
+}
+
+/** Thrown when a rule refuses an action; `field` names the input at fault. */
+export class Refusal extends Error {
+  readonly problem: Problem;
+  readonly field: string | undefined;
+
+  constructor(problem: Problem, field?: string) {
+    super(PROBLEMS[problem]);
+    this.problem = problem;
+    this.field = field;
+  }
+}

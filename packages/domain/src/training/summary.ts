@@ -1,0 +1,66 @@
+import type { Session } from '@ironcue/domain/records/session';
+import {
+  performancesOf,
+  type Performance,
+  type TrackingOf
+} from '@ironcue/domain/training/performance';
+import { lastActivityAt, type Workout } from '@ironcue/domain/training/workout';
+
+interface ExerciseSummary extends Pick<
+  Performance,
+  'exerciseId' | 'workingSets' | 'reps'
+> {
+  /** The heaviest counted load; 0 for an assisted exercise. */
+  heaviestKg: number;
+}
+
+/** A session as lists, weekly totals and achievements need it. */
+export interface WorkoutSummary extends Pick<
+  Session,
+  'name' | 'startedAt' | 'localDate' | 'origin' | 'autoClosed' | 'templateId'
+> {
+  sessionId: string;
+  durationSeconds: number;
+  /** Every completed set, warm-ups too. */
+  sets: number;
+  volumeKg: number;
+  exercises: ExerciseSummary[];
+}
+
+export function summarise(
+  workout: Workout,
+  trackingOf: TrackingOf
+): WorkoutSummary {
+  const {
+    id,
+    name,
+    startedAt,
+    endedAt,
+    localDate,
+    origin,
+    autoClosed,
+    templateId
+  } = workout.session;
+  const performances = performancesOf(workout, trackingOf);
+  const end = Date.parse(endedAt ?? lastActivityAt(workout));
+
+  return {
+    sessionId: id,
+    name,
+    startedAt,
+    localDate,
+    origin,
+    autoClosed,
+    templateId,
+    durationSeconds: Math.round((end - Date.parse(startedAt)) / 1000),
+    sets: workout.sets.filter(set => set.completed).length,
+    volumeKg: performances.reduce((sum, { volumeKg }) => sum + volumeKg, 0),
+    exercises: performances.map(({ exerciseId, workingSets, reps, top }) => ({
+      exerciseId,
+      workingSets,
+      reps,
+      heaviestKg:
+        trackingOf(exerciseId) === 'assisted' ? 0 : (top.maxWeight?.value ?? 0)
+    }))
+  };
+}

@@ -1,0 +1,37 @@
+export const UNITS = ['kg', 'lb'] as const;
+
+export type Units = (typeof UNITS)[number];
+
+const LB_PER_KG = 2.20462;
+
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+
+  return Math.round(value * scale) / scale;
+}
+
+/** Unrounded, so that the weight reads back as typed. */
+export function toKg(value: number, units: Units): number {
+  return units === 'kg' ? value : value / LB_PER_KG;
+}
+
+/** For showing only: never store the result. */
+export function fromKg(kg: number, units: Units, decimals = 2): number {
+  return roundTo(units === 'kg' ? kg : kg * LB_PER_KG, decimals);
+}
+
+/**
+ * Reads a typed number, with a decimal point or comma. Blank is null. Anything
+ * else is NaN, which the schemas refuse, so "6o" is never cut to 6.
+ */
+export function readNumber(typed: string): number | null {
+  const trimmed = typed.trim();
+
+  if (trimmed === '') {
+    return null;
+  }
+
+  return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed)
+    ? Number(trimmed.replace(',', '.'))
+    : NaN;
+}
