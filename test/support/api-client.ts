@@ -1,3 +1,4 @@
+import { LIMITS } from '@ironcue/domain/limits';
 import { randomBytes } from 'node:crypto';
 
 export const PASSWORD = 'correct horse battery';
@@ -55,4 +56,22 @@ export async function createAccount(url: string, profile = {}) {
   }
 
   return { ...api, ...credentials, token, user };
+}
+
+/** Pushes any number of changes, and fails if one is rejected. */
+export async function pushAll(
+  account: ReturnType<typeof apiClient>,
+  changes: object[]
+) {
+  for (let start = 0; start < changes.length; start += LIMITS.pushChanges) {
+    const { body } = await account.post('/sync/push', {
+      changes: changes.slice(start, start + LIMITS.pushChanges)
+    });
+    const error =
+      body.error ?? body.results.find(result => result.error)?.error;
+
+    if (error) {
+      throw new Error(`Push refused: ${JSON.stringify(error)}`);
+    }
+  }
 }
