@@ -53,6 +53,8 @@ export const PROBLEMS = {
   username_taken: 'That username is taken.',
   display_name: `A name needs 1 to ${LIMITS.displayName} characters.`,
   bad_time_zone: 'Use a time zone name, such as Europe/Lisbon.',
+  nothing_to_change: 'Enter a new e-mail address or a new password.',
+  role_linked: 'Unlink from your trainer or clients before changing your role.',
 
   malformed: 'The request could not be read.',
   unauthorized: 'Sign in to continue.',
