@@ -1,7 +1,17 @@
 import type { Context } from '@server/context';
+import { credentialRoutes } from '@server/features/auth/credentials.routes';
+import { signInRoutes } from '@server/features/auth/sign-in.routes';
 import { healthRoutes } from '@server/features/health/health.routes';
+import { syncRoutes } from '@server/features/sync/sync.routes';
+import { userRoutes } from '@server/features/users/users.routes';
 import type { Route } from '@server/lib/route';
 
 export function allRoutes(context: Context): Route[] {
-  return [healthRoutes].flatMap(routesOf => routesOf(context));
+  return [
+    healthRoutes,
+    signInRoutes,
+    credentialRoutes,
+    userRoutes,
+    syncRoutes
+  ].flatMap(routesOf => routesOf(context));
 }

@@ -17,6 +17,7 @@ const STATUSES: Partial<Record<Problem, number>> = {
   not_found: 404,
   email_taken: 409,
   username_taken: 409,
+  role_linked: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,

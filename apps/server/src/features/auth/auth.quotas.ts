@@ -1,0 +1,30 @@
+import type { Quota } from '@server/features/rate-limits/rate-limits.service';
+
+// A network address may be a whole gym. An account's ceiling is far above one
+// address's share, so that a stranger cannot easily lock its owner out.
+
+function accountQuotas(name: string, email: string, address: string): Quota[] {
+  return [
+    { name, of: [email, address], perHour: 10 },
+    { name, of: [email], perHour: 100 },
+    { name, of: [address], perHour: 500 }
+  ];
+}
+
+export function signUpQuotas(address: string): Quota[] {
+  return [{ name: 'sign-up', of: [address], perHour: 100 }];
+}
+
+/** Wrong passwords and wrong codes, on whichever route. */
+export function guessQuotas(email: string, address: string): Quota[] {
+  return accountQuotas('guess', email, address);
+}
+
+export function mailQuotas(email: string, address: string): Quota[] {
+  return accountQuotas('mail', email, address);
+}
+
+/** Each new address gets a mail, and a refusal says that one is taken. */
+export function emailChangeQuotas(userId: string): Quota[] {
+  return [{ name: 'email-change', of: [userId], perHour: 10 }];
+}

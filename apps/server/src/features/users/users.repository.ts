@@ -1,0 +1,106 @@
+import { Refusal } from '@ironcue/domain/problems';
+import type { Database, Transaction } from '@server/db/client';
+import { users } from '@server/db/schema/users';
+import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { DatabaseError } from 'pg';
+
+/** A user's row, password hash included: never a reply. */
+export type Account = typeof users.$inferSelect;
+
+/** The unique index decides, so two requests at once cannot both win. */
+function refuseTaken(emailField: string): (error: Error) => never {
+  return error => {
+    switch (error.cause instanceof DatabaseError && error.cause.constraint) {
+      case 'users_email_unique':
+        throw new Refusal('email_taken', emailField);
+      case 'users_username_unique':
+        throw new Refusal('username_taken', 'username');
+      default:
+        throw error;
+    }
+  };
+}
+
+export async function insertAccount(
+  tx: Transaction,
+  values: typeof users.$inferInsert
+): Promise<Account> {
+  const [account] = await tx
+    .insert(users)
+    .values(values)
+    .returning()
+    .catch(refuseTaken('email'));
+
+  return account!;
+}
+
+export async function findAccountByEmail(
+  db: Database,
+  email: string
+): Promise<Account | undefined> {
+  const [account] = await db.select().from(users).where(eq(users.email, email));
+
+  return account;
+}
+
+/** A caller whose account has just gone is no longer signed in. */
+function callerAmong([account]: Account[]): Account {
+  if (!account) {
+    throw new Refusal('unauthorized');
+  }
+
+  return account;
+}
+
+export function readAccount(db: Database, id: string): Promise<Account> {
+  return db.select().from(users).where(eq(users.id, id)).then(callerAmong);
+}
+
+/** Holds off other changes to the account until the transaction ends. */
+export function lockAccount(tx: Transaction, id: string): Promise<Account> {
+  return tx
+    .select()
+    .from(users)
+    .where(eq(users.id, id))
+    .for('no key update')
+    .then(callerAmong);
+}
+
+export function updateAccount(
+  tx: Transaction,
+  id: string,
+  changes: Partial<Account>
+): Promise<Account> {
+  return tx
+    .update(users)
+    .set(changes)
+    .where(eq(users.id, id))
+    .returning()
+    .then(callerAmong, refuseTaken('newEmail'));
+}
+
+/** The client's side of each link that a user is part of. */
+function linksOf(id: string): SQL | undefined {
+  return or(
+    eq(users.trainerId, id),
+    and(eq(users.id, id), isNotNull(users.trainerId))
+  );
+}
+
+export async function isLinked(tx: Transaction, id: string): Promise<boolean> {
+  return (await tx.$count(users, linksOf(id))) > 0;
+}
+
+/** Parts a user from their trainer and from their clients. */
+export async function cutLinks(tx: Transaction, id: string): Promise<void> {
+  await tx
+    .update(users)
+    .set({
+      trainerId: null,
+      role: 'lifter',
+      allowLive: false,
+      shareHistory: false,
+      shareBodyStats: false
+    })
+    .where(linksOf(id));
+}

@@ -1,0 +1,28 @@
+import { profileSchema, userSchema } from '@ironcue/domain/accounts/user';
+import type { Context } from '@server/context';
+import { readUser, updateProfile } from '@server/features/users/users.service';
+import { route, type Route } from '@server/lib/route';
+
+export function userRoutes(context: Context): Route[] {
+  return [
+    route(
+      {
+        method: 'get',
+        path: '/users/me',
+        summary: 'The signed-in user',
+        reply: userSchema
+      },
+      ({ caller }) => readUser(context, caller.userId)
+    ),
+    route(
+      {
+        method: 'patch',
+        path: '/users/me',
+        summary: 'Change the profile or its privacy switches',
+        body: profileSchema.partial(),
+        reply: userSchema
+      },
+      ({ caller, body }) => updateProfile(context, caller.userId, body)
+    )
+  ];
+}
