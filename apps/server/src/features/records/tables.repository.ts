@@ -1,0 +1,35 @@
+import type { Resource } from '@ironcue/domain/sync/resources';
+import { recordColumns } from '@server/db/record-table';
+import { bodyStats } from '@server/db/schema/body-stats';
+import { exercises } from '@server/db/schema/exercises';
+import { sessions } from '@server/db/schema/sessions';
+import { sets } from '@server/db/schema/sets';
+import { templates } from '@server/db/schema/templates';
+import { getTableColumns, is, sql, type Column, type SQL } from 'drizzle-orm';
+import { PgTimestamp } from 'drizzle-orm/pg-core';
+
+export const TABLES = {
+  exercises,
+  templates,
+  sessions,
+  sets,
+  'body-stats': bodyStats
+} satisfies Record<Resource, unknown>;
+
+export type RecordTable = (typeof TABLES)[Resource];
+
+/** A column as the domain has it: instants are ISO 8601 text in UTC. */
+export function valueOf(column: Column): SQL<string> {
+  return is(column, PgTimestamp)
+    ? sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : sql`${column}`;
+}
+
+/** A row's data as one JSON value, so that different tables fit one query. */
+export function dataOf<Data>(table: RecordTable): SQL<Data> {
+  const fields = Object.entries(getTableColumns(table))
+    .filter(([key]) => !(key in recordColumns))
+    .map(([key, column]) => sql`${valueOf(column)} as ${sql.identifier(key)}`);
+
+  return sql`(select to_json(data) from (select ${sql.join(fields, sql`, `)}) data)`;
+}

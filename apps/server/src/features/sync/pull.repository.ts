@@ -1,0 +1,97 @@
+import { LIMITS } from '@ironcue/domain/limits';
+import type { PulledChange } from '@ironcue/domain/sync/protocol';
+import { prepared, type Executor } from '@server/db/prepared';
+import { syncCounters, tombstones } from '@server/db/schema/sync';
+import {
+  dataOf,
+  TABLES,
+  valueOf,
+  type RecordTable
+} from '@server/features/records/tables.repository';
+import { eq, sql, type SQL } from 'drizzle-orm';
+
+export interface ChangePage {
+  epoch: string;
+  /** The user's counter. */
+  latest: number;
+  /** The revision up to which the page holds every change. */
+  reached: number;
+  changes: PulledChange[];
+}
+
+const owner = sql.placeholder('userId');
+const limit = sql.placeholder('limit');
+
+function unseen(table: RecordTable | typeof tombstones): SQL {
+  return sql`${table} where ${table.userId} = ${owner} and ${table.revision} > ${sql.placeholder('after')}`;
+}
+
+/** Finds where the page ends from sizes alone. The first row always fits. */
+function pageEnd(): SQL {
+  const sizes = [...Object.values(TABLES), tombstones].map(
+    table =>
+      sql`(select ${table.revision}, ${table.bytes} from ${unseen(table)} order by 1 limit ${limit})`
+  );
+
+  return sql`(
+    select max(revision) as reached from (
+      select revision, sum(bytes) over (order by revision) - bytes as before
+      from (${sql.join(sizes, sql` union all `)} order by 1 limit ${limit}) sizes
+    ) totals where before < ${LIMITS.requestBytes}
+  ) page`;
+}
+
+function changesOnPage(): SQL {
+  const live = Object.entries(TABLES).map(
+    ([resource, table]) => sql`
+      select ${table.revision}, ${resource}::text, ${table.id},
+        ${valueOf(table.updatedAt)}, ${dataOf(table)}, null
+      from ${unseen(table)} and ${table.revision} <= page.reached`
+  );
+
+  return sql`lateral (
+    ${sql.join(live, sql` union all `)}
+    union all
+    select ${tombstones.revision}, ${tombstones.resource}, ${tombstones.id},
+      ${valueOf(tombstones.updatedAt)}, null, ${tombstones.parentId}
+    from ${unseen(tombstones)} and ${tombstones.revision} <= page.reached
+  ) change (revision, resource, id, stamp, data, parent_id)`;
+}
+
+/** One statement, so one snapshot. Undefined for a user with no counter yet. */
+export async function readChanges(
+  db: Executor,
+  page: { userId: string; after: number; limit: number }
+): Promise<ChangePage | undefined> {
+  const [row] = await prepared(db, 'pull', () =>
+    db
+      .select({
+        epoch: syncCounters.epoch,
+        latest: syncCounters.revision,
+        reached: sql`coalesce(page.reached, ${syncCounters.revision})`.mapWith(
+          Number
+        ),
+        changes: sql<
+          | (Omit<PulledChange, 'parentId'> & { parentId: string | null })[]
+          | null
+        >`(
+          select json_agg(ordered) from (
+            select resource, id, stamp as "updatedAt", data, parent_id as "parentId"
+            from ${changesOnPage()} order by change.revision
+          ) ordered
+        )`
+      })
+      .from(syncCounters)
+      .crossJoin(pageEnd())
+      .where(eq(syncCounters.userId, owner))
+  ).execute(page);
+
+  return (
+    row && {
+      ...row,
+      changes: (row.changes ?? []).map(({ parentId, ...change }) =>
+        parentId === null ? change : { ...change, parentId }
+      )
+    }
+  );
+}

@@ -1,0 +1,43 @@
+import type { PullReply } from '@ironcue/domain/sync/protocol';
+import type { Context } from '@server/context';
+import { withCountersLocked } from '@server/features/sync/counter.repository';
+import {
+  readChanges,
+  type ChangePage
+} from '@server/features/sync/pull.repository';
+import { readCursor, writeCursor } from '@server/lib/cursor';
+import { z } from 'zod';
+
+const positionSchema = z.tuple([z.string(), z.int().min(0)]);
+
+export async function pullChanges(
+  { db, clock }: Context,
+  userId: string,
+  { cursor, limit }: { cursor?: string; limit: number }
+): Promise<PullReply> {
+  async function pageAfter(after: number): Promise<ChangePage> {
+    const wanted = { userId, after, limit };
+    // Locking makes a new user's counter, and with it their epoch.
+    const page =
+      (await readChanges(db, wanted)) ??
+      (await withCountersLocked(db, [userId], tx => readChanges(tx, wanted)));
+
+    return page!;
+  }
+
+  const [epoch, after = 0] = readCursor(cursor, positionSchema) ?? [];
+  let page = await pageAfter(after);
+
+  // A cursor beyond the counter was given out before a restore, too.
+  if (after > 0 && (epoch !== page.epoch || after > page.latest)) {
+    page = await pageAfter(0);
+  }
+
+  return {
+    changes: page.changes,
+    cursor: writeCursor([page.epoch, page.reached]),
+    epoch: page.epoch,
+    hasMore: page.reached < page.latest,
+    serverTime: clock.now().toISOString()
+  };
+}

@@ -1,0 +1,49 @@
+import { pageQuerySchema } from '@ironcue/domain/api';
+import { LIMITS } from '@ironcue/domain/limits';
+import { because } from '@ironcue/domain/problems';
+import {
+  pullReplySchema,
+  pushReplySchema,
+  pushRequestSchema
+} from '@ironcue/domain/sync/protocol';
+import type { Context } from '@server/context';
+import { pullChanges } from '@server/features/sync/pull.service';
+import { pushChanges } from '@server/features/sync/push.service';
+import { route, type Route } from '@server/lib/route';
+import { z } from 'zod';
+
+// Even a change of the wrong shape gets through, to be rejected alone.
+const pushBodySchema = z.object({
+  changes: z
+    .array(pushRequestSchema.shape.changes.element.or(z.unknown()))
+    .max(LIMITS.pushChanges, because('too_many_changes'))
+});
+
+const pullQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().default(LIMITS.pageSize)
+});
+
+export function syncRoutes(context: Context): Route[] {
+  return [
+    route(
+      {
+        method: 'post',
+        path: '/sync/push',
+        summary: 'Write a batch of changes',
+        body: pushBodySchema,
+        reply: pushReplySchema
+      },
+      ({ caller, body }) => pushChanges(context, caller, body.changes)
+    ),
+    route(
+      {
+        method: 'get',
+        path: '/sync/pull',
+        summary: 'Read the changes made since a cursor',
+        query: pullQuerySchema,
+        reply: pullReplySchema
+      },
+      ({ caller, query }) => pullChanges(context, caller.userId, query)
+    )
+  ];
+}

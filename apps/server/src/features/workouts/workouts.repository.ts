@@ -1,0 +1,108 @@
+import { groupBy } from '@ironcue/domain/collections';
+import type { Session, SessionData } from '@ironcue/domain/records/session';
+import type { SetData, SetEntry } from '@ironcue/domain/records/set-entry';
+import { prepared, type Executor } from '@server/db/prepared';
+import { sessions } from '@server/db/schema/sessions';
+import { sets } from '@server/db/schema/sets';
+import { users } from '@server/db/schema/users';
+import { dataOf, valueOf } from '@server/features/records/tables.repository';
+import type { Versions } from '@server/features/sync/sync.types';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
+const owner = sql.placeholder('userId');
+
+export async function findTimeZone(
+  db: Executor,
+  userId: string
+): Promise<string> {
+  const [user] = await db
+    .select({ timeZone: users.timeZone })
+    .from(users)
+    .where(eq(users.id, userId));
+
+  return user?.timeZone ?? 'UTC';
+}
+
+export async function countSets(
+  db: Executor,
+  userId: string,
+  sessionIds: string[]
+): Promise<Map<string, number>> {
+  const rows = await prepared(db, 'count sets', () =>
+    db
+      .select({
+        sessionId: sql<string>`wanted.id`,
+        count: db.$count(
+          sets,
+          and(eq(sets.userId, owner), eq(sets.sessionId, sql`wanted.id`))
+        )
+      })
+      .from(sql`unnest(${sql.placeholder('sessionIds')}::text[]) wanted (id)`)
+  ).execute({ userId, sessionIds: [...new Set(sessionIds)] });
+
+  return new Map(rows.map(({ sessionId, count }) => [sessionId, count]));
+}
+
+export async function findActiveSessions(
+  db: Executor,
+  userId: string
+): Promise<Versions<SessionData>> {
+  const rows = await prepared(db, 'active sessions', () =>
+    db
+      .select({
+        id: sessions.id,
+        updatedAt: valueOf(sessions.updatedAt),
+        data: dataOf<SessionData>(sessions)
+      })
+      .from(sessions)
+      // A parameter in place of the literal would not match the partial index.
+      .where(and(eq(sessions.userId, owner), sql`${sessions.state} = 'active'`))
+  ).execute({ userId });
+
+  return new Map(rows.map(({ id, ...version }) => [id, version]));
+}
+
+/** Every finished session, or only those among `ids`. */
+export async function findFinishedSessions(
+  db: Executor,
+  userId: string,
+  ids?: string[]
+): Promise<Session[]> {
+  const rows = await db
+    .select({ id: sessions.id, data: dataOf<SessionData>(sessions) })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        eq(sessions.state, 'finished'),
+        ids && sql`${sessions.id} = any(${sql.param(ids)})`
+      )
+    )
+    .orderBy(sessions.startedAt, sessions.id);
+
+  return rows.map(({ id, data }) => ({ id, ...data }));
+}
+
+/** By session id. */
+export async function findCompletedSets(
+  db: Executor,
+  userId: string,
+  { sessionIds, exerciseId }: { sessionIds?: string[]; exerciseId?: string }
+): Promise<Map<string, SetEntry[]>> {
+  const rows = await db
+    .select({ id: sets.id, data: dataOf<SetData>(sets) })
+    .from(sets)
+    .where(
+      and(
+        eq(sets.userId, userId),
+        eq(sets.completed, true),
+        sessionIds && inArray(sets.sessionId, sessionIds),
+        exerciseId ? eq(sets.exerciseId, exerciseId) : undefined
+      )
+    );
+
+  return groupBy(
+    rows.map(({ id, data }) => ({ id, ...data })),
+    set => set.sessionId
+  );
+}
