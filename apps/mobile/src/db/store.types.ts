@@ -71,6 +71,7 @@ export type Topic =
   | 'active'
   | 'history'
   | 'outbox'
+  | 'recovered'
   | `workout:${string}`
   | `local:${string}`;
 

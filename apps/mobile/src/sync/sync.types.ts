@@ -16,6 +16,8 @@ export interface SyncState {
   setAside: SetAside[];
   /** Null until this device has pulled everything once. */
   lastSyncedAt: string | null;
+  /** Stored values found damaged. Any change in them that was unsent is missing. */
+  unreadable: number;
 }
 
 export interface SyncEngine {

@@ -1,0 +1,97 @@
+import { createActiveSessions } from '@/db/active-sessions';
+import { createCollection } from '@/db/collection';
+import { openCustomExercises } from '@/db/custom-exercises';
+import { createHistoryIndex } from '@/db/history/history-index';
+import { createLocalValues } from '@/db/local-values';
+import { createOutbox } from '@/db/outbox';
+import { createRecords, type InTurn } from '@/db/records';
+import { keepUnreadable, recover } from '@/db/recovery';
+import { openReplica, type Replica } from '@/db/replica';
+import { openStamps } from '@/db/stamps';
+import type { LocalStore, Topic } from '@/db/store.types';
+import { createValues, leaveForLater } from '@/db/values';
+import { createWorkouts } from '@/db/workouts';
+import type { KeyValueStore } from '@/services/storage/storage';
+import { StorageFailure } from '@/services/storage/storage-failure';
+import type { Clock } from '@ironcue/domain/clock';
+import { Mutex } from 'async-mutex';
+
+export interface AccountStore extends LocalStore {
+  replica: Replica;
+  /** Lets the writes already asked for finish, then closes the storage. */
+  close(): Promise<void>;
+}
+
+interface Options {
+  storage: KeyValueStore;
+  userId: string;
+  clock: Clock;
+}
+
+export async function openStore({
+  storage,
+  userId,
+  clock
+}: Options): Promise<AccountStore> {
+  const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
+  const mutex = new Mutex();
+  let opened = false;
+  let closing: Promise<void> | undefined;
+
+  const inTurn: InTurn = task =>
+    closing
+      ? Promise.reject(new StorageFailure('The store is closed.'))
+      : mutex.runExclusive(task);
+
+  function notify(topics: ReadonlySet<Topic>): void {
+    listeners.forEach(listener => listener(topics));
+  }
+
+  function repair(): Promise<void> {
+    return inTurn(async () => {
+      await index.catchUp();
+
+      if (await recover(values, outbox, active, index)) {
+        notify(new Set(['active', 'history', 'recovered']));
+      }
+    }).catch(leaveForLater);
+  }
+
+  const values = createValues(storage, async (key, text) => {
+    await keepUnreadable(values, key, text, clock.now());
+
+    if (opened) {
+      void repair();
+    }
+  });
+  const [stamps, exercises] = await Promise.all([
+    openStamps(values, inTurn, clock),
+    openCustomExercises(values, userId)
+  ]);
+  const active = createActiveSessions(values);
+  const outbox = createOutbox(values, inTurn);
+  const index = createHistoryIndex(values, exercises);
+  // The index scores sets by the exercises' tracking, so it follows them.
+  const followers = [outbox, active, exercises, index];
+  const records = createRecords({ values, inTurn, followers, notify });
+
+  opened = true;
+  await repair();
+
+  return {
+    exercises: createCollection('exercises', records, stamps),
+    templates: createCollection('templates', records, stamps),
+    bodyStats: createCollection('body-stats', records, stamps),
+    workouts: createWorkouts(records, stamps, active),
+    history: index.history,
+    local: createLocalValues(values, inTurn, notify),
+    replica: await openReplica({ values, inTurn, records, stamps, outbox }),
+    customExercises: exercises.list,
+    subscribe(listener) {
+      listeners.add(listener);
+
+      return () => listeners.delete(listener);
+    },
+    close: () => (closing ??= mutex.runExclusive(() => storage.close()))
+  };
+}

@@ -1,0 +1,125 @@
+import {
+  holdsActiveSession,
+  partsOf,
+  type Bundle,
+  type Entry
+} from '@/db/bundle';
+import { readBundle, type Follower, type InTurn } from '@/db/records';
+import { allWritten, leaveForLater, type Values } from '@/db/values';
+import { RESOURCES } from '@ironcue/domain/sync/resources';
+
+/** One pointer for each key that may hold an unsent change. */
+const POINTER_KEYS = 'unsent/';
+
+interface Tally {
+  unsent: number;
+  sendable: boolean;
+  active: boolean;
+  setAside: Entry[];
+}
+
+export interface Outbox extends Follower {
+  /** Finds what earlier runs left unsent. Opening the store does not wait for it. */
+  load(): Promise<void>;
+  /** Has the next `load` count again. */
+  forget(): void;
+  unsent(): number;
+  setAside(): { key: string; entry: Entry }[];
+  /** Parents first, and the workout in progress ahead of any backlog. */
+  sendableKeys(): string[];
+}
+
+/** The sets of a session that is set aside wait for it. */
+export function sendableIn(bundle: Bundle): Entry[] {
+  return bundle.some(
+    ({ resource, unsent }) => resource === 'sessions' && unsent?.error
+  )
+    ? []
+    : bundle.filter(({ unsent }) => unsent && !unsent.error);
+}
+
+function hasUnsent(bundle: Bundle): boolean {
+  return bundle.some(({ unsent }) => unsent);
+}
+
+export function createOutbox(values: Values, inTurn: InTurn): Outbox {
+  /** Every key here has its pointer on disk. */
+  const tallies = new Map<string, Tally>();
+  let loaded = false;
+
+  async function count(key: string, bundle: Bundle): Promise<void> {
+    const unsent = bundle.filter(entry => entry.unsent);
+    const setAside = unsent.filter(entry => entry.unsent?.error);
+    const active = holdsActiveSession(bundle);
+
+    // A workout in progress keeps its pointer, so that a tick is one write.
+    if (unsent.length > 0 || active) {
+      tallies.set(key, {
+        unsent: unsent.length - setAside.length,
+        sendable: sendableIn(bundle).length > 0,
+        active,
+        setAside
+      });
+    } else {
+      tallies.delete(key);
+      await values.write(POINTER_KEYS + key, undefined);
+    }
+  }
+
+  return {
+    async load() {
+      while (!loaded) {
+        const pointers = await values.keys(POINTER_KEYS);
+
+        loaded = true;
+
+        for (const pointer of pointers) {
+          const key = pointer.slice(POINTER_KEYS.length);
+
+          await inTurn(async () =>
+            count(key, await readBundle(values, key))
+          ).catch(leaveForLater);
+        }
+      }
+    },
+    forget() {
+      tallies.clear();
+      loaded = false;
+    },
+    unsent: () =>
+      [...tallies.values()].reduce((sum, { unsent }) => sum + unsent, 0),
+    setAside: () =>
+      [...tallies].flatMap(([key, { setAside }]) =>
+        setAside.map(entry => ({ key, entry }))
+      ),
+    sendableKeys: () =>
+      [...tallies]
+        .filter(([, { sendable }]) => sendable)
+        .map(([key, { active }]) => ({
+          key,
+          active,
+          rank: RESOURCES.indexOf(partsOf(key)[0])
+        }))
+        .sort((a, b) => a.rank - b.rank || Number(b.active) - Number(a.active))
+        .map(({ key }) => key),
+    prepare: revisions =>
+      allWritten(
+        revisions
+          .filter(({ key, after }) => !tallies.has(key) && hasUnsent(after))
+          .map(({ key }) => values.write(POINTER_KEYS + key, true))
+      ),
+    async follow(revisions, topics) {
+      if (
+        revisions.some(({ before, after }) => [before, after].some(hasUnsent))
+      ) {
+        topics.add('outbox');
+      }
+
+      await allWritten(
+        revisions
+          .filter(({ key, after }) => tallies.has(key) || hasUnsent(after))
+          .map(({ key, after }) => count(key, after))
+      );
+    }
+  };
+}

@@ -1,0 +1,34 @@
+import { FORMAT, type Values } from '@/db/values';
+import { RESOURCES } from '@ironcue/domain/sync/resources';
+
+const POSITION_KEY = 'sync/position';
+
+/** A release that understands more pulls again what an earlier one skipped. */
+const UNDERSTOOD = [FORMAT, ...RESOURCES].join();
+
+export interface PullPosition {
+  cursor?: string;
+  epoch?: string;
+  lastSyncedAt?: string;
+}
+
+export async function readPosition(values: Values): Promise<PullPosition> {
+  const { understood, ...position } =
+    (await values.read<PullPosition & { understood?: string }>(POSITION_KEY)) ??
+    {};
+
+  return understood === UNDERSTOOD
+    ? position
+    : { ...position, cursor: undefined };
+}
+
+export async function movePosition(
+  values: Values,
+  move: PullPosition
+): Promise<void> {
+  await values.write(POSITION_KEY, {
+    ...(await readPosition(values)),
+    ...move,
+    understood: UNDERSTOOD
+  });
+}
