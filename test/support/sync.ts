@@ -1,4 +1,5 @@
 import type { apiClient } from '@test/support/api-client';
+import { aSession, changeOf } from '@test/support/records';
 import { startTestServer } from '@test/support/server';
 import { test } from 'vitest';
 
@@ -13,6 +14,19 @@ export function at(minutes: number) {
 
 export function deletionOf(resource: string, id: string, updatedAt: string) {
   return { resource, id, updatedAt, data: null };
+}
+
+/** Sessions of about 210 KB each. */
+export function bulkySessions(count: number) {
+  const blocks = Array.from({ length: 100 }, (_, index) => ({
+    id: `block-${index}`,
+    exerciseId: 'squat',
+    note: 'x'.repeat(2000)
+  }));
+
+  return Array.from({ length: count }, () =>
+    changeOf('sessions', aSession({ blocks }))
+  );
 }
 
 export function withSync<Account extends Api>(account: Account) {

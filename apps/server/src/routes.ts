@@ -1,7 +1,10 @@
 import type { Context } from '@server/context';
 import { credentialRoutes } from '@server/features/auth/credentials.routes';
 import { signInRoutes } from '@server/features/auth/sign-in.routes';
+import { bestRoutes } from '@server/features/bests/bests.routes';
+import { exerciseRoutes } from '@server/features/exercises/exercises.routes';
 import { healthRoutes } from '@server/features/health/health.routes';
+import { recordRoutes } from '@server/features/records/records.routes';
 import { syncRoutes } from '@server/features/sync/sync.routes';
 import { userRoutes } from '@server/features/users/users.routes';
 import type { Route } from '@server/lib/route';
@@ -12,6 +15,9 @@ export function allRoutes(context: Context): Route[] {
     signInRoutes,
     credentialRoutes,
     userRoutes,
-    syncRoutes
+    syncRoutes,
+    recordRoutes,
+    exerciseRoutes,
+    bestRoutes
   ].flatMap(routesOf => routesOf(context));
 }

@@ -1,5 +1,13 @@
+import type { pageQuerySchema } from '@ironcue/domain/api';
 import { Refusal } from '@ironcue/domain/problems';
-import type { z } from 'zod';
+import { z } from 'zod';
+
+export type PageQuery = z.output<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
 
 export function writeCursor(position: unknown): string {
   return Buffer.from(JSON.stringify(position)).toString('base64url');
@@ -21,4 +29,18 @@ export function readCursor<Position>(
   } catch {
     throw new Refusal('malformed', 'cursor');
   }
+}
+
+/** Pages a list that is worked out whole on each request. */
+export function slicePage<Item>(
+  all: readonly Item[],
+  { cursor, limit }: PageQuery
+): Page<Item> {
+  const start = readCursor(cursor, z.int().min(0)) ?? 0;
+  const end = start + limit;
+
+  return {
+    items: all.slice(start, end),
+    nextCursor: end < all.length ? writeCursor(end) : null
+  };
 }

@@ -5,7 +5,7 @@ import {
   readChanges,
   type ChangePage
 } from '@server/features/sync/pull.repository';
-import { readCursor, writeCursor } from '@server/lib/cursor';
+import { readCursor, writeCursor, type PageQuery } from '@server/lib/cursor';
 import { z } from 'zod';
 
 const positionSchema = z.tuple([z.string(), z.int().min(0)]);
@@ -13,7 +13,7 @@ const positionSchema = z.tuple([z.string(), z.int().min(0)]);
 export async function pullChanges(
   { db, clock }: Context,
   userId: string,
-  { cursor, limit }: { cursor?: string; limit: number }
+  { cursor, limit }: PageQuery
 ): Promise<PullReply> {
   async function pageAfter(after: number): Promise<ChangePage> {
     const wanted = { userId, after, limit };
