@@ -3,6 +3,7 @@ import type { Context, Services } from '@server/context';
 import { openDatabase } from '@server/db/client';
 import { migrateDatabase } from '@server/db/migrate';
 import { createAuthenticator } from '@server/features/auth/sign-in.service';
+import { attachRealtime } from '@server/features/realtime/realtime.service';
 import type { Settings } from '@server/settings';
 import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
@@ -15,7 +16,7 @@ const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url));
 export interface RunningServer {
   url: string;
   context: Context;
-  /** Lets requests under way finish, then closes the database. */
+  /** Drops the sockets, lets requests under way finish, then closes the database. */
   close(): Promise<void>;
 }
 
@@ -37,6 +38,7 @@ export async function startServer(
 
   const authenticate = createAuthenticator(context);
   const http = createServer(createApp(context, authenticate, webRoot));
+  const realtime = await attachRealtime(http, context, authenticate);
 
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
 
@@ -46,7 +48,11 @@ export async function startServer(
     url: format({ protocol: 'http', hostname: settings.HOST, port }),
     context,
     async close() {
-      await once(http.close(), 'close');
+      const closed = once(http.close(), 'close');
+
+      realtime.dropSockets();
+      await closed;
+      await realtime.close();
       await db.$client.end();
     }
   };
