@@ -1,7 +1,9 @@
 import { LIMITS } from '@ironcue/domain/limits';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
-import { handleError } from '@server/lib/errors';
+import { checkHealth } from '@server/features/health/health.service';
+import { withOpenApi } from '@server/features/openapi/openapi.routes';
+import { handleErrors } from '@server/lib/errors';
 import { logRequests } from '@server/lib/logger';
 import { successStatus, type Authenticate } from '@server/lib/route';
 import { serveWebApp } from '@server/lib/web-app';
@@ -40,7 +42,7 @@ export function createApp(
     json({ limit: LIMITS.requestBytes })
   );
 
-  for (const route of allRoutes(context)) {
+  for (const route of withOpenApi(allRoutes(context))) {
     app[route.method](route.path, async (request, response) => {
       const reply = await route.run(request, authenticate);
 
@@ -57,7 +59,8 @@ export function createApp(
 
   app.use(() => {
     throw new Refusal('not_found');
-  }, handleError);
+  });
+  app.use(handleErrors(() => checkHealth(context)));
 
   return app;
 }

@@ -21,7 +21,11 @@ const settingsSchema = z.object({
         .map(origin => origin.trim())
         .filter(Boolean)
     )
-    .pipe(z.array(z.url())),
+    .pipe(
+      z.array(
+        z.url({ protocol: /^https?$/ }).transform(url => new URL(url).origin)
+      )
+    ),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')
@@ -32,7 +36,9 @@ export type Settings = z.output<typeof settingsSchema>;
 export function readSettings(
   env: Record<string, string | undefined>
 ): Settings {
-  const result = settingsSchema.safeParse(env);
+  // `SMTP_URL=` in an env file means not set.
+  const given = Object.entries(env).filter(([, value]) => value !== '');
+  const result = settingsSchema.safeParse(Object.fromEntries(given));
 
   if (!result.success) {
     throw new Error(

@@ -6,7 +6,7 @@ import {
   type Problem
 } from '@ironcue/domain/problems';
 import type { ErrorRequestHandler } from 'express';
-import { ZodError } from 'zod';
+import { ZodError, type z } from 'zod';
 
 /** Any other refusal is a 422. */
 const STATUSES: Partial<Record<Problem, number>> = {
@@ -33,6 +33,24 @@ export class RateLimited extends Refusal {
   }
 }
 
+/** Each field with its sentence. A union is judged by its nearest branch. */
+function faultsOf(
+  issues: z.core.$ZodIssue[],
+  parent: PropertyKey[] = []
+): [string, string][] {
+  return issues.slice(0, 20).flatMap(issue => {
+    const path = [...parent, ...issue.path];
+    const [nearest] =
+      issue.code === 'invalid_union'
+        ? issue.errors.toSorted((a, b) => a.length - b.length)
+        : [];
+
+    return nearest
+      ? faultsOf(nearest, path)
+      : [[path.join('.'), explain(issue.message)]];
+  });
+}
+
 export function describeError(
   error: Refusal | ZodError
 ): ApiErrorBody & { code: Problem } {
@@ -46,14 +64,12 @@ export function describeError(
     };
   }
 
-  const issues = error.issues
-    .slice(0, 20)
-    .map(({ path, message }) => [path.join('.'), explain(message)] as const);
+  const faults = faultsOf(error.issues);
 
   return {
     code: 'invalid',
-    message: issues[0]?.[1] ?? PROBLEMS.invalid,
-    fields: Object.fromEntries(issues)
+    message: faults[0]?.[1] ?? PROBLEMS.invalid,
+    fields: Object.fromEntries(faults)
   };
 }
 
@@ -65,28 +81,31 @@ function recognise(error: unknown): Refusal | ZodError {
   // Express and its body parser mark the client's faults with a status.
   const { status = 500 } = error as { status?: number };
 
-  if (status === 413) {
-    return new Refusal('too_large');
+  if (status === 404 || status === 413) {
+    return new Refusal(status === 404 ? 'not_found' : 'too_large');
   }
 
   return new Refusal(status < 500 ? 'malformed' : 'internal');
 }
 
-export const handleError: ErrorRequestHandler = (
-  error,
-  _request,
-  response,
-  _next
-) => {
-  const body = describeError(recognise(error));
+/** An unexpected error is a 500, or a 503 if `checkHealth` rejects as well. */
+export function handleErrors(
+  checkHealth: () => Promise<unknown>
+): ErrorRequestHandler {
+  return async (error, _request, response, _next) => {
+    let body = describeError(recognise(error));
 
-  if (body.code === 'internal') {
-    response.err = error;
-  }
+    if (body.code === 'internal') {
+      response.err = error;
+      await checkHealth().catch(() => {
+        body = describeError(new Refusal('unavailable'));
+      });
+    }
 
-  if (error instanceof RateLimited) {
-    response.set('Retry-After', String(error.retryAfterSeconds));
-  }
+    if (error instanceof RateLimited) {
+      response.set('Retry-After', String(error.retryAfterSeconds));
+    }
 
-  response.status(STATUSES[body.code] ?? 422).json({ error: body });
-};
+    response.status(STATUSES[body.code] ?? 422).json({ error: body });
+  };
+}

@@ -4,17 +4,27 @@ import type { Request, RequestHandler, Response } from 'express';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
-// Allow lists: headers, query strings and a failed query's values hold secrets.
+// A mail server's refusal quotes the recipient.
+function hideAddresses(text: string | undefined): string | undefined {
+  return text?.replace(/[\w.'+-]{1,254}@[\w.-]+/g, '[address]');
+}
+
+// Allow lists: headers, URLs and a failed query's values can all hold secrets.
 const serializers = {
-  req: ({ method, originalUrl }: Request) => ({
-    method,
-    path: originalUrl.split('?')[0]
+  req: ({ method }: Request) => ({ method }),
+  res: ({ statusCode, req }: Response) => ({
+    route: req.route?.path,
+    statusCode
   }),
-  res: ({ statusCode }: Response) => ({ statusCode }),
   err(error: Error) {
     const fault = error instanceof DrizzleQueryError ? error.cause : error;
 
-    return { type: fault?.name, message: fault?.message, stack: fault?.stack };
+    return {
+      type: fault?.name,
+      code: (fault as NodeJS.ErrnoException | undefined)?.code,
+      message: hideAddresses(fault?.message),
+      stack: hideAddresses(fault?.stack)
+    };
   }
 };
 

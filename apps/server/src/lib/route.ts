@@ -1,3 +1,4 @@
+import { Refusal } from '@ironcue/domain/problems';
 import type { Request } from 'express';
 import type { z } from 'zod';
 
@@ -45,6 +46,11 @@ function readInput<Params, Query, Body>(
   contract: Contract<Params, Query, Body>,
   request: Request
 ): Input<Params, Query, Body> {
+  // Express leaves a body that is absent or not sent as JSON undefined.
+  if (contract.body && request.body === undefined) {
+    throw new Refusal('malformed');
+  }
+
   return {
     params: contract.params?.parse(request.params) as Params,
     query: contract.query?.parse(request.query) as Query,

@@ -1,18 +1,19 @@
 import type { Quota } from '@server/features/rate-limits/rate-limits.service';
+import { networkOf } from '@server/lib/network';
 
 // A network address may be a whole gym. An account's ceiling is far above one
 // address's share, so that a stranger cannot easily lock its owner out.
 
 function accountQuotas(name: string, email: string, address: string): Quota[] {
   return [
-    { name, of: [email, address], perHour: 10 },
+    { name, of: [email, networkOf(address)], perHour: 10 },
     { name, of: [email], perHour: 100 },
-    { name, of: [address], perHour: 500 }
+    { name, of: [networkOf(address)], perHour: 500 }
   ];
 }
 
 export function signUpQuotas(address: string): Quota[] {
-  return [{ name: 'sign-up', of: [address], perHour: 100 }];
+  return [{ name: 'sign-up', of: [networkOf(address)], perHour: 100 }];
 }
 
 /** Wrong passwords and wrong codes, on whichever route. */
