@@ -1,0 +1,66 @@
+import { startServer } from '@server/server';
+import { startTestServer } from '@test/support/server';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { beforeAll, expect, test } from 'vitest';
+
+const PAGE = '<title>Ironcue</title>';
+let url;
+
+beforeAll(async () => {
+  const root = await mkdtemp(join(tmpdir(), 'ironcue-web-'));
+
+  await mkdir(join(root, '_expo'));
+  await writeFile(join(root, 'index.html'), PAGE);
+  await writeFile(join(root, '_expo/entry.js'), '');
+
+  const api = await startTestServer({
+    env: { CORS_ORIGINS: 'https://app.example.com/' }
+  });
+  const web = await startServer(api.context.settings, api.context, root);
+
+  url = web.url;
+
+  return async () => {
+    await web.close();
+    await api.close();
+    await rm(root, { recursive: true });
+  };
+});
+
+test.each(['/', '/app', '/app/sessions/a.b'])(
+  '%s is the page, checked anew each time',
+  async path => {
+    const response = await fetch(url + path);
+
+    expect(await response.text()).toBe(PAGE);
+    expect(response.headers.get('cache-control')).toContain('max-age=0');
+    expect(response.headers.get('content-security-policy')).toContain(
+      "default-src 'self'"
+    );
+  }
+);
+
+test('hashed files are cached for good, and a missing one is a 404', async () => {
+  const { headers } = await fetch(`${url}/_expo/entry.js`);
+
+  expect(headers.get('cache-control')).toContain('immutable');
+  expect((await fetch(`${url}/_expo/old.js`)).status).toBe(404);
+});
+
+test('the API answers beside it, uncached', async () => {
+  const response = await fetch(`${url}/health`);
+
+  expect(await response.json()).toEqual({ status: 'ok' });
+  expect(response.headers.get('cache-control')).toBe('no-store');
+});
+
+test.each([
+  ['https://app.example.com', true],
+  ['https://other.example.com', false]
+])('a page at %s may read replies: %s', async (origin, allowed) => {
+  const { headers } = await fetch(`${url}/health`, { headers: { origin } });
+
+  expect(headers.has('access-control-allow-origin')).toBe(allowed);
+});
