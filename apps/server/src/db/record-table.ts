@@ -1,4 +1,5 @@
 import { users } from '@server/db/schema/users';
+import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   index,
@@ -26,12 +27,29 @@ export const recordColumns = {
   bytes: integer().notNull()
 };
 
+/**
+ * An index on one user's rows. For a user whom its statistics have not met, the
+ * planner rates all such indexes alike, and with the wrong one it reads their
+ * whole history for each row. The condition is always true, but it keeps the
+ * index to queries that filter on `column`.
+ */
+export function ownerIndex(
+  name: string,
+  userId: ExtraConfigColumn,
+  column: ExtraConfigColumn,
+  ...tieBreakers: ExtraConfigColumn[]
+): PgTableExtraConfigValue {
+  return index(name)
+    .on(userId, column, ...tieBreakers)
+    .where(isNotNull(column));
+}
+
 export function recordKeys(
   name: string,
   table: Record<keyof typeof recordColumns, ExtraConfigColumn>
 ): PgTableExtraConfigValue[] {
   return [
     primaryKey({ name: `${name}_key`, columns: [table.userId, table.id] }),
-    index(`${name}_revision`).on(table.userId, table.revision)
+    ownerIndex(`${name}_revision`, table.userId, table.revision)
   ];
 }

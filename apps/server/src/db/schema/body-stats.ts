@@ -1,7 +1,7 @@
 import { LIMITS } from '@ironcue/domain/limits';
 import { checkRange } from '@server/db/checks';
-import { recordColumns, recordKeys } from '@server/db/record-table';
-import { date, doublePrecision, index, pgTable } from 'drizzle-orm/pg-core';
+import { ownerIndex, recordColumns, recordKeys } from '@server/db/record-table';
+import { date, doublePrecision, pgTable } from 'drizzle-orm/pg-core';
 
 export const bodyStats = pgTable(
   'body_stats',
@@ -14,7 +14,7 @@ export const bodyStats = pgTable(
   },
   table => [
     ...recordKeys('body_stats', table),
-    index('body_stats_date').on(table.userId, table.date, table.id),
+    ownerIndex('body_stats_date', table.userId, table.date, table.id),
     checkRange('body_stats_weight', table.weightKg, LIMITS.bodyWeightKg),
     checkRange('body_stats_fat', table.bodyFatPct, LIMITS.bodyFatPct),
     checkRange('body_stats_waist', table.waistCm, LIMITS.waistCm)

@@ -5,7 +5,12 @@ import {
   type Session
 } from '@ironcue/domain/records/session';
 import { checkOneOf, checkRange } from '@server/db/checks';
-import { INSTANT, recordColumns, recordKeys } from '@server/db/record-table';
+import {
+  INSTANT,
+  ownerIndex,
+  recordColumns,
+  recordKeys
+} from '@server/db/record-table';
 import { checkItemCount, checkLength } from '@server/db/size-checks';
 import { gte, sql } from 'drizzle-orm';
 import {
@@ -46,7 +51,8 @@ export const sessions = pgTable(
   },
   table => [
     ...recordKeys('sessions', table),
-    index('sessions_date').on(
+    ownerIndex(
+      'sessions_date',
       table.userId,
       table.localDate,
       table.startedAt,

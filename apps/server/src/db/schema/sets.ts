@@ -1,11 +1,15 @@
 import { LIMITS } from '@ironcue/domain/limits';
 import { SET_KINDS } from '@ironcue/domain/records/set-entry';
 import { checkOneOf, checkRange } from '@server/db/checks';
-import { INSTANT, recordColumns, recordKeys } from '@server/db/record-table';
+import {
+  INSTANT,
+  ownerIndex,
+  recordColumns,
+  recordKeys
+} from '@server/db/record-table';
 import {
   boolean,
   doublePrecision,
-  index,
   integer,
   pgTable,
   smallint,
@@ -34,8 +38,8 @@ export const sets = pgTable(
   },
   table => [
     ...recordKeys('sets', table),
-    index('sets_session').on(table.userId, table.sessionId),
-    index('sets_exercise').on(table.userId, table.exerciseId),
+    ownerIndex('sets_session', table.userId, table.sessionId),
+    ownerIndex('sets_exercise', table.userId, table.exerciseId),
     checkRange('sets_weight', table.weight, { max: LIMITS.weightKg }),
     checkRange('sets_reps', table.reps, { max: LIMITS.reps }),
     checkRange('sets_seconds', table.seconds, { max: LIMITS.seconds }),

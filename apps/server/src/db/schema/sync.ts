@@ -1,13 +1,6 @@
-import { recordColumns } from '@server/db/record-table';
+import { ownerIndex, recordColumns } from '@server/db/record-table';
 import { users } from '@server/db/schema/users';
-import {
-  bigint,
-  index,
-  pgTable,
-  primaryKey,
-  text,
-  uuid
-} from 'drizzle-orm/pg-core';
+import { bigint, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 export const syncCounters = pgTable('sync_counters', {
   userId: uuid()
@@ -27,6 +20,6 @@ export const tombstones = pgTable(
       name: 'tombstones_key',
       columns: [table.userId, table.resource, table.id]
     }),
-    index('tombstones_revision').on(table.userId, table.revision)
+    ownerIndex('tombstones_revision', table.userId, table.revision)
   ]
 );
