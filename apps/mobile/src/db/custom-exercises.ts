@@ -15,6 +15,10 @@ export interface CustomExercises extends Follower {
   retrackedBy(revisions: Revision[]): Set<string>;
 }
 
+function changesExercises({ key, dataChanged }: Revision): boolean {
+  return dataChanged && partsOf(key)[0] === 'exercises';
+}
+
 export async function openCustomExercises(
   values: Values,
   ownerId: string
@@ -26,24 +30,18 @@ export async function openCustomExercises(
     }));
   }
 
-  async function load(): Promise<Exercise[]> {
-    const bundles = await Promise.all(
-      bucketKeys('exercises').map(key => readBundle(values, key))
-    );
-
-    return bundles.flatMap(exercisesIn);
-  }
-
-  let exercises = await load();
+  const keys = bucketKeys('exercises');
+  const buckets = await Promise.all(
+    keys.map(async key => exercisesIn(await readBundle(values, key)))
+  );
+  let exercises = buckets.flat();
   let index = indexExercises(exercises);
 
   return {
     list: () => exercises,
     trackingOf: id => index.trackingOf(id),
     retrackedBy(revisions) {
-      const own = revisions.filter(
-        ({ key }) => partsOf(key)[0] === 'exercises'
-      );
+      const own = revisions.filter(changesExercises);
       const before = own.flatMap(revision => exercisesIn(revision.before));
       const after = own.flatMap(revision => exercisesIn(revision.after));
       const was = indexExercises(before);
@@ -55,11 +53,12 @@ export async function openCustomExercises(
           .filter(id => was.trackingOf(id) !== is.trackingOf(id))
       );
     },
-    async follow(_, topics) {
-      if (topics.has('exercises')) {
-        exercises = (await load()).map(exercise =>
+    async follow(revisions) {
+      for (const { key, after } of revisions.filter(changesExercises)) {
+        buckets[keys.indexOf(key)] = exercisesIn(after).map(exercise =>
           replaceEqualDeep(index.get(exercise.id), exercise)
         );
+        exercises = buckets.flat();
         index = indexExercises(exercises);
       }
     }

@@ -5,7 +5,8 @@ import {
   type Entry
 } from '@/db/bundle';
 import { readBundle, type Follower, type InTurn } from '@/db/records';
-import { allWritten, leaveForLater, type Values } from '@/db/values';
+import { inSlices } from '@/db/slices';
+import { allWritten, type Values } from '@/db/values';
 import { RESOURCES } from '@ironcue/domain/sync/resources';
 
 /** One pointer for each key that may hold an unsent change. */
@@ -66,21 +67,27 @@ export function createOutbox(values: Values, inTurn: InTurn): Outbox {
     }
   }
 
+  async function recount(pointer: string): Promise<void> {
+    const key = pointer.slice(POINTER_KEYS.length);
+
+    await count(key, await readBundle(values, key));
+  }
+
   return {
     async load() {
-      while (!loaded) {
-        const pointers = await values.keys(POINTER_KEYS);
-
-        loaded = true;
-
-        for (const pointer of pointers) {
-          const key = pointer.slice(POINTER_KEYS.length);
-
-          await inTurn(async () =>
-            count(key, await readBundle(values, key))
-          ).catch(leaveForLater);
-        }
+      if (loaded) {
+        return;
       }
+
+      const pointers = await values.keys(POINTER_KEYS);
+
+      loaded = true;
+      await inSlices(pointers, slice =>
+        inTurn(() => allWritten(slice.map(recount))).catch(() => {
+          // The other keys still go out, and the next load tries this one again.
+          loaded = false;
+        })
+      );
     },
     forget() {
       tallies.clear();

@@ -45,6 +45,8 @@ export async function recover(
     return false;
   }
 
+  outbox.forget();
+
   const keys = await values.keys(WORKOUT_KEYS);
 
   for (const key of keys) {
@@ -57,7 +59,6 @@ export async function recover(
     COUNT_KEY,
     (await values.keys(UNREADABLE_KEYS + RECORD_KEYS)).length
   );
-  outbox.forget();
   await movePosition(values, { cursor: undefined });
   await index.rebuild(keys.map(key => partsOf(key)[1]));
   await values.write(NOTE_KEY, undefined);

@@ -14,11 +14,10 @@ import {
 } from '@/db/pull-position';
 import type { InTurn, Records } from '@/db/records';
 import { countUnreadableRecords } from '@/db/recovery';
+import { inSlices } from '@/db/slices';
 import type { Stamps } from '@/db/stamps';
 import type { Values } from '@/db/values';
 import { groupBy } from '@ironcue/domain/collections';
-
-const KEYS_A_TURN = 50;
 
 /** An entry with the key that it is stored under. */
 export interface Located {
@@ -36,6 +35,7 @@ export interface Replica extends Pick<Stamps, 'restamp' | 'learnServerTime'> {
     decide: (item: Item, held: Entry | undefined) => Entry
   ): Promise<void>;
   markAllUnsent(): Promise<void>;
+  requeueSetAside(): Promise<void>;
   position(): Promise<PullPosition>;
   positionAtOpen: PullPosition;
   /** False if the store moved the cursor back since `from` was read. */
@@ -73,6 +73,14 @@ function markUnsent(draft: Draft): void {
   }
 }
 
+function requeue(draft: Draft): void {
+  for (const { unsent, ...entry } of draft.before) {
+    if (unsent?.error) {
+      draft.put({ ...entry, unsent: { acceptedAt: unsent.acceptedAt } });
+    }
+  }
+}
+
 export async function openReplica({
   values,
   inTurn,
@@ -96,12 +104,16 @@ export async function openReplica({
         }
       });
     },
-    async markAllUnsent() {
-      const keys = await values.keys(RECORD_KEYS);
-
-      while (keys.length > 0) {
-        await records.edit(keys.splice(0, KEYS_A_TURN), markUnsent);
-      }
+    markAllUnsent: async () =>
+      inSlices(await values.keys(RECORD_KEYS), keys =>
+        records.edit(keys, markUnsent)
+      ),
+    async requeueSetAside() {
+      await outbox.load();
+      await records.edit(
+        [...new Set(outbox.setAside().map(({ key }) => key))],
+        requeue
+      );
     },
     position: () => readPosition(values),
     positionAtOpen: await readPosition(values),

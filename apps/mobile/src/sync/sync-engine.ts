@@ -95,16 +95,13 @@ export function startSync({
 
   async function attempt(mayConnect: boolean): Promise<void> {
     try {
-      await replica.outbox.load();
-      status.update({ unreadable: await replica.countUnreadable() });
+      await status.reload();
 
       while (!stopped && (mayConnect || online) && work.pending()) {
         status.update({ phase: 'syncing' });
         await work.step();
         failures = 0;
-        status.update({
-          lastSyncedAt: (await replica.position()).lastSyncedAt ?? null
-        });
+        await status.reload();
       }
 
       schedule(() => onNews(online), POLL_MS);
@@ -189,14 +186,7 @@ export function startSync({
     subscribe: status.subscribe,
     syncNow,
     async retrySetAside() {
-      await replica.outbox.load();
-      await replica.merge(
-        replica.outbox.setAside(),
-        ({ entry }, held = entry) =>
-          held.unsent
-            ? { ...held, unsent: { acceptedAt: held.unsent.acceptedAt } }
-            : held
-      );
+      await replica.requeueSetAside();
       await syncNow();
     },
     async stop() {

@@ -6,12 +6,12 @@ import { createStore } from 'zustand/vanilla';
 export interface SyncStatus extends Pick<SyncEngine, 'state' | 'subscribe'> {
   /** Also recounts the outbox. Listeners hear only of a real change. */
   update(change?: Partial<SyncState>): void;
+  /** Reads what the store holds, the outbox of earlier runs included. */
+  reload(): Promise<void>;
 }
 
-export function createSyncStatus({
-  outbox,
-  positionAtOpen
-}: Replica): SyncStatus {
+export function createSyncStatus(replica: Replica): SyncStatus {
+  const { outbox, positionAtOpen } = replica;
   const { getState, setState, subscribe } = createStore<SyncState>(() => ({
     phase: 'syncing',
     unsent: outbox.unsent(),
@@ -20,26 +20,31 @@ export function createSyncStatus({
     unreadable: 0
   }));
 
+  function update(change?: Partial<SyncState>): void {
+    const unsent = outbox.unsent();
+    const setAside = outbox
+      .setAside()
+      .flatMap(({ entry: { resource, id, data, unsent: mark } }) =>
+        mark?.error ? [{ resource, id, data, error: mark.error }] : []
+      );
+
+    setState(
+      state =>
+        replaceEqualDeep(state, { ...state, ...change, unsent, setAside }),
+      true
+    );
+  }
+
   return {
     state: getState,
     subscribe,
-    update(change) {
-      const setAside = outbox
-        .setAside()
-        .flatMap(({ entry: { resource, id, data, unsent } }) =>
-          unsent?.error ? [{ resource, id, data, error: unsent.error }] : []
-        );
-
-      setState(
-        state =>
-          replaceEqualDeep(state, {
-            ...state,
-            ...change,
-            unsent: outbox.unsent(),
-            setAside
-          }),
-        true
-      );
+    update,
+    async reload() {
+      await outbox.load();
+      update({
+        lastSyncedAt: (await replica.position()).lastSyncedAt ?? null,
+        unreadable: await replica.countUnreadable()
+      });
     }
   };
 }
