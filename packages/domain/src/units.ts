@@ -1,3 +1,5 @@
+import type { Equipment } from '@ironcue/domain/records/exercise';
+
 export const UNITS = ['kg', 'lb'] as const;
 
 export type Units = (typeof UNITS)[number];
@@ -34,4 +36,28 @@ export function readNumber(typed: string): number | null {
   return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed)
     ? Number(trimmed.replace(',', '.'))
     : NaN;
+}
+
+const METRES_IN = { m: 1, km: 1000, yd: 0.9144, mi: 1609.344 };
+
+export type DistanceUnit = keyof typeof METRES_IN;
+
+/** Cardio goes far; carries and sleds do not. */
+export function distanceUnitOf(
+  equipment: Equipment,
+  units: Units
+): DistanceUnit {
+  if (equipment === 'cardio') {
+    return units === 'kg' ? 'km' : 'mi';
+  }
+
+  return units === 'kg' ? 'm' : 'yd';
+}
+
+export function toMetres(value: number, unit: DistanceUnit): number {
+  return value * METRES_IN[unit];
+}
+
+export function fromMetres(metres: number, unit: DistanceUnit): number {
+  return roundTo(metres / METRES_IN[unit], 3);
 }

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming
+} from 'react-native-reanimated';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+export type PressSurfaceProps = Omit<
+  PressableProps,
+  'style' | 'onPressIn' | 'onPressOut'
+> &
+  Pick<ViewProps, 'style'>;
+
+/** Reanimated makes the timings immediate under reduced motion. */
+export function PressSurface({
+  style,
+  ...props
+}: PressSurfaceProps): ReactNode {
+  const scale = useSharedValue(1);
+  const shrink = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }]
+  }));
+
+  return (
+    <AnimatedPressable
+      {...props}
+      style={[style, shrink]}
+      onPressIn={() => scale.set(withTiming(0.97, { duration: 120 }))}
+      onPressOut={() => scale.set(withTiming(1, { duration: 100 }))}
+    />
+  );
+}

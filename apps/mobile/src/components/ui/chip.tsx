@@ -1,0 +1,49 @@
+import { Icon, type Glyph } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { cva } from 'class-variance-authority';
+import type { ReactNode } from 'react';
+
+const styleOf = cva(
+  'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4',
+  {
+    variants: {
+      selected: {
+        true: 'border-ember bg-ember',
+        false: 'border-line bg-surface'
+      }
+    }
+  }
+);
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  label: string;
+  selected?: boolean;
+  /** Drawn after the label. */
+  icon?: Glyph;
+}
+
+/** Give it the role `checkbox` or `radio` where pressing it selects it. */
+export function Chip({
+  label,
+  selected = false,
+  icon,
+  className,
+  ...props
+}: Props): ReactNode {
+  const tone = selected ? 'on-ember' : 'quiet';
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-checked={props.role && selected}
+      {...props}
+      className={styleOf({ selected, className })}
+    >
+      <Text variant="small" weight="semibold" tone={tone}>
+        {label}
+      </Text>
+      {icon && <Icon glyph={icon} tone={tone} size={14} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,91 @@
+import { Icon, type Glyph } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { classes } from '@/lib/classes.utils';
+import type { Tone } from '@/theme/theme';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactNode
+} from 'react';
+import { View } from 'react-native';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  title: string;
+  detail?: string;
+  value?: string;
+  tone?: Tone;
+  icon?: Glyph;
+  iconTone?: Tone;
+  /** In place of the chevron that a pressable row has; null for nothing. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  value,
+  tone,
+  icon,
+  iconTone,
+  trailing,
+  className,
+  ...props
+}: Props): ReactNode {
+  const Frame = props.onPress ? Touchable : View;
+
+  return (
+    <Frame
+      {...(props as object)}
+      className={classes(
+        'min-h-14 flex-row items-center gap-3 py-2.5',
+        className
+      )}
+    >
+      {icon && <Icon glyph={icon} tone={iconTone ?? tone ?? 'quiet'} />}
+      <View className="flex-1">
+        <Text weight="semibold" tone={tone} numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="quiet" numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text weight="semibold" tabular>
+          {value}
+        </Text>
+      ) : null}
+      {trailing === undefined && props.onPress ? (
+        <Icon glyph={ChevronRight} tone="quiet" size={18} />
+      ) : (
+        trailing
+      )}
+    </Frame>
+  );
+}
+
+export function Hairline(): ReactNode {
+  return <View className="h-px bg-line" />;
+}
+
+/** Its children, with a hairline between each two. */
+export function Ruled({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Hairline />}
+            {row}
+          </Fragment>
+        ))}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { classes } from '@/lib/classes.utils';
+import { haptic } from '@/lib/haptics';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface Props<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Value[];
+  labelOf(option: Value): string;
+  value: Value;
+  onChange(value: Value): void;
+  className?: string;
+}
+
+export function Segments<Value extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+  className
+}: Props<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={classes('flex-row rounded-input bg-line', className)}
+    >
+      {options.map(option => (
+        <Touchable
+          key={option}
+          role="radio"
+          aria-label={labelOf(option)}
+          aria-checked={option === value}
+          className="min-h-11 min-w-11 shrink grow p-[3px]"
+          onPress={() => {
+            haptic('selection');
+            onChange(option);
+          }}
+        >
+          <View
+            className={classes(
+              'grow items-center justify-center rounded-[9px] px-1.5',
+              option === value ? 'bg-surface' : 'bg-line'
+            )}
+          >
+            <Text
+              variant="small"
+              weight={option === value ? 'bold' : 'regular'}
+              numberOfLines={1}
+            >
+              {labelOf(option)}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { Button } from '@/components/ui/button';
+import { ErrorText } from '@/components/ui/field';
+import type { CheckedForm } from '@/lib/use-checked-form';
+import type { ReactNode } from 'react';
+
+interface Props {
+  label: string;
+  form: Pick<CheckedForm<never>, 'submit' | 'busy' | 'failure'>;
+}
+
+export function SubmitButton({ label, form }: Props): ReactNode {
+  return (
+    <>
+      <ErrorText>{form.failure}</ErrorText>
+      <Button label={label} busy={form.busy} onPress={form.submit} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { failureText } from '@/lib/failure.utils';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+interface Notice {
+  message: string;
+  failed?: boolean;
+  action?: { label: string; run(): unknown };
+}
+
+export function toast(
+  message: string,
+  options: Omit<Notice, 'message'> = {}
+): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type: 'notice',
+    props: { message, ...options },
+    visibilityTime: options.action || options.failed ? 7000 : 3000
+  });
+}
+
+/** Runs something the user asked for, and tells them if it fails. True if it worked. */
+export async function attempt(work: () => unknown): Promise<boolean> {
+  try {
+    await work();
+
+    return true;
+  } catch (error) {
+    toast(failureText(error), { failed: true });
+
+    return false;
+  }
+}
+
+function NoticeCard({ message, failed, action }: Notice): ReactNode {
+  return (
+    <View className="w-full max-w-form px-4">
+      <View
+        role="alert"
+        className="min-h-12 flex-row items-center gap-2 rounded-card border border-line bg-floating pr-1 pl-4"
+        style={{ boxShadow: '0 4px 16px rgba(0, 0, 0, 0.2)' }}
+      >
+        {failed && <Icon glyph={CircleAlert} tone="alert" />}
+        <Text weight="medium" className="flex-1 py-3 pr-3">
+          {message}
+        </Text>
+        {action && (
+          <Button
+            compact
+            variant="link"
+            label={action.label}
+            onPress={() => {
+              Toast.hide();
+              void attempt(action.run);
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+// A hidden toast stays mounted, where Tab could still reach its Undo.
+const CONFIG: ToastConfig = {
+  notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} />
+};
+
+/** Below the header, clear of its buttons, the footer's and the keyboard. */
+export function ToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+
+  return <Toast config={CONFIG} type="notice" topOffset={top + 72} />;
+}

@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Today: undefined;
+  Library: undefined;
+  History: undefined;
+  Progress: undefined;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  CodeSignIn: undefined;
+  ResetPassword: undefined;
+  FirstRun: undefined;
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  Workout: undefined;
+  Summary: { sessionId: string };
+  SessionDetail: { sessionId: string };
+  SessionEditor: { sessionId: string };
+  PastWorkout: { date: string };
+  ExerciseDetail: { exerciseId: string };
+  TemplateEditor: { templateId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,71 @@
+export const auth = {
+  logo: 'Ironcue logo',
+  tagline: 'Plan it, lift it, and never lose a set.',
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least {{min}} characters.',
+  showTyping: 'Show what I type',
+  hideTyping: 'Hide what I type',
+  signIn: 'Sign in',
+  useCode: 'Send me a code',
+  forgot: 'Forgot password',
+  setPassword: 'Save and sign in',
+  ended:
+    'You were signed out. What you logged is still on this device and will sync when you sign in again.',
+  otherTab: 'Ironcue is open in another tab.',
+  useHere: 'Use it here',
+  storeFailed:
+    'Your log on this device couldn’t be opened. Nothing was deleted. Check that the app is up to date and the device has free space.',
+  roles: { lifter: 'Lifter', client: 'Client', trainer: 'Trainer' },
+  signUp: {
+    title: 'New account',
+    intro:
+      'Your workouts are saved on this device first, then backed up to your account.',
+    action: 'Create account'
+  },
+  code: {
+    label: 'Code',
+    send: 'Send code',
+    have: 'I have a code',
+    again: 'Send a new code',
+    sent: 'If this address has an account, look for our six-digit code in its inbox. A code works for 15 minutes.',
+    signIn: {
+      title: 'Sign in with a code',
+      intro: 'We’ll e-mail you a code to use in place of your password.'
+    },
+    reset: {
+      title: 'Reset your password',
+      intro:
+        'We’ll e-mail you a code. A new password signs your other devices out.'
+    }
+  },
+  confirm: {
+    title: 'Confirm your e-mail address',
+    why: 'So you can get back in if you forget your password.',
+    intro: 'Enter the six-digit code that we sent to {{email}}.',
+    action: 'Confirm',
+    wrongAddress: 'Wrong address?',
+    resent: 'A new code is on its way.',
+    done: 'Your address is confirmed.'
+  },
+  changeEmail: { title: 'Change your e-mail address', field: 'New e-mail' },
+  firstRun: {
+    title: 'Welcome',
+    intro: 'A few details, then you can lift.',
+    role: 'I’m a',
+    displayName: 'Display name',
+    username: 'Username',
+    usernameHint: 'Letters, digits, dots, dashes and underscores.',
+    bodyWeight: 'Body weight (optional)',
+    action: 'Get started'
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out before syncing?',
+    unsent_one:
+      '{{count}} change is only on this device. It will sync when you sign in here again.',
+    unsent_other:
+      '{{count, number}} changes are only on this device. They will sync when you sign in here again.'
+  }
+} as const;

@@ -1,0 +1,90 @@
+import { CrashGuard } from '@/components/ui/crash-guard';
+import { SheetHost } from '@/components/ui/sheet-host';
+import { dismissSheets } from '@/components/ui/sheet.store';
+import { CodeSignInScreen } from '@/features/auth/screens/code-sign-in-screen';
+import { FirstRunScreen } from '@/features/auth/screens/first-run-screen';
+import { ResetPasswordScreen } from '@/features/auth/screens/reset-password-screen';
+import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
+import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
+import { PastWorkoutScreen } from '@/features/history/screens/past-workout-screen';
+import { SessionDetailScreen } from '@/features/history/screens/session-detail-screen';
+import { SessionEditorScreen } from '@/features/history/screens/session-editor-screen';
+import { ExerciseScreen } from '@/features/library/screens/exercise-screen';
+import { SettingsScreen } from '@/features/settings/screens/settings-screen';
+import { SummaryScreen } from '@/features/summary/screens/summary-screen';
+import { TemplateEditorScreen } from '@/features/templates/screens/template-editor-screen';
+import { WorkoutScreen } from '@/features/workout/screens/workout-screen';
+import type { Routes } from '@/lib/routes';
+import { HomeTabs } from '@/navigation/home-tabs';
+import { linksFrom } from '@/navigation/links';
+import { UserContext } from '@/providers/account-context';
+import { useTheme } from '@/theme/theme';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { use, type ReactNode } from 'react';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** The screens of each stage, by the one that it opens on. */
+const STAGES = {
+  SignIn: (
+    <>
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="CodeSignIn" component={CodeSignInScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </>
+  ),
+  FirstRun: <Stack.Screen name="FirstRun" component={FirstRunScreen} />,
+  Home: (
+    <>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen
+        name="Workout"
+        component={WorkoutScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen name="Summary" component={SummaryScreen} />
+      <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+      <Stack.Screen name="PastWorkout" component={PastWorkoutScreen} />
+      <Stack.Screen name="ExerciseDetail" component={ExerciseScreen} />
+      <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+    </>
+  )
+};
+
+export function RootNavigator(): ReactNode {
+  const user = use(UserContext);
+  const { scheme, palette } = useTheme();
+  const signedInStage = user?.username ? 'Home' : 'FirstRun';
+  const stage = user ? signedInStage : 'SignIn';
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: {
+      ...DefaultTheme.colors,
+      background: palette.page,
+      card: palette.surface
+    }
+  };
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linksFrom(stage)}
+      documentTitle={{ enabled: false }}
+    >
+      <SheetHost>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenListeners={{ focus: dismissSheets }}
+          screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        >
+          {STAGES[stage]}
+        </Stack.Navigator>
+      </SheetHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,71 @@
+import type {
+  LocalStore,
+  LocalValue,
+  StoreQuery,
+  Topic
+} from '@/db/store.types';
+import { useStore } from '@/providers/account-context';
+import {
+  keepPreviousData,
+  useQuery,
+  type Query,
+  type QueryClient
+} from '@tanstack/react-query';
+
+/**
+ * Reads from the device and again after each write to the query's topics.
+ * Undefined until the first read; `keepPrevious` bridges a change of key.
+ */
+export function useStoreQuery<Result>(
+  { key, topics, read }: StoreQuery<Result>,
+  { keepPrevious = false } = {}
+): Result | undefined {
+  const store = useStore();
+
+  return useQuery({
+    queryKey: ['store', ...key],
+    queryFn: () => read(store),
+    meta: { topics },
+    networkMode: 'always',
+    staleTime: Infinity,
+    retry: false,
+    throwOnError: true,
+    placeholderData: keepPrevious ? keepPreviousData : undefined
+  }).data;
+}
+
+/** The slot's initial value stands in until the stored one is read. */
+export function useLocalValue<Value>(
+  slot: LocalValue<Value>
+): [Value, (value: Value) => Promise<void>] {
+  const store = useStore();
+  const stored = useStoreQuery({
+    key: ['local', slot.key],
+    topics: [`local:${slot.key}`],
+    read: ({ local }) => local.get(slot)
+  });
+
+  return [
+    stored === undefined ? slot.initial : stored,
+    value => store.local.set(slot, value)
+  ];
+}
+
+export function refreshQueriesOnWrite(
+  store: LocalStore,
+  client: QueryClient
+): () => void {
+  return store.subscribe(written => {
+    const predicate = ({ meta }: Query): boolean =>
+      (meta?.topics as Topic[] | undefined)?.some(topic =>
+        written.has(topic)
+      ) ?? false;
+
+    // A screen that opens later must not start from what is now out of date.
+    client.removeQueries({ predicate, type: 'inactive', fetchStatus: 'idle' });
+    // Invalidating alone would let a first read from before the write stand.
+    void client
+      .cancelQueries({ predicate })
+      .then(() => client.invalidateQueries({ predicate }));
+  });
+}

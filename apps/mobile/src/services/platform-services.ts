@@ -1,0 +1,18 @@
+import { createHttpApi } from '@/services/api/http-api';
+import { platformNetwork } from '@/services/network/platform-network';
+import { createSocketRealtime } from '@/services/realtime/socket-realtime';
+import type { Services } from '@/services/services';
+import { createPlatformStorage } from '@/services/storage/platform-storage';
+import { platformTokens } from '@/services/tokens/platform-tokens';
+import { systemClock } from '@ironcue/domain/clock';
+
+export function createPlatformServices(serverAddress: string): Services {
+  return {
+    api: createHttpApi(serverAddress),
+    clock: systemClock,
+    network: platformNetwork,
+    realtime: createSocketRealtime(serverAddress),
+    storage: createPlatformStorage(),
+    tokens: platformTokens
+  };
+}

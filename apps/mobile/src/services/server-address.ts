@@ -1,0 +1,11 @@
+export function serverAddress(): string {
+  const address = process.env.EXPO_PUBLIC_API_URL;
+
+  if (!address) {
+    throw new Error(
+      'Build the app with EXPO_PUBLIC_API_URL set to your server.'
+    );
+  }
+
+  return address;
+}
