@@ -1,0 +1,58 @@
+import { saveFirstBodyWeight } from '@/features/auth/first-run.repository';
+import { useProfileChanges } from '@/features/auth/hooks/use-profile';
+import { typedNumber } from '@/lib/typed-number';
+import { useCheckedForm, type CheckedForm } from '@/lib/use-checked-form';
+import { useToday } from '@/lib/use-clock';
+import { useStore } from '@/providers/account-context';
+import { profileSchema, type Profile } from '@ironcue/domain/accounts/user';
+import { bodyStatSchema } from '@ironcue/domain/records/body-stat';
+import { toKg, type Units } from '@ironcue/domain/units';
+import { getCalendars, getLocales } from 'expo-localization';
+import { useState } from 'react';
+
+type Names = Pick<Profile, 'displayName' | 'username'>;
+
+interface FirstRun {
+  form: CheckedForm<
+    Names & { weightKg: string },
+    Names & { weightKg: number | null }
+  >;
+  role: Profile['role'];
+  setRole(role: Profile['role']): void;
+  units: Units;
+  setUnits(units: Units): void;
+}
+
+export function useFirstRun(): FirstRun {
+  const store = useStore();
+  const today = useToday();
+  const profile = useProfileChanges();
+  const [role, setRole] = useState<Profile['role']>('lifter');
+  const [units, setUnits] = useState<Units>(
+    getLocales()[0].regionCode === 'US' ? 'lb' : 'kg'
+  );
+
+  const schema = profileSchema
+    .pick({ displayName: true, username: true })
+    .extend({
+      weightKg: typedNumber(value => toKg(value, units)).pipe(
+        bodyStatSchema.shape.weightKg.unwrap()
+      )
+    });
+
+  const form = useCheckedForm(
+    schema,
+    { displayName: '', username: '', weightKg: '' },
+    async ({ weightKg, ...names }) => {
+      const timeZone = profileSchema.shape.timeZone.safeParse(
+        getCalendars()[0].timeZone
+      ).data;
+
+      // First, since saving the profile leaves this screen.
+      await saveFirstBodyWeight(store, today, weightKg);
+      await profile.update({ ...names, role, units, timeZone });
+    }
+  );
+
+  return { form, role, setRole, units, setUnits };
+}

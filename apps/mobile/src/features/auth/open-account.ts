@@ -1,0 +1,86 @@
+import { openStore } from '@/db/open-store';
+import type { Account } from '@/providers/account-context';
+import { refreshQueriesOnWrite } from '@/providers/store-query';
+import { ApiError, type Api } from '@/services/api/api';
+import type { Services } from '@/services/services';
+import type { Claim } from '@/services/storage/storage';
+import { startSync } from '@/sync/sync-engine';
+import type { SignedIn } from '@ironcue/domain/accounts/credentials';
+import {
+  focusManager,
+  onlineManager,
+  QueryClient
+} from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+export interface OpenAccount extends Account {
+  /** The account's own, so that nothing cached outlives its sign-in. */
+  queryClient: QueryClient;
+  close(): Promise<void>;
+}
+
+function withToken(api: Api, token: string, onUnauthorized: () => void): Api {
+  return {
+    request: request =>
+      api.request({ ...request, token }).catch((error: unknown) => {
+        if (error instanceof ApiError && error.status === 401) {
+          onUnauthorized();
+        }
+
+        throw error;
+      })
+  };
+}
+
+/** Opens the user's store and starts syncing it. Null while another browser tab has it. */
+export async function openAccount(
+  { api, clock, network, realtime, storage }: Services,
+  { token, user }: SignedIn,
+  { onUnauthorized, ...claim }: Claim & { onUnauthorized(): void }
+): Promise<OpenAccount | null> {
+  const values = await storage.openAccount(user.id, claim);
+
+  if (!values) {
+    return null;
+  }
+
+  const store = await openStore({ storage: values, userId: user.id, clock });
+  const connection = realtime.connect(token);
+  const sync = startSync({
+    store,
+    api,
+    token,
+    network,
+    connection,
+    clock,
+    onUnauthorized
+  });
+  const queryClient = new QueryClient();
+  const stopRefreshing = refreshQueriesOnWrite(store, queryClient);
+  const stopWatchingNetwork = network.subscribe(online =>
+    onlineManager.setOnline(online)
+  );
+  const appState = AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
+
+    if (state === 'active') {
+      void sync.syncNow();
+    }
+  });
+
+  return {
+    api: withToken(api, token, onUnauthorized),
+    store,
+    sync,
+    queryClient,
+    async close() {
+      appState.remove();
+      stopWatchingNetwork();
+      stopRefreshing();
+      connection.close();
+      queryClient.clear();
+      await sync.stop();
+      await store.close();
+    }
+  };
+}

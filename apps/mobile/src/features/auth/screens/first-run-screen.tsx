@@ -1,0 +1,75 @@
+import { Button } from '@/components/ui/button';
+import { Labelled } from '@/components/ui/field';
+import { FormField } from '@/components/ui/form-field';
+import { TabTitle } from '@/components/ui/headers';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
+import { SubmitButton } from '@/components/ui/submit-button';
+import { UnitsChoice } from '@/features/auth/components/units-choice';
+import { useFirstRun } from '@/features/auth/hooks/use-first-run';
+import { useSignOut } from '@/features/auth/hooks/use-sign-out';
+import { profileSchema } from '@ironcue/domain/accounts/user';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+export function FirstRunScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { form, role, setRole, units, setUnits } = useFirstRun();
+  const signOut = useSignOut();
+
+  return (
+    <Screen
+      className="gap-5"
+      header={
+        <TabTitle
+          title={t('auth.firstRun.title')}
+          subtitle={t('auth.firstRun.intro')}
+        >
+          <Button
+            compact
+            variant="link"
+            className="-mr-3"
+            label={t('auth.signOut.action')}
+            onPress={signOut}
+          />
+        </TabTitle>
+      }
+      footer={<SubmitButton label={t('auth.firstRun.action')} form={form} />}
+    >
+      <Labelled label={t('auth.firstRun.role')}>
+        <Segments
+          label={t('auth.firstRun.role')}
+          options={profileSchema.shape.role.options}
+          labelOf={option => t(`auth.roles.${option}`)}
+          value={role}
+          onChange={setRole}
+        />
+      </Labelled>
+      <FormField
+        control={form.control}
+        name="displayName"
+        label={t('auth.firstRun.displayName')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={form.control}
+        name="username"
+        label={t('auth.firstRun.username')}
+        hint={t('auth.firstRun.usernameHint')}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <UnitsChoice value={units} onChange={setUnits} />
+      <FormField
+        control={form.control}
+        name="weightKg"
+        label={t('auth.firstRun.bodyWeight')}
+        inputMode="decimal"
+        unit={t(`units.${units}`)}
+        units={units}
+        onSubmitEditing={form.submit}
+      />
+    </Screen>
+  );
+}
