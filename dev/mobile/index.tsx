@@ -1,0 +1,24 @@
+import { App } from '@/app';
+import { createPlatformServices } from '@/services/platform-services';
+import { DevPanel } from '@dev/mobile/dev-panel';
+import { SERVER } from '@dev/mobile/dev-server';
+import { registerRootComponent } from 'expo';
+import { useState, type ReactNode } from 'react';
+
+const services = createPlatformServices(SERVER);
+
+function DevApp(): ReactNode {
+  const [launches, setLaunches] = useState(0);
+
+  return (
+    <>
+      <App key={launches} services={services} />
+      <DevPanel
+        services={services}
+        onRelaunch={() => setLaunches(launches + 1)}
+      />
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

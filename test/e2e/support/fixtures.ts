@@ -1,0 +1,64 @@
+import { startMailCatcher } from '@dev/server/mail-catcher';
+import { test as base, expect } from '@playwright/test';
+import { signIn } from '@test/e2e/support/controls';
+import { createAccount } from '@test/support/api-client';
+import { startBuiltServer } from '@test/support/built-server';
+
+// The browser's own note of a refused or offline request, which tests cause on purpose.
+const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const mail = await startMailCatcher();
+      const server = await startBuiltServer({ SMTP_URL: mail.url });
+
+      await provide({ url: server.url, mail });
+      await server.close();
+      await mail.close();
+    },
+    { scope: 'worker' }
+  ],
+
+  /** A new account, and an API client signed in to it. */
+  account: async ({ server }, provide) =>
+    provide(await createAccount(server.url)),
+
+  /** Opens the app in a browser of its own, signed in if given an account. A console error fails the test. */
+  openDevice: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const errors = [];
+
+    await provide(async (account, options = {}) => {
+      const context = await browser.newContext({
+        baseURL: server.url,
+        ...options
+      });
+
+      contexts.push(context);
+      context.on('weberror', event => errors.push(event.error().stack));
+      context.on('console', message => {
+        if (message.type() === 'error' && !NETWORK_NOISE.test(message.text())) {
+          errors.push(message.text());
+        }
+      });
+
+      const page = await context.newPage();
+
+      await page.goto('/');
+
+      if (account) {
+        await signIn(page, account);
+      }
+
+      return page;
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+    expect(errors).toEqual([]);
+  },
+
+  /** The account's first device, on Today. */
+  app: async ({ openDevice, account }, provide) =>
+    provide(await openDevice(account))
+});
