@@ -9,6 +9,7 @@ function poundSpan({ min = 0, max }: { min?: number; max: number }): string {
 export const shared = {
   common: {
     appName: 'Ironcue',
+    unnamedWorkout: 'Workout',
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
