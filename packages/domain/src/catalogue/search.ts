@@ -1,4 +1,7 @@
-import { wordsOf } from '@ironcue/domain/catalogue/words';
+import type { Match } from '@ironcue/domain/catalogue/matching';
+import { findMatches } from '@ironcue/domain/catalogue/matching';
+import { STAPLES } from '@ironcue/domain/catalogue/staples';
+import { LIMITS } from '@ironcue/domain/limits';
 import type {
   Equipment,
   Exercise,
@@ -7,31 +10,62 @@ import type {
 
 export interface ExerciseSearch {
   query?: string;
+  /** As the primary or a secondary muscle; primary comes first. */
   muscle?: Muscle;
   equipment?: Equipment;
+  /** How much the user does an exercise, on any scale. */
   usage?: (exerciseId: string) => number;
 }
 
+const popularity = new Map(
+  STAPLES.map((id, place) => [id, STAPLES.length - place])
+);
+
+/** Best first. Ties keep the order of `exercises`. */
 export function searchExercises(
   exercises: readonly Exercise[],
   { query = '', muscle, equipment, usage = () => 0 }: ExerciseSearch
 ): Exercise[] {
-  const typed = wordsOf(query);
+  // No name is longer, and a pasted page must not freeze the screen.
+  const text = query.trim().slice(0, LIMITS.name);
+  // Filters come after matching, so that one never turns a miss into a guess.
+  const matches: Match[] = text
+    ? findMatches(exercises, text)
+    : exercises.map(exercise => ({ exercise, fit: 0, isAlias: false }));
 
-  return exercises
-    .filter(each => !equipment || each.equipment === equipment)
+  return matches
     .filter(
-      each =>
-        !muscle ||
-        each.primaryMuscle === muscle ||
-        each.secondaryMuscles.includes(muscle)
+      ({ exercise }) =>
+        (!equipment || exercise.equipment === equipment) &&
+        (!muscle || works(exercise, muscle))
     )
-    .filter(each =>
-      typed.every(word => wordsOf(each.name).join(' ').includes(word))
-    )
+    .map(({ exercise, fit, isAlias }) => ({
+      exercise,
+      fit,
+      alias: Number(isAlias),
+      primary: Number(exercise.primaryMuscle === muscle),
+      used: usage(exercise.id),
+      plainness: text ? plainnessOf(exercise) : 0
+    }))
     .sort(
       (a, b) =>
-        Number(b.primaryMuscle === muscle) -
-          Number(a.primaryMuscle === muscle) || usage(b.id) - usage(a.id)
-    );
+        b.primary - a.primary ||
+        b.fit - a.fit ||
+        b.used - a.used ||
+        b.alias - a.alias ||
+        b.plainness - a.plainness
+    )
+    .map(({ exercise }) => exercise);
+}
+
+function works(exercise: Exercise, muscle: Muscle): boolean {
+  return (
+    exercise.primaryMuscle === muscle ||
+    exercise.secondaryMuscles.includes(muscle)
+  );
+}
+
+/** The staples, then shorter names before longer. */
+function plainnessOf({ id, name }: Exercise): number {
+  return popularity.get(id) ?? -name.length;
 }
