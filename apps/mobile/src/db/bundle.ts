@@ -69,7 +69,7 @@ export function recordOf<Name extends Resource>(
   }
 
   if (!recordsByData.has(entry.data)) {
-    recordsByData.set(entry.data, { ...entry.data, id: entry.id });
+    recordsByData.set(entry.data, { id: entry.id, ...entry.data });
   }
 
   return recordsByData.get(entry.data) as RecordOf<Name>;

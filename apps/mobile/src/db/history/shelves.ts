@@ -1,9 +1,5 @@
 import type { IndexValues } from '@/db/history/index-values';
-import {
-  highlightsOf,
-  standingOf,
-  type Highlights
-} from '@/db/history/standings';
+import { overallStanding, standingOf } from '@/db/history/standings';
 import type { History, Standing } from '@/db/store.types';
 import { compareText, groupBy } from '@ironcue/domain/collections';
 import { monthOf } from '@ironcue/domain/dates';
@@ -95,14 +91,14 @@ async function sumUp(
     index,
     `years/${name}`,
     year,
-    highlightsOf(rows as Performance[], tracking)
+    standingOf(rows as Performance[], tracking)
   );
 
   await setLine(
     index,
     'standings',
     name,
-    standingOf(
+    overallStanding(
       years.map(line => line[1]),
       tracking
     )
@@ -152,7 +148,7 @@ export function readShelves(index: IndexValues): History {
       (await index.read<Line<true>>('months')).map(([month]) => month),
     month: month => index.read(`month/${month}`),
     async performances(exerciseId) {
-      const years = await index.read<Line<Highlights>>(`years/${exerciseId}`);
+      const years = await index.read<Line<Standing>>(`years/${exerciseId}`);
       const shelves = await Promise.all(
         years.map(([year]) =>
           index.read<Performance>(`exercise/${exerciseId}/${year}`)

@@ -1,48 +1,40 @@
 import type { Standing } from '@/db/store.types';
 import type { Tracking } from '@ironcue/domain/records/exercise';
-import { bestsOf } from '@ironcue/domain/training/bests';
+import { bestsOf, type Bests } from '@ironcue/domain/training/bests';
 import type { Performance } from '@ironcue/domain/training/performance';
+import { beats } from '@ironcue/domain/training/scores';
 
-/** One year of an exercise, cut down to what a standing is made from. */
-export interface Highlights {
-  sessions: number;
-  /** Those that hold a record of that year, and the last one. Oldest first. */
-  performances: Performance[];
-}
-
-export function highlightsOf(
+/** `performances` is oldest first. */
+export function standingOf(
   performances: Performance[],
   tracking: Tracking
-): Highlights | null {
+): Standing | null {
   const last = performances.at(-1);
-  const holders = Object.values(bestsOf(performances, tracking)).map(
-    ({ sessionId }) => sessionId
-  );
 
   return last
     ? {
         sessions: performances.length,
-        performances: performances.filter(
-          one => one === last || holders.includes(one.sessionId)
-        )
-      }
-    : null;
-}
-
-/** `years` is oldest first. */
-export function standingOf(
-  years: Highlights[],
-  tracking: Tracking
-): Standing | null {
-  const performances = years.flatMap(year => year.performances);
-  const last = performances.at(-1);
-
-  return last
-    ? {
-        sessions: years.reduce((sum, { sessions }) => sum + sessions, 0),
         lastSessionId: last.sessionId,
         lastStartedAt: last.startedAt,
         bests: bestsOf(performances, tracking)
       }
     : null;
+}
+
+/** `years` is oldest first, so the earliest keeps a tied record. */
+export function overallStanding(
+  years: Standing[],
+  tracking: Tracking
+): Standing | null {
+  const last = years.at(-1);
+  const sessions = years.reduce((sum, year) => sum + year.sessions, 0);
+  const bests: Bests = {};
+
+  for (const best of years.flatMap(year => Object.values(year.bests))) {
+    if (beats(best.value, bests[best.kind]?.value, best.kind, tracking)) {
+      bests[best.kind] = best;
+    }
+  }
+
+  return last ? { ...last, sessions, bests } : null;
 }
