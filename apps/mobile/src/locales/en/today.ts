@@ -1,1 +1,11 @@
-export const today = {} as const;
+export const today = {
+  startEmpty: 'Start empty workout',
+  week: 'This week',
+  trained: '{{date}}, trained',
+  templates: 'Templates',
+  new: 'New',
+  newTemplate: 'New template',
+  lastDone: 'last done {{date}}',
+  start: 'Start {{name}}',
+  empty: 'No workouts yet – build one or start empty.'
+} as const;
