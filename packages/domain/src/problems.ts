@@ -39,6 +39,7 @@ export const PROBLEMS = {
   body_fat_range: `Body fat must be ${span(LIMITS.bodyFatPct)}%.`,
   waist_range: `Waist must be ${span(LIMITS.waistCm)} cm.`,
   body_stat_empty: 'Enter at least one measurement.',
+  set_moved: 'A set cannot move to another workout.',
   built_in_exercise: 'Built-in exercises cannot be changed.',
   clock_ahead: 'This change is dated in the future. Check the device’s clock.',
 
@@ -57,6 +58,7 @@ export const PROBLEMS = {
   role_linked: 'Unlink from your trainer or clients before changing your role.',
 
   malformed: 'The request could not be read.',
+  bad_cursor: 'Use a cursor from an earlier reply, or leave it out.',
   unauthorized: 'Sign in to continue.',
   forbidden: 'Your account cannot do this.',
   not_found: 'That could not be found.',

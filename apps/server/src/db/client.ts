@@ -1,3 +1,4 @@
+import { reclaimLostConnections } from '@server/lib/pool';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -17,6 +18,7 @@ export function openDatabase(address: string, logger: Logger): Database {
     client.on('error', err => logger.warn({ err }, 'database connection lost'));
   });
   pool.on('error', () => undefined);
+  reclaimLostConnections(pool);
 
   return drizzle({ client: pool, casing: 'snake_case' });
 }

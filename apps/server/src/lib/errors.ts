@@ -11,6 +11,7 @@ import { ZodError, type z } from 'zod';
 /** Any other refusal is a 422. */
 const STATUSES: Partial<Record<Problem, number>> = {
   malformed: 400,
+  bad_cursor: 400,
   unauthorized: 401,
   wrong_credentials: 401,
   forbidden: 403,

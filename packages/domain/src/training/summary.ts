@@ -42,7 +42,11 @@ export function summarise(
     templateId
   } = workout.session;
   const performances = performancesOf(workout, trackingOf);
-  const end = Date.parse(endedAt ?? lastActivityAt(workout));
+  const lastSet = Date.parse(lastActivityAt(workout));
+  // Sets can still arrive after the server has closed a session.
+  const end = endedAt
+    ? Math.max(Date.parse(endedAt), autoClosed ? lastSet : -Infinity)
+    : lastSet;
 
   return {
     sessionId: id,
