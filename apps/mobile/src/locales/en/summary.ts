@@ -1,1 +1,18 @@
-export const summary = {} as const;
+export const summary = {
+  title: 'Workout complete',
+  missing: 'This workout isn’t in your history.',
+  duration: 'Duration',
+  sets: 'Sets',
+  volume: 'Volume',
+  newBests: 'New bests',
+  kinds: {
+    maxWeight: 'Heaviest weight',
+    leastHelp: 'Least assistance',
+    est1RM: 'Estimated 1RM',
+    maxReps: 'Most reps'
+  },
+  up: '+{{amount}}',
+  down: '−{{amount}}',
+  firsts_one: 'First bests for {{count}} exercise',
+  firsts_other: 'First bests for {{count}} exercises'
+} as const;

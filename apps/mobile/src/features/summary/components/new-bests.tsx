@@ -1,0 +1,93 @@
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow, Ruled } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import {
+  useRecordsSet,
+  type ExerciseRecords
+} from '@/features/summary/hooks/use-records-set';
+import {
+  formatNumber,
+  formatWeight,
+  joinDetails
+} from '@/lib/number-format.utils';
+import { useUnits } from '@/providers/account-context';
+import type { BestKind } from '@ironcue/domain/training/scores';
+import Flag from 'lucide-react-native/icons/flag';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+function BeatenRecords({ exercise, records }: ExerciseRecords): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+
+  function format(value: number, kind: BestKind): string {
+    return kind === 'maxReps'
+      ? formatNumber(value)
+      : formatWeight(value, units, kind === 'est1RM' ? 1 : 2);
+  }
+
+  return (
+    <View className="flex-row gap-3 py-3">
+      <Icon glyph={Trophy} tone="ember-ink" />
+      <View className="flex-1 gap-1">
+        <Text weight="semibold" numberOfLines={2}>
+          {exercise.name}
+        </Text>
+        {records.map(({ kind, value, change }) => (
+          <View key={kind} accessible className="flex-row items-center gap-2">
+            <Text variant="small" tone="quiet" className="flex-1">
+              {t(
+                kind === 'maxWeight' && exercise.tracking === 'assisted'
+                  ? 'summary.kinds.leastHelp'
+                  : `summary.kinds.${kind}`
+              )}
+            </Text>
+            {change !== null && (
+              <Text variant="small" weight="semibold" tone="done" tabular>
+                {t(change < 0 ? 'summary.down' : 'summary.up', {
+                  amount: format(Math.abs(change), kind)
+                })}
+              </Text>
+            )}
+            <Text weight="semibold" tabular>
+              {format(value, kind)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function NewBests({ sessionId }: { sessionId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { beaten, firsts } = useRecordsSet(sessionId);
+
+  return (
+    beaten.length + firsts.length > 0 && (
+      <Section label={t('summary.newBests')}>
+        <Card variant="rows">
+          <Ruled>
+            {beaten.map(group => (
+              <BeatenRecords key={group.exercise.id} {...group} />
+            ))}
+            {firsts.length > 0 && (
+              <ListRow
+                icon={Flag}
+                iconTone="ember-ink"
+                title={t('summary.firsts', { count: firsts.length })}
+                detail={joinDetails(
+                  ...firsts.map(({ exercise }) => exercise.name)
+                )}
+              />
+            )}
+          </Ruled>
+        </Card>
+      </Section>
+    )
+  );
+}

@@ -1,0 +1,48 @@
+import { Icon } from '@/components/ui/icon';
+import { PAGE_WIDTH } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { ElapsedTime } from '@/features/workout/components/elapsed-time';
+import { useWorkoutInProgress } from '@/features/workout/hooks/use-workout';
+import { classes } from '@/lib/classes.utils';
+import { workoutName } from '@/lib/workout-name.utils';
+import { tickedSets } from '@ironcue/domain/lifecycle/finish';
+import { useNavigation } from '@react-navigation/native';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+/** The minimised workout, above the tabs. */
+export function WorkoutBar(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const workout = useWorkoutInProgress();
+
+  if (!workout) {
+    return null;
+  }
+
+  const name = workoutName(workout.session);
+
+  return (
+    <View className={classes(PAGE_WIDTH, 'p-2')}>
+      <Touchable
+        aria-label={t('workout.return', { name })}
+        className="min-h-14 flex-row items-center gap-3 rounded-card border border-ember bg-ember-tint px-3 py-1.5"
+        onPress={() => navigation.navigate('Workout')}
+      >
+        <Icon glyph={ChevronUp} tone="ember-ink" />
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="small" tone="quiet" tabular numberOfLines={1}>
+            <ElapsedTime since={workout.session.startedAt} /> ·{' '}
+            {t('counts.sets', { count: tickedSets(workout) })}
+          </Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}

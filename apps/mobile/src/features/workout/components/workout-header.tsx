@@ -1,0 +1,97 @@
+import { IconButton } from '@/components/ui/button';
+import { PageHeader } from '@/components/ui/headers';
+import { showActions } from '@/components/ui/menu';
+import { Text } from '@/components/ui/text';
+import { toast } from '@/components/ui/toast';
+import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
+import { useBehindOnSync } from '@/features/settings/hooks/use-behind-on-sync';
+import { ElapsedTime } from '@/features/workout/components/elapsed-time';
+import { editSessionText } from '@/features/workout/components/session-text-sheet';
+import { formatWeight, joinDetails } from '@/lib/number-format.utils';
+import { workoutName } from '@/lib/workout-name.utils';
+import { useUnits } from '@/providers/account-context';
+import { summarise } from '@ironcue/domain/training/summary';
+import type { Workout } from '@ironcue/domain/training/workout';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+function NotSyncedSign(): ReactNode {
+  const { t } = useTranslation();
+  const behind = useBehindOnSync();
+
+  return (
+    behind && (
+      <IconButton
+        compact
+        icon={CloudOff}
+        tone="quiet"
+        label={t('workout.notSynced')}
+        onPress={() => toast(t('workout.savedHere'))}
+      />
+    )
+  );
+}
+
+export function WorkoutHeader({
+  workout,
+  onDiscard
+}: {
+  workout: Workout;
+  onDiscard(): Promise<void>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { trackingOf } = useExerciseIndex();
+  const { session } = workout;
+  const { sets, volumeKg } = summarise(workout, trackingOf);
+  const totals = joinDetails(
+    t('counts.sets', { count: sets }),
+    volumeKg > 0 && formatWeight(volumeKg, units, 0)
+  );
+
+  function openMenu(): Promise<void> {
+    return showActions(workoutName(session), [
+      {
+        label: t('workout.name.action'),
+        icon: Pencil,
+        run: () => editSessionText(session, 'name')
+      },
+      {
+        label: t(session.note ? 'workout.note.edit' : 'workout.note.add'),
+        icon: StickyNote,
+        run: () => editSessionText(session, 'note')
+      },
+      {
+        label: t('workout.discard.action'),
+        icon: Trash,
+        danger: true,
+        run: onDiscard
+      }
+    ]);
+  }
+
+  return (
+    <PageHeader
+      title={workoutName(session)}
+      subtitle={
+        <Text variant="small" tone="quiet" tabular>
+          <ElapsedTime since={session.startedAt} /> · {totals}
+        </Text>
+      }
+      back={{ label: t('workout.minimise'), icon: ChevronDown }}
+    >
+      <NotSyncedSign />
+      <IconButton
+        icon={Ellipsis}
+        label={t('workout.menu')}
+        onPress={openMenu}
+      />
+    </PageHeader>
+  );
+}

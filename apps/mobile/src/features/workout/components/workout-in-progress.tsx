@@ -1,0 +1,77 @@
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Screen } from '@/components/ui/screen';
+import { NothingHere } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { WorkoutEditor } from '@/features/logging/components/workout-editor';
+import { useAddExercises } from '@/features/logging/hooks/use-add-exercises';
+import { AutoClosedNotice } from '@/features/workout/components/auto-closed-notice';
+import { editSessionText } from '@/features/workout/components/session-text-sheet';
+import { WorkoutHeader } from '@/features/workout/components/workout-header';
+import { useEndWorkout } from '@/features/workout/hooks/use-end-workout';
+import { useEditWorkout } from '@/features/workout/hooks/use-workout';
+import type { Workout } from '@ironcue/domain/training/workout';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Plus from 'lucide-react-native/icons/plus';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+export function WorkoutInProgress({
+  workout
+}: {
+  workout: Workout;
+}): ReactNode {
+  const { session, sets } = workout;
+  const { t } = useTranslation();
+  const edit = useEditWorkout(session.id);
+  const addExercises = useAddExercises({ edit, mode: 'live' });
+  const { finish, discard } = useEndWorkout(session.id);
+
+  return (
+    <Screen
+      header={<WorkoutHeader workout={workout} onDiscard={discard} />}
+      footer={
+        <>
+          <View className="flex-row gap-2">
+            <Button
+              variant="outline"
+              className="flex-1"
+              icon={Plus}
+              label={t('workout.addExercise')}
+              onPress={() => addExercises()}
+            />
+            <Button
+              className="px-8"
+              label={t('workout.finish.action')}
+              onPress={finish}
+            />
+          </View>
+        </>
+      }
+    >
+      <AutoClosedNotice />
+      {session.note ? (
+        <Touchable
+          className="min-h-11 flex-row items-center gap-2"
+          onPress={() => editSessionText(session, 'note')}
+        >
+          <Icon glyph={StickyNote} tone="quiet" size={16} />
+          <Text tone="quiet" numberOfLines={3} className="flex-1">
+            {session.note}
+          </Text>
+        </Touchable>
+      ) : null}
+      {session.blocks.length + sets.length === 0 && (
+        <NothingHere
+          className="grow"
+          icon={Dumbbell}
+          message={t('workout.empty')}
+        />
+      )}
+      <WorkoutEditor workout={workout} mode="live" edit={edit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { settleEntries } from '@/features/logging/unsaved-entries.store';
+import {
+  askHowToEnd,
+  askToDiscard
+} from '@/features/workout/components/finish-questions';
+import { useEditWorkout } from '@/features/workout/hooks/use-workout';
+import { attemptOnce } from '@/features/workout/one-at-a-time.utils';
+import { workoutQuery } from '@/features/workout/workout.repository';
+import { haptic } from '@/lib/haptics';
+import type { ScreenProps } from '@/lib/routes';
+import { useStore } from '@/providers/account-context';
+import { useServices } from '@/providers/services-context';
+import { discarded, finished } from '@ironcue/domain/lifecycle/finish';
+import { useNavigation } from '@react-navigation/native';
+
+/** Finish and Discard, each with its questions, for the Workout screen. */
+export function useEndWorkout(
+  sessionId: string
+): Record<'finish' | 'discard', () => Promise<void>> {
+  const store = useStore();
+  const { clock } = useServices();
+  const navigation = useNavigation<ScreenProps<'Workout'>['navigation']>();
+  const edit = useEditWorkout(sessionId);
+  const latest = workoutQuery(sessionId);
+
+  async function throwAway(): Promise<void> {
+    const { session } = await edit(discarded);
+
+    if (session.state === 'discarded') {
+      navigation.goBack();
+    }
+  }
+
+  async function finish(): Promise<void> {
+    const workout =
+      (await settleEntries(sessionId)) && (await latest.read(store));
+    const ending = workout && (await askHowToEnd(workout, clock.now()));
+
+    if (ending === 'discard') {
+      await throwAway();
+    } else if (ending) {
+      await edit(current =>
+        finished(current, ending === 'now' ? clock.now() : undefined)
+      );
+      haptic('success');
+      navigation.replace('Summary', { sessionId });
+    }
+  }
+
+  async function discard(): Promise<void> {
+    const workout = await latest.read(store);
+
+    if (workout && (await askToDiscard(workout))) {
+      await throwAway();
+    }
+  }
+
+  return { finish: () => attemptOnce(finish), discard };
+}

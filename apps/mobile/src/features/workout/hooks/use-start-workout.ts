@@ -1,0 +1,75 @@
+import { ask } from '@/components/ui/question';
+import { attemptOnce } from '@/features/workout/one-at-a-time.utils';
+import {
+  activeWorkoutQuery,
+  beginWorkout,
+  type WorkoutSource
+} from '@/features/workout/workout.repository';
+import { workoutName } from '@/lib/workout-name.utils';
+import { useStore, useUser } from '@/providers/account-context';
+import { useServices } from '@/providers/services-context';
+import { tickedSets } from '@ironcue/domain/lifecycle/finish';
+import { startedSession } from '@ironcue/domain/lifecycle/start';
+import type { Workout } from '@ironcue/domain/training/workout';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+
+function askAboutActive(
+  active: Workout
+): Promise<'start' | 'resume' | undefined> {
+  return ask({
+    title: t('workout.inProgress.title'),
+    message: t('workout.inProgress.message', {
+      name: workoutName(active.session),
+      count: tickedSets(active)
+    }),
+    answers: [
+      {
+        label: t('workout.inProgress.discard'),
+        value: 'start',
+        variant: 'danger'
+      },
+      {
+        label: t('workout.inProgress.resume'),
+        value: 'resume',
+        variant: 'solid'
+      }
+    ]
+  });
+}
+
+/** Starts (empty with no source) and opens the workout. Asks to resume or discard if one is active; shows its own failures. */
+export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
+  const store = useStore();
+  const { allowLive, units } = useUser();
+  const { clock } = useServices();
+  const navigation = useNavigation();
+
+  return source =>
+    attemptOnce(async () => {
+      const active = await activeWorkoutQuery.read(store);
+
+      // A second tap that lands while the workout is sliding in.
+      if (active && !navigation.isFocused()) {
+        return;
+      }
+
+      const choice = active ? await askAboutActive(active) : 'start';
+
+      if (choice === 'start') {
+        await beginWorkout(store, {
+          session: startedSession(randomUUID(), clock.now(), allowLive),
+          source,
+          units,
+          replacedId: active?.session.id
+        });
+      }
+
+      if (choice) {
+        // Straight above the tabs, so that minimising shows the workout's bar.
+        navigation.navigate('Home', undefined, { pop: true });
+        navigation.navigate('Workout');
+      }
+    });
+}

@@ -1,0 +1,31 @@
+import {
+  activeWorkoutQuery,
+  autoClosedQuery,
+  editWorkout,
+  workoutQuery
+} from '@/features/workout/workout.repository';
+import { useStore } from '@/providers/account-context';
+import { useStoreQuery } from '@/providers/store-query';
+import type { WorkoutSummary } from '@ironcue/domain/training/summary';
+import type { Workout } from '@ironcue/domain/training/workout';
+
+/** Undefined until read; null if there is none. */
+export function useWorkoutInProgress(): Workout | null | undefined {
+  return useStoreQuery(activeWorkoutQuery);
+}
+
+export function useWorkout(id: string): Workout | null | undefined {
+  return useStoreQuery(workoutQuery(id));
+}
+
+export function useAutoClosed(): WorkoutSummary[] {
+  return useStoreQuery(autoClosedQuery) ?? [];
+}
+
+export function useEditWorkout(
+  id: string
+): (edit: (workout: Workout) => Workout) => Promise<Workout> {
+  const store = useStore();
+
+  return edit => editWorkout(store, id, edit);
+}

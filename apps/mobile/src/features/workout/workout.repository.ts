@@ -1,0 +1,91 @@
+import type { LocalStore, StoreQuery } from '@/db/store.types';
+import { prepareBlocks } from '@/features/logging/logging.repository';
+import { discarded, withSession } from '@ironcue/domain/lifecycle/finish';
+import { plannedSlots, repeatOf } from '@ironcue/domain/lifecycle/start';
+import type { Session } from '@ironcue/domain/records/session';
+import type { Template } from '@ironcue/domain/records/template';
+import type { WorkoutSummary } from '@ironcue/domain/training/summary';
+import type { Workout } from '@ironcue/domain/training/workout';
+import type { Units } from '@ironcue/domain/units';
+import { randomUUID } from 'expo-crypto';
+
+export type WorkoutSource = { template: Template } | { repeat: Workout };
+
+// The next start closes a workout, so it lies in the last months trained.
+const AUTO_CLOSED_MONTHS = 3;
+
+export const activeWorkoutQuery: StoreQuery<Workout | null> = {
+  key: ['workout', 'active'],
+  topics: ['active'],
+  read: store => store.workouts.active()
+};
+
+export function workoutQuery(id: string): StoreQuery<Workout | null> {
+  return {
+    key: ['workout', 'by-id', id],
+    topics: [`workout:${id}`],
+    read: store => store.workouts.get(id)
+  };
+}
+
+export const autoClosedQuery: StoreQuery<WorkoutSummary[]> = {
+  key: ['workout', 'auto-closed'],
+  topics: ['history'],
+  async read({ history }) {
+    const recent = (await history.months()).slice(-AUTO_CLOSED_MONTHS);
+    const months = await Promise.all(recent.map(month => history.month(month)));
+
+    return months.flat().filter(({ autoClosed }) => autoClosed);
+  }
+};
+
+export function editWorkout(
+  store: LocalStore,
+  id: string,
+  edit: (workout: Workout) => Workout
+): Promise<Workout> {
+  return store.workouts.update(id, edit);
+}
+
+interface Start {
+  session: Session;
+  source: WorkoutSource | undefined;
+  units: Units;
+  /** The active session that the user chose to discard. */
+  replacedId: string | undefined;
+}
+
+async function fill(
+  store: LocalStore,
+  { session, source, units }: Start
+): Promise<Workout> {
+  if (!source) {
+    return { session, sets: [] };
+  }
+
+  if ('repeat' in source) {
+    return repeatOf(source.repeat, session, randomUUID);
+  }
+
+  const { id: templateId, name } = source.template;
+  const { blocks, sets } = await prepareBlocks(store, {
+    sessionId: session.id,
+    units,
+    slots: plannedSlots(source.template)
+  });
+
+  return withSession({ session, sets }, { name, templateId, blocks });
+}
+
+export async function beginWorkout(
+  store: LocalStore,
+  start: Start
+): Promise<void> {
+  const workout = await fill(store, start);
+
+  if (start.replacedId) {
+    await editWorkout(store, start.replacedId, discarded);
+  }
+
+  await store.workouts.create(workout);
+}

@@ -1,0 +1,62 @@
+import type { SessionData } from '@ironcue/domain/records/session';
+import { lastActivityAt, type Workout } from '@ironcue/domain/training/workout';
+
+// Twice the longest rest.
+const LEFT_OPEN_MS = 2 * 3_600_000;
+
+export interface FinishReview {
+  ticked: number;
+  unticked: number;
+  /** When the last set was ticked, if that was hours ago. */
+  idleSince: string | null;
+}
+
+export function reviewFinish(workout: Workout, now: Date): FinishReview {
+  const ticked = tickedSets(workout);
+  const lastSetAt = lastActivityAt(workout);
+
+  return {
+    ticked,
+    unticked: workout.sets.length - ticked,
+    idleSince:
+      now.getTime() - Date.parse(lastSetAt) >= LEFT_OPEN_MS ? lastSetAt : null
+  };
+}
+
+export function tickedSets({ sets }: Workout): number {
+  return sets.filter(set => set.completed).length;
+}
+
+export function withSession(
+  workout: Workout,
+  changes: Partial<SessionData>
+): Workout {
+  return { ...workout, session: { ...workout.session, ...changes } };
+}
+
+/**
+ * The owner's Finish: at `at` or else at the last set, and never before that
+ * set, whose clock may be another device's. It touches no set.
+ */
+export function finished(workout: Workout, at?: Date): Workout {
+  const { state, autoClosed } = workout.session;
+
+  if (state === 'finished' && !autoClosed) {
+    return workout;
+  }
+
+  const end = Math.max(at?.getTime() ?? 0, Date.parse(lastActivityAt(workout)));
+
+  return withSession(workout, {
+    state: 'finished',
+    autoClosed: false,
+    endedAt: new Date(end).toISOString()
+  });
+}
+
+/** Leaves alone a workout that ended elsewhere while the question was open. */
+export function discarded(workout: Workout): Workout {
+  return workout.session.state === 'active'
+    ? withSession(workout, { state: 'discarded' })
+    : workout;
+}

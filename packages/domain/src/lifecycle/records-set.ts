@@ -1,0 +1,45 @@
+import type { Tracking } from '@ironcue/domain/records/exercise';
+import {
+  bestsOf,
+  newBests,
+  type Bests,
+  type PersonalBest
+} from '@ironcue/domain/training/bests';
+import {
+  byStart,
+  type Performance
+} from '@ironcue/domain/training/performance';
+
+export interface SetRecord extends PersonalBest {
+  /** The difference from the record that it beat; null if there was none. */
+  change: number | null;
+}
+
+/** The records that a performance set on its day, whatever came after it. */
+export function recordsSetBy(
+  performance: Performance,
+  history: Performance[],
+  tracking: Tracking
+): SetRecord[] {
+  const before = bestsOf(
+    history.filter(
+      other =>
+        other.sessionId !== performance.sessionId &&
+        byStart(other, performance) < 0
+    ),
+    tracking
+  );
+
+  return newBests(before, performance, tracking).map(best => {
+    const beaten = before[best.kind];
+
+    return { ...best, change: beaten ? best.value - beaten.value : null };
+  });
+}
+
+/** If so, the performance set no record and its history need not be read. */
+export function allPredate(bests: Bests, performance: Performance): boolean {
+  return Object.values(bests).every(
+    ({ achievedAt }) => achievedAt < performance.startedAt
+  );
+}

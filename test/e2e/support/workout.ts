@@ -1,0 +1,58 @@
+import { expect, type Page } from '@playwright/test';
+import {
+  button,
+  checkbox,
+  field,
+  heading,
+  sheet
+} from '@test/e2e/support/controls';
+
+function card(page: Page, exercise: string) {
+  return page.getByRole('group', { name: exercise, exact: true });
+}
+
+export async function addExercise(page: Page, name: string) {
+  await button(page, 'Add exercise').click();
+  await field(sheet(page), 'Search exercises').fill(name);
+  await checkbox(sheet(page), name).first().click();
+  await button(page, 'Add 1 exercise').click();
+  await expect(card(page, name).last()).toBeVisible();
+}
+
+/** Fills in a set and ticks it, adding its row if there is none yet. */
+export async function logSet(
+  page: Page,
+  exercise: string,
+  number: number,
+  weight: number | string,
+  reps: number | string
+) {
+  const set = `${exercise} set ${number}`;
+  const done = checkbox(page, `${set} done`);
+
+  await expect(card(page, exercise)).toBeVisible();
+
+  if (!(await done.isVisible())) {
+    await button(card(page, exercise), 'Add set').click();
+  }
+
+  await field(page, `${set} weight`).fill(String(weight));
+  await field(page, `${set} reps`).fill(String(reps));
+  await done.click();
+  await expect(done).toBeChecked();
+}
+
+/** Ends on the Summary, leaving out any unticked sets. */
+export async function finishWorkout(page: Page) {
+  const summary = heading(page, 'Workout complete');
+  const confirm = button(sheet(page), 'Finish');
+
+  await button(page, 'Finish').click();
+  await expect(summary.or(confirm)).toBeVisible();
+
+  if (await confirm.isVisible()) {
+    await confirm.click();
+  }
+
+  await expect(summary).toBeVisible();
+}
