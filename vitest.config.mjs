@@ -5,7 +5,7 @@ import base from './tsconfig.base.json' with { type: 'json' };
 const alias = Object.entries(base.compilerOptions.paths).map(
   ([name, [folder]]) => ({
     find: name.slice(0, -2),
-    replacement: fileURLToPath(new URL(folder!.slice(0, -2), import.meta.url))
+    replacement: fileURLToPath(new URL(folder.slice(0, -2), import.meta.url))
   })
 );
 
