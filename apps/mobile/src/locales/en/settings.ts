@@ -23,6 +23,9 @@ export const settings = {
     },
     last: 'Last synced {{day}} at {{time}}',
     refusedHelp: 'They are still on this device. Edit them, or try again.',
+    damaged: 'Some data on this device was damaged',
+    damagedHelp:
+      'What had synced comes back from your account. Changes that hadn’t may be missing.',
     resources: {
       exercises: 'Exercise',
       templates: 'Template',

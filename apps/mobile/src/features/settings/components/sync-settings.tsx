@@ -13,12 +13,20 @@ export function SyncSettings(): ReactNode {
   const { t } = useTranslation();
   const { sync } = useAccount();
   const setAside = useSyncState(state => state.setAside);
+  const unreadable = useSyncState(state => state.unreadable);
   const refused = setAside.length > 0;
 
   return (
     <Card variant="rows">
       <Ruled>
         <SyncStatusRow />
+        {unreadable > 0 && (
+          <ListRow
+            title={t('settings.sync.damaged')}
+            detail={t('settings.sync.damagedHelp')}
+            tone="caution"
+          />
+        )}
         {setAside.slice(0, MOST_LISTED).map(({ resource, id, data, error }) => (
           <ListRow
             key={`${resource}/${id}`}
