@@ -1,1 +1,138 @@
-export const library = {} as const;
+export const library = {
+  muscles: {
+    chest: 'Chest',
+    shoulders: 'Shoulders',
+    biceps: 'Biceps',
+    triceps: 'Triceps',
+    forearms: 'Forearms',
+    abs: 'Abs',
+    obliques: 'Obliques',
+    traps: 'Traps',
+    upperBack: 'Upper back',
+    lats: 'Lats',
+    lowerBack: 'Lower back',
+    glutes: 'Glutes',
+    quads: 'Quads',
+    hamstrings: 'Hamstrings',
+    adductors: 'Adductors',
+    calves: 'Calves'
+  },
+  equipment: {
+    barbell: 'Barbell',
+    dumbbell: 'Dumbbell',
+    kettlebell: 'Kettlebell',
+    machine: 'Machine',
+    cable: 'Cable',
+    smithMachine: 'Smith machine',
+    ezBar: 'EZ bar',
+    trapBar: 'Trap bar',
+    band: 'Band',
+    bodyweight: 'Bodyweight',
+    cardio: 'Cardio',
+    other: 'Other'
+  },
+  tracking: {
+    weightReps: { label: 'Weight and reps', detail: 'Like a squat or a curl' },
+    bodyweight: {
+      label: 'Reps, with optional added weight',
+      detail: 'Like a pull-up or a dip'
+    },
+    assisted: {
+      label: 'Reps, with help',
+      detail: 'Like an assisted pull-up: less weight is better'
+    },
+    timed: { label: 'Time', detail: 'Like a plank' },
+    distance: { label: 'Distance', detail: 'Like a run or a carry' }
+  },
+  unknown: 'Unknown exercise',
+  own: 'Custom',
+  archived: 'Archived',
+  bests: {
+    maxWeight: 'Heaviest weight',
+    est1RM: 'Estimated 1RM',
+    maxReps: 'Most reps',
+    leastHelp: 'Least help',
+    mostAdded: 'Most added weight',
+    added: '+{{load}}',
+    inRow: 'best {{value}}',
+    helpInRow: 'least help {{value}}'
+  },
+  browse: {
+    search: 'Search exercises',
+    searchHint: 'Search by name or muscle',
+    searchHintShort: 'Name or muscle',
+    clearSearch: 'Clear search',
+    muscle: 'Muscle',
+    equipment: 'Equipment',
+    removeFilter: 'Remove filter: {{name}}',
+    recent: 'Recent',
+    own: 'Custom',
+    archived: 'Archived',
+    others: 'Other exercises',
+    create: 'Create “{{name}}”',
+    clearFilters: 'Clear filters',
+    showAll: 'Show all exercises',
+    noMatch: 'No exercise matches that name.',
+    noneFiltered: 'No exercise matches these filters.',
+    noneRecent:
+      'Exercises show here once you have finished a workout with them.',
+    noneOwn: 'Missing an exercise? Add your own.'
+  },
+  picker: {
+    title: 'Add exercises',
+    choose: 'Choose exercises',
+    add_one: 'Add {{count, number}} exercise',
+    add_other: 'Add {{count, number}} exercises'
+  },
+  map: {
+    toggle: 'Body map',
+    side: 'Side of the body',
+    front: 'Front',
+    back: 'Back'
+  },
+  detail: {
+    title: 'Exercise',
+    missing:
+      'This exercise isn’t on this device. If you made it on another, it shows once both have synced.',
+    openLibrary: 'Open the library',
+    figure: 'Muscles worked',
+    instructions: 'How to do it',
+    addInstructions: 'Add instructions',
+    bests: 'Personal bests',
+    longestTime: 'Longest time',
+    longestDistance: 'Longest distance',
+    sessions: 'Recent sessions',
+    neverDone:
+      'Finish a workout with this exercise to see your bests and sessions here.',
+    archivedNote:
+      'It’s left out of search. Your workouts and templates keep it.'
+  },
+  form: {
+    new: 'New exercise',
+    edit: 'Edit exercise',
+    name: 'Name',
+    primaryMuscle: 'Main muscle',
+    secondaryMuscles: 'Also works',
+    equipment: 'Equipment',
+    tracking: 'What you log',
+    instructions: 'Instructions',
+    instructionsHint: 'Optional. Put each step on its own line.',
+    choose: 'Choose',
+    none: 'None',
+    chosen: '{{label}}: {{value}}',
+    create: 'Create exercise'
+  },
+  retrack: {
+    title: 'Change what you log?',
+    message:
+      'You have sets of this exercise logged as “{{from}}”. They will be read as “{{to}}”, which can hide their numbers and change your bests and volume. Nothing is erased, and changing back restores them.',
+    confirm: 'Change'
+  },
+  archive: {
+    action: 'Archive',
+    detail: 'Workouts and templates keep it',
+    done: '{{name}} archived',
+    restore: 'Restore',
+    restored: '{{name}} restored'
+  }
+} as const;

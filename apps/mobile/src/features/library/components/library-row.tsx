@@ -1,0 +1,66 @@
+import { Icon } from '@/components/ui/icon';
+import { Hairline, ListRow } from '@/components/ui/list-row';
+import { headlineBest } from '@/features/library/best-format.utils';
+import { classes } from '@/lib/classes.utils';
+import { joinDetails } from '@/lib/number-format.utils';
+import { useUnits } from '@/providers/account-context';
+import type { Exercise } from '@ironcue/domain/records/exercise';
+import type { Bests } from '@ironcue/domain/training/bests';
+import { t } from 'i18next';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+interface Props {
+  exercise: Exercise;
+  bests: Bests | undefined;
+  /** Makes the row a checkbox. */
+  checked: boolean | undefined;
+  onPress: (id: string) => void;
+}
+
+function Tick({ checked }: { checked: boolean }): ReactNode {
+  return (
+    <View
+      className={classes(
+        'h-6 w-6 items-center justify-center rounded-full border',
+        checked ? 'border-ember bg-ember' : 'border-quiet'
+      )}
+    >
+      {checked && <Icon glyph={Check} tone="on-ember" size={16} />}
+    </View>
+  );
+}
+
+export function LibraryRow({
+  exercise,
+  bests,
+  checked,
+  onPress
+}: Props): ReactNode {
+  const units = useUnits();
+  const detail = joinDetails(
+    t(`library.muscles.${exercise.primaryMuscle}`),
+    t(`library.equipment.${exercise.equipment}`),
+    exercise.ownerId !== null && t('library.own'),
+    bests && headlineBest(bests, exercise.tracking, units)
+  );
+
+  return (
+    <View className="px-4">
+      <ListRow
+        role={checked === undefined ? 'button' : 'checkbox'}
+        aria-label={exercise.name}
+        aria-checked={checked}
+        accessibilityHint={detail}
+        title={exercise.name}
+        detail={detail}
+        trailing={
+          checked === undefined ? undefined : <Tick checked={checked} />
+        }
+        onPress={() => onPress(exercise.id)}
+      />
+      <Hairline />
+    </View>
+  );
+}
