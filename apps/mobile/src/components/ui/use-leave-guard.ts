@@ -1,12 +1,22 @@
 import { askToConfirm } from '@/components/ui/question';
+import { attempt } from '@/components/ui/toast';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 /** Asks before the screen is left with unsaved changes. Call the result to leave freely, as after a save. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  onDiscard?: () => unknown
+): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
+
+  useEffect(() => {
+    if (unsaved) {
+      allowed.current = false;
+    }
+  }, [unsaved]);
 
   usePreventRemove(unsaved, async ({ data }) => {
     if (
@@ -16,6 +26,10 @@ export function useLeaveGuard(unsaved: boolean): () => void {
         danger: true
       }))
     ) {
+      if (onDiscard && !allowed.current) {
+        await attempt(onDiscard);
+      }
+
       navigation.dispatch(data.action);
     }
   });
