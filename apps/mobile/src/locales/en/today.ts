@@ -5,6 +5,9 @@ export const today = {
   templates: 'Templates',
   new: 'New',
   newTemplate: 'New template',
+  search: 'Search templates',
+  noMatch: 'No template has that name.',
+  clearSearch: 'Clear search',
   lastDone: 'last done {{date}}',
   start: 'Start {{name}}',
   empty: 'No workouts yet – build one or start empty.'

@@ -1,0 +1,94 @@
+import { Field } from '@/components/ui/field';
+import { Section } from '@/components/ui/section';
+import { LoadingRows } from '@/components/ui/states';
+import { NoTemplates } from '@/features/today/components/no-templates';
+import { TemplateRow } from '@/features/today/components/template-row';
+import { useListedTemplates } from '@/features/today/hooks/use-listed-templates';
+import type { Template } from '@ironcue/domain/records/template';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface Props {
+  today: string;
+  /** The rest of the page, which scrolls with the list. */
+  above: ReactNode;
+  below: ReactNode;
+  onStart(template: Template): void;
+}
+
+export function TemplateList({
+  today,
+  above,
+  below,
+  onStart
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { rows, searchable, query, setQuery } = useListedTemplates();
+  const create = {
+    label: t('today.new'),
+    'aria-label': t('today.newTemplate'),
+    onPress: () => navigation.navigate('TemplateEditor')
+  };
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ template }) => template.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16 }}
+      ListHeaderComponent={
+        <View className="gap-4 pt-3">
+          {above}
+          <Section
+            label={t('today.templates')}
+            action={searchable || rows?.length ? create : undefined}
+          >
+            {searchable && (
+              <Field
+                hideLabel
+                icon={Search}
+                label={t('today.search')}
+                placeholder={t('today.search')}
+                autoCorrect={false}
+                enterKeyHint="search"
+                className="py-1"
+                value={query}
+                onChangeText={setQuery}
+              />
+            )}
+          </Section>
+        </View>
+      }
+      renderItem={({ item }) => (
+        <TemplateRow
+          {...item}
+          today={today}
+          onOpen={() =>
+            navigation.navigate('TemplateEditor', {
+              templateId: item.template.id
+            })
+          }
+          onStart={() => onStart(item.template)}
+        />
+      )}
+      ListEmptyComponent={
+        rows ? (
+          <NoTemplates
+            searching={searchable}
+            onClearSearch={() => setQuery('')}
+            onNew={create.onPress}
+          />
+        ) : (
+          <LoadingRows />
+        )
+      }
+      ListFooterComponent={rows && <View className="py-4">{below}</View>}
+    />
+  );
+}
