@@ -4,6 +4,7 @@ import { openDatabase } from '@server/db/client';
 import { migrateDatabase } from '@server/db/migrate';
 import { createAuthenticator } from '@server/features/auth/sign-in.service';
 import { attachRealtime } from '@server/features/realtime/realtime.service';
+import { closeHttp } from '@server/lib/shutdown';
 import type { Settings } from '@server/settings';
 import { EventEmitter, once } from 'node:events';
 import { createServer } from 'node:http';
@@ -48,7 +49,7 @@ export async function startServer(
     url: format({ protocol: 'http', hostname: settings.HOST, port }),
     context,
     async close() {
-      const closed = once(http.close(), 'close');
+      const closed = closeHttp(http);
 
       realtime.dropSockets();
       await closed;

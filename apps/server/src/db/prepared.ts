@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '@server/db/client';
+import { sql, type SQL } from 'drizzle-orm';
 
 export type Executor = Database | Transaction;
 
@@ -20,4 +21,12 @@ export function prepared<Statement>(
   }
 
   return known.get(name) as Statement;
+}
+
+/**
+ * A placeholder's ids as rows. The subquery hides how many there are: knowing
+ * that, PostgreSQL would plan the statement afresh on each run.
+ */
+export function eachId(placeholder: string): SQL {
+  return sql`unnest((select ${sql.placeholder(placeholder)}::text[]))`;
 }

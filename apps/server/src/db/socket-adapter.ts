@@ -1,28 +1,14 @@
 import { openDatabase } from '@server/db/client';
 import { socketAttachments } from '@server/db/schema/socket-attachments';
+import { reclaimLostConnections } from '@server/lib/pool';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { getTableName } from 'drizzle-orm';
 import { once } from 'node:events';
-import type { Pool, PoolClient } from 'pg';
 import type { Logger } from 'pino';
 
 interface SocketAdapter {
   adapter: ReturnType<typeof createAdapter>;
   close(): Promise<void>;
-}
-
-/**
- * The adapter never gives back a listening connection that was cut. Each one
- * would hold a place in the pool for good, and keep it from closing.
- */
-function reclaimLostConnections(pool: Pool): void {
-  const held = new Set<PoolClient>();
-
-  pool.on('acquire', client => held.add(client));
-  pool.on('release', (_error, client) => held.delete(client));
-  pool.on('connect', client => {
-    client.once('end', () => held.has(client) && client.release(true));
-  });
 }
 
 /** Carries Socket.IO's events between servers, on a pool that requests don't share. */
@@ -32,6 +18,7 @@ export async function openSocketAdapter(
 ): Promise<SocketAdapter> {
   const pool = openDatabase(address, logger).$client;
 
+  // The adapter never gives back a listening connection that was cut.
   reclaimLostConnections(pool);
 
   const adapter = createAdapter(pool, {

@@ -2,6 +2,7 @@ import { LIMITS } from '@ironcue/domain/limits';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context, ServerEvents } from '@server/context';
 import { openSocketAdapter } from '@server/db/socket-adapter';
+import { createAnnouncer } from '@server/features/realtime/announcer.utils';
 import { describeError } from '@server/lib/errors';
 import type { Authenticate, Caller } from '@server/lib/route';
 import type { Server as HttpServer } from 'node:http';
@@ -66,13 +67,12 @@ export async function attachRealtime(
     await authenticate(tokenOf(socket)).catch(() => socket.disconnect(true));
   });
 
-  function announce(
-    ...[{ userId, signInId }]: ServerEvents['recordsChanged']
-  ): void {
-    io.to(userRoom(userId))
-      .except(signInId ? signInRoom(signInId) : [])
-      .emit('changed');
-  }
+  const announcer = createAnnouncer((userIds, signInIds) =>
+    io
+      .to(userIds.map(userRoom))
+      .except(signInIds.map(signInRoom))
+      .emit('changed')
+  );
 
   function disconnect(...[{ signInIds }]: ServerEvents['signInsEnded']): void {
     // To Socket.IO, no rooms means everyone.
@@ -81,12 +81,15 @@ export async function attachRealtime(
     }
   }
 
-  events.on('recordsChanged', announce).on('signInsEnded', disconnect);
+  events.on('recordsChanged', announcer.add).on('signInsEnded', disconnect);
 
   return {
     dropSockets: () => io.engine.close(),
     async close() {
-      events.off('recordsChanged', announce).off('signInsEnded', disconnect);
+      events
+        .off('recordsChanged', announcer.add)
+        .off('signInsEnded', disconnect);
+      announcer.flush();
       await io.close();
       await closeAdapter();
     }

@@ -18,10 +18,10 @@ import {
 } from '@server/features/records/tables.repository';
 import {
   and,
+  between,
   desc,
   eq,
   gte,
-  lte,
   sql,
   type Column,
   type SQL
@@ -53,11 +53,9 @@ interface Listing {
   where?(filters: Filters): SQL | undefined;
 }
 
-function within(date: Column, { from, to }: Filters): SQL | undefined {
-  return and(
-    from ? gte(date, from) : undefined,
-    to ? lte(date, to) : undefined
-  );
+// Here and for sets, an open bound is still stated, to select the `ownerIndex`.
+function within(date: Column, { from, to }: Filters): SQL {
+  return between(date, from ?? '-infinity', to ?? 'infinity');
 }
 
 const setOfSession = and(
@@ -85,7 +83,7 @@ export const LISTINGS: Record<PlainResource, Listing> = {
     visible: sql`exists (select from ${sessions}
       where ${setOfSession} and (${sets.completed} or ${sessions.state} = 'active'))`,
     where: ({ sessionId }) =>
-      sessionId ? eq(sets.sessionId, sessionId) : undefined
+      sessionId ? eq(sets.sessionId, sessionId) : gte(sets.sessionId, '')
   },
   'body-stats': {
     order: [bodyStats.date, bodyStats.id],

@@ -1,5 +1,5 @@
 import type { DataOf, Resource } from '@ironcue/domain/sync/resources';
-import { prepared, type Executor } from '@server/db/prepared';
+import { eachId, prepared, type Executor } from '@server/db/prepared';
 import { syncCounters, tombstones } from '@server/db/schema/sync';
 import {
   dataOf,
@@ -33,7 +33,7 @@ export async function loadVersions<Name extends Resource>(
       })
       .from(syncCounters)
       .leftJoin(
-        sql`(unnest(${sql.placeholder('ids')}::text[]) wanted (id) cross join lateral (
+        sql`(${eachId('ids')} wanted (id) cross join lateral (
           select ${valueOf(table.updatedAt)}, ${dataOf(table)}, null
           from ${table}
           where ${table.userId} = ${owner} and ${table.id} = wanted.id

@@ -35,6 +35,9 @@ type Envelope = z.output<typeof envelopeSchema>;
 // So that a parent's hooks see the children that came with it.
 const CHILDREN_FIRST = [...RESOURCES].reverse();
 
+/** Up to this many changes are cheap to work out again if they are overtaken. */
+const FEW = 25;
+
 function readEnvelope(change: unknown, now: Date): Envelope {
   const envelope = envelopeSchema.parse(change);
 
@@ -80,7 +83,7 @@ async function commit(
   const writeLocked = () => withCountersLocked(db, [caller.userId], writeAll);
 
   // One resource is saved by one statement, so a tick needs no transaction.
-  const changed = await (groups.size > 1
+  const changed = await (groups.size > 1 || envelopes.length > FEW
     ? writeLocked()
     : writeAll(db).catch((error: unknown) =>
         error instanceof Overtaken ? writeLocked() : Promise.reject(error)

@@ -1,5 +1,5 @@
 import type { Resource } from '@ironcue/domain/sync/resources';
-import { prepared, type Executor } from '@server/db/prepared';
+import { eachId, prepared, type Executor } from '@server/db/prepared';
 import { syncCounters, tombstones } from '@server/db/schema/sync';
 import {
   TABLES,
@@ -44,16 +44,19 @@ function remove(
   ids: string,
   only?: SQL
 ) {
-  return db
-    .delete(table)
-    .where(
-      and(
-        eq(table.userId, placeholder('userId')),
-        sql`${table.id} = any(${placeholder(ids)})`,
-        only,
-        counterMoved
-      )
-    );
+  const listed = sql`${eachId(ids)} listed`;
+
+  return db.delete(table).where(
+    and(
+      eq(table.userId, placeholder('userId')),
+      sql`${table.id} = any(${placeholder(ids)})`,
+      // Without bounds, a plan made for a small table reads all the user's rows.
+      sql`${table.id} between (select min(listed) from ${listed})
+          and (select max(listed) from ${listed})`,
+      only,
+      counterMoved
+    )
+  );
 }
 
 function saveStatement(db: Executor, resource: Resource) {

@@ -1,7 +1,7 @@
 import { groupBy } from '@ironcue/domain/collections';
 import type { Session, SessionData } from '@ironcue/domain/records/session';
 import type { SetData, SetEntry } from '@ironcue/domain/records/set-entry';
-import { prepared, type Executor } from '@server/db/prepared';
+import { eachId, prepared, type Executor } from '@server/db/prepared';
 import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import { users } from '@server/db/schema/users';
@@ -37,7 +37,7 @@ export async function countSets(
           and(eq(sets.userId, owner), eq(sets.sessionId, sql`wanted.id`))
         )
       })
-      .from(sql`unnest(${sql.placeholder('sessionIds')}::text[]) wanted (id)`)
+      .from(sql`${eachId('sessionIds')} wanted (id)`)
   ).execute({ userId, sessionIds: [...new Set(sessionIds)] });
 
   return new Map(rows.map(({ sessionId, count }) => [sessionId, count]));
