@@ -15,12 +15,24 @@ module.exports = {
   icon: asset('icon.png'),
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.ironcue', supportsTablet: true },
-  android: { package: 'app.ironcue' },
+  android: {
+    package: 'app.ironcue',
+    // Without it, Android 12 and later may delay the end-of-rest notification.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM']
+  },
   web: { output: 'single', favicon: asset('icon.png') },
   plugins: [
+    [
+      'expo-audio',
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false
+      }
+    ],
     'expo-font',
     'expo-localization',
-    'expo-notifications',
+    ['expo-notifications', { sounds: [asset('rest_over.wav')] }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -6,6 +6,8 @@ import {
   heading,
   sheet
 } from '@test/e2e/support/controls';
+import { pushAll } from '@test/support/api-client';
+import { aWorkout, changesOf } from '@test/support/records';
 
 function card(page: Page, exercise: string) {
   return page.getByRole('group', { name: exercise, exact: true });
@@ -55,4 +57,24 @@ export async function finishWorkout(page: Page) {
   }
 
   await expect(summary).toBeVisible();
+}
+
+/** Puts an active workout with these sets on the server, and opens it on a new device. */
+export async function openInProgress(
+  openDevice,
+  account,
+  sets: object[],
+  session = {}
+) {
+  const startedAt = new Date(Date.now() - 600_000).toISOString();
+  const workout = aWorkout(sets, { state: 'active', startedAt, ...session });
+
+  await pushAll(account, changesOf(workout));
+
+  const page: Page = await openDevice(account);
+
+  await button(page, /^Return to /).click();
+  await expect(button(page, 'Finish')).toBeVisible();
+
+  return { page, workout };
 }

@@ -2,6 +2,7 @@ import { CrashGuard } from '@/components/ui/crash-guard';
 import { HistoryScreen } from '@/features/history/screens/history-screen';
 import { LibraryScreen } from '@/features/library/screens/library-screen';
 import { ProgressScreen } from '@/features/progress/screens/progress-screen';
+import { useRestAlarm } from '@/features/rest/hooks/use-rest-alarm';
 import { TodayScreen } from '@/features/today/screens/today-screen';
 import { WorkoutBar } from '@/features/workout/components/workout-bar';
 import type { TabRoutes } from '@/lib/routes';
@@ -16,6 +17,8 @@ const RAIL_FROM_WIDTH = 900;
 
 export function HomeTabs(): ReactNode {
   const rail = useWindowDimensions().width >= RAIL_FROM_WIDTH;
+
+  useRestAlarm();
 
   return (
     <Tabs.Navigator

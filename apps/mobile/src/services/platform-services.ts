@@ -1,3 +1,4 @@
+import { createPlatformAlarms } from '@/services/alarms/platform-alarms';
 import { createHttpApi } from '@/services/api/http-api';
 import { platformNetwork } from '@/services/network/platform-network';
 import { createSocketRealtime } from '@/services/realtime/socket-realtime';
@@ -8,6 +9,7 @@ import { systemClock } from '@ironcue/domain/clock';
 
 export function createPlatformServices(serverAddress: string): Services {
   return {
+    alarms: createPlatformAlarms(),
     api: createHttpApi(serverAddress),
     clock: systemClock,
     network: platformNetwork,

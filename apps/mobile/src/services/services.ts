@@ -1,3 +1,4 @@
+import type { Alarms } from '@/services/alarms/alarms';
 import type { Api } from '@/services/api/api';
 import type { Network } from '@/services/network/network';
 import type { Realtime } from '@/services/realtime/realtime';
@@ -7,6 +8,7 @@ import type { Clock } from '@ironcue/domain/clock';
 
 /** The outside things that an entry point builds and hands to the app. */
 export interface Services {
+  alarms: Alarms;
   api: Api;
   clock: Clock;
   network: Network;

@@ -5,12 +5,6 @@ export const summary = {
   sets: 'Sets',
   volume: 'Volume',
   newBests: 'New bests',
-  kinds: {
-    maxWeight: 'Heaviest weight',
-    leastHelp: 'Least assistance',
-    est1RM: 'Estimated 1RM',
-    maxReps: 'Most reps'
-  },
   up: '+{{amount}}',
   down: '−{{amount}}',
   firsts_one: 'First bests for {{count}} exercise',

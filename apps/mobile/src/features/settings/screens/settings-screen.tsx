@@ -12,6 +12,7 @@ import { openChangeEmail } from '@/features/auth/components/email-sheets';
 import { UnitsChoice } from '@/features/auth/components/units-choice';
 import { useProfileChanges } from '@/features/auth/hooks/use-profile';
 import { useSignOut } from '@/features/auth/hooks/use-sign-out';
+import { RestSettings } from '@/features/rest/components/rest-settings';
 import { SyncSettings } from '@/features/settings/components/sync-settings';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useUser } from '@/providers/account-context';
@@ -50,6 +51,9 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section label={t('settings.sync.title')}>
         <SyncSettings />
+      </Section>
+      <Section label={t('settings.training')}>
+        <RestSettings />
       </Section>
       <Section label={t('settings.display')}>
         <Card className="gap-4">

@@ -3,15 +3,12 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow, Ruled } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
+import { bestLabel, formatBest } from '@/features/library/best-format.utils';
 import {
   useRecordsSet,
   type ExerciseRecords
 } from '@/features/summary/hooks/use-records-set';
-import {
-  formatNumber,
-  formatWeight,
-  joinDetails
-} from '@/lib/number-format.utils';
+import { joinDetails } from '@/lib/number-format.utils';
 import { useUnits } from '@/providers/account-context';
 import type { BestKind } from '@ironcue/domain/training/scores';
 import Flag from 'lucide-react-native/icons/flag';
@@ -24,10 +21,15 @@ function BeatenRecords({ exercise, records }: ExerciseRecords): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
 
-  function format(value: number, kind: BestKind): string {
-    return kind === 'maxReps'
-      ? formatNumber(value)
-      : formatWeight(value, units, kind === 'est1RM' ? 1 : 2);
+  function formatChange(kind: BestKind, change: number): string {
+    const value = Math.abs(change);
+
+    return t(change < 0 ? 'summary.down' : 'summary.up', {
+      amount:
+        kind === 'maxReps'
+          ? value
+          : formatBest({ kind, value }, 'weightReps', units)
+    });
   }
 
   return (
@@ -40,21 +42,15 @@ function BeatenRecords({ exercise, records }: ExerciseRecords): ReactNode {
         {records.map(({ kind, value, change }) => (
           <View key={kind} accessible className="flex-row items-center gap-2">
             <Text variant="small" tone="quiet" className="flex-1">
-              {t(
-                kind === 'maxWeight' && exercise.tracking === 'assisted'
-                  ? 'summary.kinds.leastHelp'
-                  : `summary.kinds.${kind}`
-              )}
+              {bestLabel(kind, exercise.tracking)}
             </Text>
             {change !== null && (
               <Text variant="small" weight="semibold" tone="done" tabular>
-                {t(change < 0 ? 'summary.down' : 'summary.up', {
-                  amount: format(Math.abs(change), kind)
-                })}
+                {formatChange(kind, change)}
               </Text>
             )}
             <Text weight="semibold" tabular>
-              {format(value, kind)}
+              {formatBest({ kind, value }, exercise.tracking, units)}
             </Text>
           </View>
         ))}

@@ -2,6 +2,7 @@ import { Icon } from '@/components/ui/icon';
 import { PAGE_WIDTH } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { RestDigits } from '@/features/rest/components/rest-bar';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
 import { useWorkoutInProgress } from '@/features/workout/hooks/use-workout';
 import { classes } from '@/lib/classes.utils';
@@ -42,6 +43,7 @@ export function WorkoutBar(): ReactNode {
             {t('counts.sets', { count: tickedSets(workout) })}
           </Text>
         </View>
+        <RestDigits />
       </Touchable>
     </View>
   );

@@ -6,10 +6,13 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { WorkoutEditor } from '@/features/logging/components/workout-editor';
 import { useAddExercises } from '@/features/logging/hooks/use-add-exercises';
+import { RestBar } from '@/features/rest/components/rest-bar';
+import { useRestControls } from '@/features/rest/hooks/use-rest';
 import { AutoClosedNotice } from '@/features/workout/components/auto-closed-notice';
 import { editSessionText } from '@/features/workout/components/session-text-sheet';
 import { WorkoutHeader } from '@/features/workout/components/workout-header';
 import { useEndWorkout } from '@/features/workout/hooks/use-end-workout';
+import { useScreenAwake } from '@/features/workout/hooks/use-screen-awake';
 import { useEditWorkout } from '@/features/workout/hooks/use-workout';
 import type { Workout } from '@ironcue/domain/training/workout';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -29,12 +32,16 @@ export function WorkoutInProgress({
   const edit = useEditWorkout(session.id);
   const addExercises = useAddExercises({ edit, mode: 'live' });
   const { finish, discard } = useEndWorkout(session.id);
+  const { restAfter } = useRestControls();
+
+  useScreenAwake();
 
   return (
     <Screen
       header={<WorkoutHeader workout={workout} onDiscard={discard} />}
       footer={
         <>
+          <RestBar />
           <View className="flex-row gap-2">
             <Button
               variant="outline"
@@ -71,7 +78,12 @@ export function WorkoutInProgress({
           message={t('workout.empty')}
         />
       )}
-      <WorkoutEditor workout={workout} mode="live" edit={edit} />
+      <WorkoutEditor
+        workout={workout}
+        mode="live"
+        edit={edit}
+        onSetDone={restAfter}
+      />
     </Screen>
   );
 }
