@@ -9,7 +9,11 @@ import {
   templateOf
 } from '@ironcue/domain/templates/draft';
 import { moveSlot } from '@ironcue/domain/training/supersets';
-import { aTemplate, trackingOf } from '@test/domain/templates/support';
+import {
+  aTemplate,
+  exerciseOf,
+  trackingOf
+} from '@test/domain/templates/support';
 import { aSet } from '@test/support/records';
 import { expect, it } from 'vitest';
 
@@ -63,7 +67,7 @@ it('swaps an exercise, keeping the plan but never the old weight', () => {
     aTemplate({ targetRepsMax: 8, targetWeight: 140, restSeconds: 180 })
   ).items;
   const swapTo = (id, sets = []) =>
-    swapItem(old, newItem(id, sets, trackingOf(id)), trackingOf);
+    swapItem(old, newItem(id, sets, trackingOf(id)), exerciseOf);
 
   expect(swapTo('bench-press', [aSet({ weight: 70 })])).toEqual({
     ...old,

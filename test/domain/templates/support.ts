@@ -1,7 +1,7 @@
 import { indexExercises } from '@ironcue/domain/catalogue/exercise-index';
 import { templateSchema } from '@ironcue/domain/records/template';
 
-export const { trackingOf } = indexExercises([]);
+export const { get: exerciseOf, trackingOf } = indexExercises([]);
 
 /** Each item is 3 × 5 of Squat unless told otherwise. */
 export function aTemplate(...items: object[]) {

@@ -1,4 +1,9 @@
 import { LIMITS } from '@ironcue/domain/limits';
+import {
+  measuresOf,
+  type Measure,
+  type Tracked
+} from '@ironcue/domain/logging/measures';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Tracking } from '@ironcue/domain/records/exercise';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
@@ -7,8 +12,7 @@ import {
   type TemplateData,
   type TemplateItem
 } from '@ironcue/domain/records/template';
-import { countsReps, targetsFrom } from '@ironcue/domain/templates/targets';
-import type { TrackingOf } from '@ironcue/domain/training/performance';
+import { targetsFrom } from '@ironcue/domain/templates/targets';
 import { tidySupersets } from '@ironcue/domain/training/supersets';
 import { z } from 'zod';
 
@@ -78,17 +82,24 @@ export function insertItems(
 export function swapItem(
   old: DraftItem,
   fresh: TemplateItem,
-  trackingOf: TrackingOf
+  exerciseOf: (id: string) => Tracked
 ): DraftItem {
   if (old.exerciseId === fresh.exerciseId) {
     return old;
   }
 
-  const from = trackingOf(old.exerciseId);
-  const to = trackingOf(fresh.exerciseId);
-  const { targetReps, targetRepsMax, targetSeconds, targetMetres } =
-    from === to || (countsReps(from) && countsReps(to)) ? old : fresh;
-  const targetPercent = to === 'weightReps' ? old.targetPercent : null;
+  const exercise = exerciseOf(fresh.exerciseId);
+  const sourceOf = (measure: Measure): TemplateItem =>
+    [exercise, exerciseOf(old.exerciseId)].every(each =>
+      measuresOf(each).includes(measure)
+    )
+      ? old
+      : fresh;
+  const { targetReps, targetRepsMax } = sourceOf('reps');
+  const { targetSeconds } = sourceOf('seconds');
+  const { targetMetres } = sourceOf('metres');
+  const targetPercent =
+    exercise.tracking === 'weightReps' ? old.targetPercent : null;
 
   return {
     ...old,

@@ -25,7 +25,7 @@ const FIRST_TIME: Record<Tracking, Partial<Targets>> = {
   distance: { targetSets: 1 }
 };
 
-export function countsReps(tracking: Tracking): boolean {
+function countsReps(tracking: Tracking): boolean {
   return tracking !== 'timed' && tracking !== 'distance';
 }
 

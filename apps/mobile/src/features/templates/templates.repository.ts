@@ -1,10 +1,17 @@
 import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
-import type { Template, TemplateData } from '@ironcue/domain/records/template';
+import { trackRecordQuery } from '@/features/logging/logging.repository';
+import type {
+  Template,
+  TemplateData,
+  TemplateItem
+} from '@ironcue/domain/records/template';
 import {
+  newItem,
   templateDraftSchema,
   type TemplateDraft
 } from '@ironcue/domain/templates/draft';
 import { sortTemplates } from '@ironcue/domain/templates/listing';
+import type { TrackingOf } from '@ironcue/domain/training/performance';
 
 export const templatesQuery: StoreQuery<Template[]> = {
   key: ['templates'],
@@ -62,4 +69,18 @@ export function keepDraft(
   draft: TemplateDraft | null
 ): Promise<void> {
   return local.set(draftSlot(id), draft);
+}
+
+export function itemsFromLastTime(
+  store: LocalStore,
+  exerciseIds: string[],
+  trackingOf: TrackingOf
+): Promise<TemplateItem[]> {
+  return Promise.all(
+    exerciseIds.map(async id => {
+      const { lastTime } = await trackRecordQuery(id).read(store);
+
+      return newItem(id, lastTime.flat(), trackingOf(id));
+    })
+  );
 }

@@ -1,0 +1,102 @@
+import { IconButton } from '@/components/ui/button';
+import { showActions } from '@/components/ui/menu';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { formatTargets } from '@/features/logging/targets-format.utils';
+import type { ItemEdits } from '@/features/templates/hooks/use-item-edits';
+import { formatClock, joinDetails } from '@/lib/number-format.utils';
+import { useUnits } from '@/providers/account-context';
+import type { Exercise } from '@ironcue/domain/records/exercise';
+import type { DraftItem } from '@ironcue/domain/templates/draft';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface Props {
+  item: DraftItem;
+  exercise: Exercise;
+  index: number;
+  last: boolean;
+  grip: ReactNode;
+  edits: ItemEdits;
+  onOpen(): void;
+}
+
+export function ItemRow({
+  item,
+  exercise,
+  index,
+  last,
+  grip,
+  edits,
+  onOpen
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { name } = exercise;
+  const rest = item.restSeconds
+    ? t('templates.row.rest', { rest: formatClock(item.restSeconds) })
+    : item.restSeconds === 0 && t('templates.row.noRest');
+
+  function openMenu(): Promise<void> {
+    return showActions(name, [
+      {
+        label: t('templates.row.targets'),
+        icon: SlidersHorizontal,
+        run: onOpen
+      },
+      index > 0 && {
+        label: t('templates.row.up'),
+        icon: ArrowUp,
+        run: () => edits.move(index, index - 1)
+      },
+      !last && {
+        label: t('templates.row.down'),
+        icon: ArrowDown,
+        run: () => edits.move(index, index + 1)
+      },
+      {
+        label: t('templates.row.swap'),
+        icon: ArrowLeftRight,
+        run: () => edits.swap(item)
+      },
+      {
+        label: t('templates.row.remove'),
+        icon: Trash2,
+        danger: true,
+        run: () => edits.remove(item)
+      }
+    ]);
+  }
+
+  return (
+    <View className="flex-row items-center px-1">
+      {grip}
+      <Touchable className="min-h-11 flex-1 justify-center" onPress={onOpen}>
+        <Text weight="semibold" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="small" tone="quiet" tabular>
+          {joinDetails(formatTargets(item, exercise, units), rest)}
+        </Text>
+        {item.note ? (
+          <Text variant="small" tone="quiet" numberOfLines={1}>
+            {item.note}
+          </Text>
+        ) : null}
+      </Touchable>
+      <IconButton
+        icon={Ellipsis}
+        tone="quiet"
+        label={t('templates.row.actions', { name })}
+        onPress={openMenu}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { toast } from '@/components/ui/toast';
+import {
+  pickExercises,
+  pickOneExercise
+} from '@/features/library/components/pick-exercises';
+import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
+import { itemsFromLastTime } from '@/features/templates/templates.repository';
+import { problemText } from '@/lib/failure.utils';
+import { useStore } from '@/providers/account-context';
+import { LIMITS } from '@ironcue/domain/limits';
+import {
+  insertItems,
+  swapItem,
+  type DraftItem
+} from '@ironcue/domain/templates/draft';
+import { moveSlot, toggleLinkToNext } from '@ironcue/domain/training/supersets';
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+
+export interface ItemEdits {
+  add(): Promise<void>;
+  put(item: DraftItem): void;
+  swap(item: DraftItem): Promise<void>;
+  remove(item: DraftItem): void;
+  move(from: number, to: number): void;
+  toggleLink(index: number): void;
+}
+
+export function useItemEdits(
+  items: DraftItem[],
+  edit: (change: (items: DraftItem[]) => DraftItem[]) => void
+): ItemEdits {
+  const store = useStore();
+  const { exerciseOf, trackingOf } = useExerciseIndex();
+
+  function put(item: DraftItem): void {
+    edit(now => now.map(other => (other.key === item.key ? item : other)));
+  }
+
+  return {
+    put,
+    async add() {
+      const picked = await pickExercises();
+      const room = LIMITS.templateExercises - items.length;
+      const fresh = await itemsFromLastTime(
+        store,
+        picked.slice(0, room),
+        trackingOf
+      );
+      const added = fresh.map(item => ({ ...item, key: randomUUID() }));
+      const refused = picked.slice(room).map(id => exerciseOf(id).name);
+
+      if (added.length > 0) {
+        edit(now => insertItems(now, added));
+      }
+
+      if (refused.length > 0) {
+        toast(
+          t('templates.editor.leftOut', {
+            reason: problemText('template_exercises'),
+            names: refused.join(', ')
+          }),
+          { failed: true }
+        );
+      }
+    },
+    async swap(item) {
+      const { name } = exerciseOf(item.exerciseId);
+      const picked = await pickOneExercise({
+        title: t('templates.row.swapTitle', { name })
+      });
+      const [fresh] = await itemsFromLastTime(
+        store,
+        picked ? [picked] : [],
+        trackingOf
+      );
+
+      if (fresh) {
+        put(swapItem(item, fresh, exerciseOf));
+      }
+    },
+    remove(item) {
+      const { name } = exerciseOf(item.exerciseId);
+      const place = items.indexOf(item);
+
+      // Its partner keeps its group until the save, so Undo restores the superset.
+      edit(now => now.filter(({ key }) => key !== item.key));
+      toast(t('templates.row.removed', { name }), {
+        action: {
+          label: t('common.undo'),
+          run: () => edit(now => insertItems(now, [item], place))
+        }
+      });
+    },
+    move: (from, to) => edit(now => moveSlot(now, from, to)),
+    toggleLink: index => edit(now => toggleLinkToNext(now, index))
+  };
+}

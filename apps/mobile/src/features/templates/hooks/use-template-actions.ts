@@ -1,0 +1,105 @@
+import { askToConfirm } from '@/components/ui/question';
+import { attempt, toast } from '@/components/ui/toast';
+import { useLeaveGuard } from '@/components/ui/use-leave-guard';
+import type { OpenDraft } from '@/features/templates/hooks/use-template-draft';
+import {
+  eraseTemplate,
+  storeTemplate
+} from '@/features/templates/templates.repository';
+import { useStartWorkout } from '@/features/workout/hooks/use-start-workout';
+import type { ScreenProps } from '@/lib/routes';
+import { useStore } from '@/providers/account-context';
+import type { TemplateData } from '@ironcue/domain/records/template';
+import { nameWithSuffix } from '@ironcue/domain/templates/draft';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+
+interface TemplateActions {
+  save(): Promise<void>;
+  start(): Promise<void>;
+  duplicate(): Promise<void>;
+  remove(name: string): Promise<void>;
+}
+
+export function useTemplateActions(
+  id: string,
+  { unsaved, check, forget }: OpenDraft
+): TemplateActions {
+  const store = useStore();
+  const navigation =
+    useNavigation<ScreenProps<'TemplateEditor'>['navigation']>();
+  const startWorkout = useStartWorkout();
+  const allowLeaving = useLeaveGuard(unsaved, forget);
+
+  function leave(message: string): void {
+    // A second tap must not go back twice.
+    if (navigation.isFocused()) {
+      allowLeaving();
+      navigation.goBack();
+      toast(message);
+    }
+  }
+
+  async function ifValid(
+    work: (template: TemplateData) => Promise<void>
+  ): Promise<void> {
+    const template = check();
+
+    if (template) {
+      await attempt(() => work(template));
+    }
+  }
+
+  async function saveAs(
+    targetId: string,
+    template: TemplateData
+  ): Promise<void> {
+    await storeTemplate(store, targetId, template);
+    await forget();
+  }
+
+  return {
+    save: () =>
+      ifValid(async template => {
+        await saveAs(id, template);
+        leave(t('templates.editor.saved'));
+      }),
+    start: () =>
+      ifValid(async template => {
+        await saveAs(id, template);
+        allowLeaving();
+        await startWorkout({ template: { ...template, id } });
+
+        // Still here if the question about a workout in progress was dismissed.
+        if (navigation.isFocused()) {
+          navigation.setParams({ templateId: id });
+        }
+      }),
+    duplicate: () =>
+      ifValid(async ({ name, items }) => {
+        const templateId = randomUUID();
+
+        await saveAs(templateId, {
+          name: nameWithSuffix(name, t('templates.editor.copySuffix')),
+          items
+        });
+        navigation.setParams({ templateId });
+        toast(t('templates.editor.duplicated'));
+      }),
+    async remove(name) {
+      const confirmed = await askToConfirm({
+        title: t('templates.delete.title', { name }),
+        message: t('templates.delete.message'),
+        confirm: t('common.delete'),
+        danger: true
+      });
+
+      if (confirmed) {
+        await eraseTemplate(store, id);
+        leave(t('templates.editor.deleted'));
+        await forget();
+      }
+    }
+  };
+}
