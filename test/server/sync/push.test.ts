@@ -5,9 +5,16 @@ import {
 } from '@ironcue/domain/sync/protocol';
 import { RESOURCE_SCHEMAS, RESOURCES } from '@ironcue/domain/sync/resources';
 import { fromKg, toKg } from '@ironcue/domain/units';
-import { aSession, aSet, aWorkout, changeOf } from '@test/support/records';
+import {
+  aSession,
+  aSet,
+  aWorkout,
+  changeOf,
+  changesOf
+} from '@test/support/records';
 import { at, createLifter, deletionOf, it } from '@test/support/sync';
-import { describe, expect } from 'vitest';
+import { Client } from 'pg';
+import { describe, expect, onTestFinished, vi } from 'vitest';
 
 const AWKWARD = 'Ünï 🏋️ "quoted", {braced} \\ \'; drop table sets; --';
 
@@ -341,7 +348,7 @@ describe('a bad change is rejected alone', () => {
     const refused = [
       {
         status: 'rejected',
-        error: { fields: { sessionId: expect.any(String) } }
+        error: { code: 'set_moved' }
       }
     ];
 
@@ -418,4 +425,21 @@ describe('a push is refused whole', () => {
       (await server.anonymous.post('/sync/push', { changes: [] })).status
     ).toBe(401);
   });
+});
+
+it('writes 500 changes in a handful of statements', async ({ lifter }) => {
+  const changes = Array.from({ length: 50 }, () =>
+    changesOf(aWorkout(Array(9).fill({})))
+  ).flat();
+  const query = vi.spyOn(Client.prototype, 'query');
+
+  onTestFinished(() => query.mockRestore());
+
+  const results = await lifter.push(...changes);
+
+  expect(results.filter(({ status }) => status === 'applied')).toHaveLength(
+    500
+  );
+  expect(query).toHaveBeenCalled();
+  expect(query.mock.calls.length).toBeLessThan(15);
 });

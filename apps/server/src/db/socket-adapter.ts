@@ -1,6 +1,5 @@
 import { openDatabase } from '@server/db/client';
 import { socketAttachments } from '@server/db/schema/socket-attachments';
-import { reclaimLostConnections } from '@server/lib/pool';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { getTableName } from 'drizzle-orm';
 import { once } from 'node:events';
@@ -17,10 +16,6 @@ export async function openSocketAdapter(
   logger: Logger
 ): Promise<SocketAdapter> {
   const pool = openDatabase(address, logger).$client;
-
-  // The adapter never gives back a listening connection that was cut.
-  reclaimLostConnections(pool);
-
   const adapter = createAdapter(pool, {
     tableName: getTableName(socketAttachments),
     errorHandler: err => logger.warn({ err }, 'socket event not passed on')

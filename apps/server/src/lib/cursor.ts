@@ -27,7 +27,7 @@ export function readCursor<Position>(
       JSON.parse(Buffer.from(cursor, 'base64url').toString())
     );
   } catch {
-    throw new Refusal('malformed', 'cursor');
+    throw new Refusal('bad_cursor', 'cursor');
   }
 }
 

@@ -1,7 +1,7 @@
 import type { Version } from '@ironcue/domain/sync/resources';
 import type { Executor } from '@server/db/prepared';
 
-export interface StoredVersion<Data> extends Version<Data> {
+interface StoredVersion<Data> extends Version<Data> {
   /** What a deleted record belonged to. */
   parentId?: string | null;
 }
@@ -20,7 +20,7 @@ export interface Batch<Data> {
 }
 
 /** Throws a refusal to reject one write, which would turn `before` into `after`. */
-export type Guard<Data> = (
+type Guard<Data> = (
   write: Write<Data>,
   before: StoredVersion<Data> | undefined,
   after: Version<Data>

@@ -33,7 +33,7 @@ interface Rejection {
 export type Outcome =
   Rejection | { status: 'applied' | 'superseded'; winner: Version<object> };
 
-export interface Written {
+interface Written {
   /** In the order of the writes. */
   outcomes: Outcome[];
   changed: boolean;

@@ -26,7 +26,7 @@ export const setHooks: WriteHooks<SetData> = {
 
       // Devices keep a set inside its session, where a moved one would show twice.
       if (data && data.sessionId !== sessionId) {
-        throw new Refusal('invalid', 'sessionId');
+        throw new Refusal('set_moved', 'sessionId');
       }
 
       const growth =
