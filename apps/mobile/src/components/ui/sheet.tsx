@@ -6,13 +6,15 @@ import {
   type OpenSheet
 } from '@/components/ui/sheet.store';
 import { Text } from '@/components/ui/text';
+import { askToDiscard } from '@/components/ui/use-leave-guard';
+import { SheetGuardContext } from '@/components/ui/use-sheet-guard';
 import { useDismissKey } from '@/lib/use-dismiss-key';
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
@@ -48,8 +50,15 @@ export function Sheet({
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
   const tall = variant === 'tall';
+  const [unsaved, setUnsaved] = useState(false);
 
-  useDismissKey(onTop ? dismiss : undefined);
+  async function leave(): Promise<void> {
+    if (!unsaved || (await askToDiscard())) {
+      dismiss();
+    }
+  }
+
+  useDismissKey(onTop ? leave : undefined);
 
   useEffect(() => {
     if (!closing) {
@@ -69,7 +78,7 @@ export function Sheet({
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={dismiss}
+      onAccessibilityEscape={leave}
       className={tall ? 'flex-1' : ''}
       style={{ paddingBottom: bottom }}
     >
@@ -88,11 +97,13 @@ export function Sheet({
           icon={X}
           tone="quiet"
           label={t('common.close')}
-          onPress={dismiss}
+          onPress={leave}
         />
       </View>
       <View className={tall ? 'flex-1' : 'gap-4 px-4 pb-4'}>
-        <InSheetContext value>{content}</InSheetContext>
+        <InSheetContext value>
+          <SheetGuardContext value={setUnsaved}>{content}</SheetGuardContext>
+        </InSheetContext>
       </View>
     </View>
   );

@@ -4,6 +4,13 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 
+export function askToDiscard(): Promise<boolean> {
+  return askToConfirm({
+    ...t('common.leave', { returnObjects: true }),
+    danger: true
+  });
+}
+
 /** Asks before the screen is left with unsaved changes. Call the result to leave freely, as after a save. */
 export function useLeaveGuard(
   unsaved: boolean,
@@ -19,13 +26,7 @@ export function useLeaveGuard(
   }, [unsaved]);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    if (
-      allowed.current ||
-      (await askToConfirm({
-        ...t('common.leave', { returnObjects: true }),
-        danger: true
-      }))
-    ) {
+    if (allowed.current || (await askToDiscard())) {
       if (onDiscard && !allowed.current) {
         await attempt(onDiscard);
       }
