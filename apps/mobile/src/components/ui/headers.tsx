@@ -13,17 +13,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** Children are the actions on the right. */
 interface Props extends PropsWithChildren {
   title: string;
+  titleLines?: number;
   subtitle?: ReactNode;
 }
 
 function Titles({
   title,
+  titleLines = 1,
   subtitle,
   variant
 }: Props & { variant: 'title' | 'subheading' }): ReactNode {
   return (
     <View className="flex-1">
-      <Text role="heading" variant={variant} numberOfLines={1}>
+      <Text role="heading" variant={variant} numberOfLines={titleLines}>
         {title}
       </Text>
       {subtitle ? (
