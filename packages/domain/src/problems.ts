@@ -40,6 +40,10 @@ export const PROBLEMS = {
   waist_range: `Waist must be ${span(LIMITS.waistCm)} cm.`,
   body_stat_empty: 'Enter at least one measurement.',
   set_moved: 'A set cannot move to another workout.',
+  muscle_required: 'Choose the muscle that it works most.',
+  exercise_name_taken: 'An exercise with this name already exists.',
+  exercise_name_archived:
+    'You archived an exercise with this name. You’ll find it under Custom.',
   built_in_exercise: 'Built-in exercises cannot be changed.',
   clock_ahead: 'This change is dated in the future. Check the device’s clock.',
 
