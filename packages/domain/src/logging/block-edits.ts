@@ -1,9 +1,5 @@
 import { LIMITS } from '@ironcue/domain/limits';
-import {
-  editSet,
-  withoutSets,
-  withSets
-} from '@ironcue/domain/logging/set-edits';
+import { withoutSets, withSets } from '@ironcue/domain/logging/set-edits';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Block } from '@ironcue/domain/records/session';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
@@ -58,7 +54,7 @@ function positionOf(workout: Workout, blockId: string): number {
   return shownBlocks(workout).findIndex(block => block.id === id);
 }
 
-function replaceBlock(
+export function replaceBlock(
   workout: Workout,
   blockId: string,
   replace: (block: Block) => Block[]
@@ -135,43 +131,4 @@ export function restoreBlock(
   blocks.splice(positionOf(before, blockId), 0, block);
 
   return withSets(withBlocks(workout, blocks), sets);
-}
-
-/** Replaces what is still to do. Done sets stay, under the exercise that they were done as. */
-export function swapBlock(
-  workout: Workout,
-  blockId: string,
-  { blocks, sets }: NewBlocks
-): Workout {
-  const rows = existingBlock(workout, blockId).sets;
-  const swapped = replaceBlock(workout, blockId, block =>
-    rows.some(set => set.completed) ? [block, ...blocks] : blocks
-  );
-
-  return withSets(
-    withoutSets(
-      swapped,
-      rows.filter(set => !set.completed)
-    ),
-    sets
-  );
-}
-
-/** For sets logged under the wrong exercise: all of them move to `block`. */
-export function relabelBlock(
-  workout: Workout,
-  blockId: string,
-  block: Block,
-  now: string
-): Workout {
-  return existingBlock(workout, blockId).sets.reduce(
-    (edited, { id }) =>
-      editSet(
-        edited,
-        id,
-        { blockId: block.id, exerciseId: block.exerciseId },
-        now
-      ),
-    replaceBlock(workout, blockId, () => [block])
-  );
 }

@@ -3,7 +3,8 @@ import {
   blockOfSet,
   editSet,
   findSet,
-  patchSet
+  patchSet,
+  patchUnticked
 } from '@ironcue/domain/logging/set-edits';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import type { Workout } from '@ironcue/domain/training/workout';
@@ -51,12 +52,7 @@ function lead(
   { measure, followerIds }: Entry,
   value: number | null
 ): Workout {
-  return followerIds
-    .filter(id => !findSet(workout, id)?.completed)
-    .reduce(
-      (edited, id) => patchSet(edited, id, { [measure]: value }),
-      workout
-    );
+  return patchUnticked(workout, followerIds, { [measure]: value });
 }
 
 export function enterValue(

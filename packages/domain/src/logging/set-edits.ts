@@ -82,6 +82,16 @@ export function patchSet(
   };
 }
 
+export function patchUnticked(
+  workout: Workout,
+  setIds: string[],
+  patch: Partial<SetEntry>
+): Workout {
+  return setIds
+    .filter(id => !findSet(workout, id)?.completed)
+    .reduce((edited, id) => patchSet(edited, id, patch), workout);
+}
+
 /** A change by the user: a done set records when it was edited. */
 export function editSet(
   workout: Workout,

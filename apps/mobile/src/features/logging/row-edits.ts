@@ -1,4 +1,6 @@
+import { toast } from '@/components/ui/toast';
 import type { Editor } from '@/features/logging/editor-context';
+import { haptic } from '@/lib/haptics';
 import { existingBlock } from '@ironcue/domain/logging/block-edits';
 import {
   extraRow,
@@ -8,11 +10,14 @@ import {
 import {
   blockOfSet,
   findSet,
-  insertRow
+  insertRow,
+  withoutSets,
+  withSets
 } from '@ironcue/domain/logging/set-edits';
 import type { Tracking } from '@ironcue/domain/records/exercise';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
 
 function fresh(
   { mode }: Editor,
@@ -74,4 +79,27 @@ export async function copyRow(editor: Editor, setId: string): Promise<void> {
         )
       : workout;
   });
+}
+
+export function offerUndo(message: string, undo: () => Promise<unknown>): void {
+  haptic('warning');
+  toast(message, { action: { label: t('common.undo'), run: undo } });
+}
+
+export async function deleteRow(
+  editor: Editor,
+  setId: string,
+  name: string
+): Promise<void> {
+  let deleted: SetEntry[] = [];
+
+  await editor.change(workout => {
+    deleted = workout.sets.filter(({ id }) => id === setId);
+
+    return withoutSets(workout, deleted);
+  });
+
+  offerUndo(t('logging.set.deleted', { row: name }), () =>
+    editor.change(workout => withSets(workout, deleted))
+  );
 }

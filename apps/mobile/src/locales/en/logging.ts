@@ -2,6 +2,7 @@ export const logging = {
   addSet: 'Add set',
   last: 'last: {{set}}',
   newBest: 'New best',
+  best: 'Best',
   rpe: 'RPE {{rpe}}',
   rest: 'Rest {{rest}}',
   noRest: 'No rest timer',
@@ -37,9 +38,13 @@ export const logging = {
   },
   notATime: 'Enter a time, such as 1:30.',
   kinds: {
-    warmup: { letter: 'W', mark: 'Mark as warm-up' },
-    drop: { letter: 'D', mark: 'Mark as drop set' },
-    failure: { letter: 'F', mark: 'Mark as taken to failure' },
+    warmup: { letter: 'W', name: 'Warm-up', mark: 'Mark as warm-up' },
+    drop: { letter: 'D', name: 'Drop set', mark: 'Mark as drop set' },
+    failure: {
+      letter: 'F',
+      name: 'Taken to failure',
+      mark: 'Mark as taken to failure'
+    },
     normal: { mark: 'Mark as normal set' }
   },
   set: {
@@ -81,8 +86,7 @@ export const logging = {
     title_other: 'You have done {{count}} sets of {{from}}',
     message: 'What you did can stay as {{from}}, with {{to}} after it.',
     keep: 'Keep as {{from}}',
-    relabel: 'Change to {{to}}',
-    swapped: '{{from}} swapped for {{to}}'
+    relabel: 'Change to {{to}}'
   },
   progression: {
     more: 'You hit every rep last time. Try {{weight}}.',
@@ -94,7 +98,6 @@ export const logging = {
   stopwatch: {
     start: 'Start stopwatch',
     stop: 'Stop and log',
-    cancel: 'Cancel stopwatch',
-    label: 'Stopwatch'
+    cancel: 'Cancel stopwatch'
   }
 } as const;

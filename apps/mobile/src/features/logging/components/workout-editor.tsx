@@ -7,10 +7,11 @@ import {
   type EditorMode,
   type EditWorkout
 } from '@/features/logging/editor-context';
+import { useOutline } from '@/features/logging/hooks/use-outline';
 import { useStableEditor } from '@/features/logging/hooks/use-stable-editor';
-import { nextSet } from '@ironcue/domain/logging/next-set';
-import { blocksOf, type Workout } from '@ironcue/domain/training/workout';
+import type { Workout } from '@ironcue/domain/training/workout';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 export type { EditWorkout };
 
@@ -36,22 +37,25 @@ export function WorkoutEditor({
 }: Props): ReactNode {
   const editor = useStableEditor(mode, edit, onSetDone);
   const { exerciseOf } = useExerciseIndex();
-  const blocks = blocksOf(workout);
+  const outline = useOutline(workout);
   const before = cutoffOf(workout.session, mode);
-  const nextSetId = mode === 'live' ? nextSet(workout)?.id : undefined;
+
+  if (outline.length === 0) {
+    return null;
+  }
 
   return (
     <EditorContext value={editor}>
-      {blocks.map((block, index) => (
-        <BlockCard
-          key={block.id}
-          block={block}
-          exercise={exerciseOf(block.exerciseId)}
-          above={blocks.slice(0, index)}
-          before={before}
-          nextSetId={nextSetId}
-        />
-      ))}
+      <View className="gap-3">
+        {outline.map(placed => (
+          <BlockCard
+            key={placed.block.id}
+            placed={placed}
+            exercise={exerciseOf(placed.block.exerciseId)}
+            before={before}
+          />
+        ))}
+      </View>
     </EditorContext>
   );
 }

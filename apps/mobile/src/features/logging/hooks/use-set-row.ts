@@ -1,5 +1,6 @@
 import { attempt } from '@/components/ui/toast';
 import { useEditor } from '@/features/logging/editor-context';
+import type { Stopwatches } from '@/features/logging/hooks/use-stopwatches';
 import { fieldText } from '@/features/logging/measure-format.utils';
 import {
   createRowControl,
@@ -23,16 +24,14 @@ export interface FieldHandlers {
 interface SetRow {
   fields: { measure: Measure; text: string; error: string | undefined }[];
   handlers: FieldHandlers;
+  /** Ticks or unticks. A running stopwatch is stopped and its time entered first. */
   toggle(): void;
-  /** Enters a time and ticks the row. False if the time was not stored. */
-  logTime(seconds: number): Promise<boolean>;
 }
 
-export function useSetRow({
-  set,
-  exercise,
-  bests
-}: Omit<RowFacts, 'units'>): SetRow {
+export function useSetRow(
+  { set, exercise, bests }: Omit<RowFacts, 'units'>,
+  stopwatches: Stopwatches | undefined
+): SetRow {
   const editor = useEditor();
   const { units } = editor;
   const [control] = useState(() => createRowControl(set, editor));
@@ -48,6 +47,26 @@ export function useSetRow({
       }),
     [control, set, exercise, bests, units]
   );
+
+  async function toggle(): Promise<void> {
+    if (set.completed) {
+      await editor.change(workout => untickSet(workout, set.id));
+
+      return;
+    }
+
+    const seconds = stopwatches?.read(set.id, new Date(editor.now()));
+
+    if (seconds !== undefined) {
+      control.type(row, 'seconds', formatClock(Math.max(seconds, 1)));
+
+      if (await control.leave(row, 'seconds')) {
+        await stopwatches?.clear(set.id);
+      }
+    }
+
+    await control.tick(row);
+  }
 
   return {
     fields: measuresOf(exercise).map(measure => {
@@ -68,20 +87,6 @@ export function useSetRow({
       type: (measure, text) => control.type(row, measure, text),
       leave: measure => void attempt(() => control.leave(row, measure))
     },
-    toggle: () =>
-      void attempt(() =>
-        set.completed
-          ? editor.change(workout => untickSet(workout, set.id))
-          : control.tick(row)
-      ),
-    logTime: async seconds => {
-      control.type(row, 'seconds', formatClock(seconds));
-
-      const stored = await control.leave(row, 'seconds');
-
-      await control.tick(row);
-
-      return stored;
-    }
+    toggle: () => void attempt(toggle)
   };
 }
