@@ -1,3 +1,4 @@
+import { usePlotPrefetch } from '@/components/chart/use-plot';
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { HistoryScreen } from '@/features/history/screens/history-screen';
 import { LibraryScreen } from '@/features/library/screens/library-screen';
@@ -18,6 +19,7 @@ const RAIL_FROM_WIDTH = 900;
 export function HomeTabs(): ReactNode {
   const rail = useWindowDimensions().width >= RAIL_FROM_WIDTH;
 
+  usePlotPrefetch();
   useRestAlarm();
 
   return (
@@ -28,10 +30,10 @@ export function HomeTabs(): ReactNode {
         tabBarPosition: rail ? 'left' : 'bottom'
       }}
       tabBar={props => <TabBar {...props} rail={rail} />}
-      screenLayout={({ children, navigation }) => (
+      screenLayout={({ children }) => (
         <>
           <CrashGuard>{children}</CrashGuard>
-          {navigation.isFocused() && <WorkoutBar />}
+          <WorkoutBar />
         </>
       )}
     >

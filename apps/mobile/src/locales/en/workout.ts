@@ -58,7 +58,7 @@ export const workout = {
   autoClosed: {
     title: '“{{name}}” was closed for you',
     message:
-      'You started a later workout on another device. Every set is kept.',
+      'Two devices each started a workout, and this was the earlier one. Every set is kept.',
     open: 'Open',
     confirm: 'Mark as finished'
   }

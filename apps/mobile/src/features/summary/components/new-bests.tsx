@@ -49,7 +49,7 @@ function BeatenRecords({ exercise, records }: ExerciseRecords): ReactNode {
                 {formatChange(kind, change)}
               </Text>
             )}
-            <Text weight="semibold" tabular>
+            <Text weight="semibold" tabular className="min-w-16 text-right">
               {formatBest({ kind, value }, exercise.tracking, units)}
             </Text>
           </View>

@@ -10,7 +10,6 @@ import { WorkoutResults } from '@/features/summary/components/workout-results';
 import { TemplateOffer } from '@/features/templates/components/template-offer';
 import { useWorkout } from '@/features/workout/hooks/use-workout';
 import { formatDate } from '@/lib/date-format.utils';
-import { joinDetails } from '@/lib/number-format.utils';
 import type { ScreenProps } from '@/lib/routes';
 import { workoutName } from '@/lib/workout-name.utils';
 import type { Workout } from '@ironcue/domain/training/workout';
@@ -33,11 +32,11 @@ function Recap({ workout }: { workout: Workout }): ReactNode {
         <Text role="heading" variant="title" className="text-center">
           {t('summary.title')}
         </Text>
-        <Text tone="quiet" className="max-w-full text-center">
-          {joinDetails(
-            workoutName(session),
-            formatDate(session.localDate, 'weekdayDayMonth')
-          )}
+        <Text weight="semibold" className="max-w-full text-center">
+          {workoutName(session)}
+        </Text>
+        <Text variant="small" tone="quiet">
+          {formatDate(session.localDate, 'weekdayDayMonth')}
         </Text>
       </View>
       <WorkoutResults workout={workout} />

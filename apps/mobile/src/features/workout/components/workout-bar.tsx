@@ -8,14 +8,13 @@ import { useWorkoutInProgress } from '@/features/workout/hooks/use-workout';
 import { classes } from '@/lib/classes.utils';
 import { workoutName } from '@/lib/workout-name.utils';
 import { tickedSets } from '@ironcue/domain/lifecycle/finish';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-/** The minimised workout, above the tabs. */
-export function WorkoutBar(): ReactNode {
+function MinimisedWorkout(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const workout = useWorkoutInProgress();
@@ -47,4 +46,9 @@ export function WorkoutBar(): ReactNode {
       </Touchable>
     </View>
   );
+}
+
+/** Every tab has one; only the one in view reads the workout and ticks. */
+export function WorkoutBar(): ReactNode {
+  return useIsFocused() && <MinimisedWorkout />;
 }
