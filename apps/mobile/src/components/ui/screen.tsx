@@ -1,7 +1,8 @@
+import { FormScrollView } from '@/components/styled/form-scroll-view';
 import { classes } from '@/lib/classes.utils';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Keeps content to a readable width on wide screens. */
@@ -14,7 +15,6 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the content is a list that scrolls, and pads, itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   className?: string;
 }
 
@@ -22,7 +22,6 @@ export function Screen({
   header,
   footer,
   scroll = true,
-  scrollRef,
   className,
   children
 }: Props): ReactNode {
@@ -42,8 +41,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {header}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
+          <FormScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,
@@ -53,7 +51,7 @@ export function Screen({
             <View className={classes(PAGE_WIDTH, 'grow gap-3 p-4', className)}>
               {children}
             </View>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View
             className={classes(PAGE_WIDTH, 'flex-1', className)}
