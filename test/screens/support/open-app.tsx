@@ -1,0 +1,66 @@
+import { App } from '@/app';
+import { saveSignIn } from '@/features/auth/saved-sign-in.repository';
+import { createFakeAlarms } from '@test/fakes/alarms';
+import { createFakeBackend } from '@test/fakes/backend';
+import { createFakeClock } from '@test/fakes/clock';
+import { createFakeNetwork } from '@test/fakes/network';
+import { createFakeRealtime } from '@test/fakes/realtime';
+import { createFakeStorage } from '@test/fakes/storage';
+import { createFakeTokens } from '@test/fakes/tokens';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen
+} from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+/** The whole app on a phone's preset, with stand-ins for everything outside it. */
+export async function openApp({ signedIn = true, ...account } = {}) {
+  const network = createFakeNetwork();
+  const backend = createFakeBackend({ network, ...account });
+  const services = {
+    alarms: createFakeAlarms(),
+    api: backend.api,
+    clock: createFakeClock(),
+    network,
+    realtime: createFakeRealtime(),
+    storage: createFakeStorage(),
+    tokens: createFakeTokens()
+  };
+
+  if (signedIn) {
+    await saveSignIn(services, backend.signedIn());
+  }
+
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+
+  return {
+    ...services,
+    backend,
+    /** As if the app had been killed and opened again. */
+    async relaunch() {
+      services.storage.restart();
+      screen.unmount();
+      render(<App services={services} />);
+      await screen.findAllByRole('heading');
+    }
+  };
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+
+  await act(async () => fireEvent.press(control));
+}
+
+export async function type(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+
+  await act(async () => fireEvent(field, 'focus', { nativeEvent: {} }));
+  await act(async () => fireEvent.changeText(field, text));
+  await act(async () => fireEvent(field, 'blur', { nativeEvent: {} }));
+}
