@@ -46,11 +46,12 @@ export const library = {
   },
   unknown: 'Unknown exercise',
   own: 'Custom',
-  archived: 'Archived',
   bests: {
     maxWeight: 'Heaviest weight',
     est1RM: 'Estimated 1RM',
     maxReps: 'Most reps',
+    longestSeconds: 'Longest time',
+    longestMetres: 'Longest distance',
     leastHelp: 'Least help',
     mostAdded: 'Most added weight',
     added: '+{{load}}',
@@ -71,7 +72,7 @@ export const library = {
     others: 'Other exercises',
     create: 'Create “{{name}}”',
     clearFilters: 'Clear filters',
-    showAll: 'Show all exercises',
+    createOwn: 'Create an exercise',
     noMatch: 'No exercise matches that name.',
     noneFiltered: 'No exercise matches these filters.',
     noneRecent:
@@ -92,6 +93,7 @@ export const library = {
   },
   detail: {
     title: 'Exercise',
+    own: 'Custom exercise',
     missing:
       'This exercise isn’t on this device. If you made it on another, it shows once both have synced.',
     openLibrary: 'Open the library',
@@ -99,13 +101,12 @@ export const library = {
     instructions: 'How to do it',
     addInstructions: 'Add instructions',
     bests: 'Personal bests',
-    longestTime: 'Longest time',
-    longestDistance: 'Longest distance',
     sessions: 'Recent sessions',
     neverDone:
       'Finish a workout with this exercise to see your bests and sessions here.',
-    archivedNote:
-      'It’s left out of search. Your workouts and templates keep it.'
+    archived:
+      'Archived. It’s left out of search, but your workouts and templates keep it.',
+    restore: 'Restore'
   },
   form: {
     new: 'New exercise',
@@ -125,14 +126,20 @@ export const library = {
   retrack: {
     title: 'Change what you log?',
     message:
-      'You have sets of this exercise logged as “{{from}}”. They will be read as “{{to}}”, which can hide their numbers and change your bests and volume. Nothing is erased, and changing back restores them.',
+      'Sets already logged as “{{from}}” will be read as “{{to}}”. That can hide their numbers and change your bests and volume. Nothing is erased, and changing back undoes it.',
     confirm: 'Change'
   },
   archive: {
-    action: 'Archive',
-    detail: 'Workouts and templates keep it',
-    done: '{{name}} archived',
-    restore: 'Restore',
-    restored: '{{name}} restored'
+    title: 'Archive {{name}}?',
+    message:
+      'It’s in your workouts or templates, so it’s archived instead of deleted. They keep it, and you can restore it under Custom.',
+    confirm: 'Archive',
+    done: 'Exercise archived'
+  },
+  delete: {
+    title: 'Delete {{name}}?',
+    message: 'It leaves your library. No workout or template here uses it.',
+    confirm: 'Delete',
+    done: 'Exercise deleted'
   }
 } as const;

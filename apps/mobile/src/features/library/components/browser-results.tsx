@@ -80,6 +80,7 @@ export function BrowserResults({
   return (
     <FlashList
       ref={list}
+      testID="exercise-list"
       data={groups.flatMap(rowsOf)}
       keyExtractor={row => ('id' in row ? row.id : `#${row.name}`)}
       getItemType={row => ('id' in row ? 'exercise' : 'heading')}

@@ -1,11 +1,12 @@
 import { IconButton } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { NothingHere } from '@/components/ui/states';
+import { BodyMap } from '@/features/library/body/body-map';
 import {
   BrowserResults,
   type ResultsProps
 } from '@/features/library/components/browser-results';
 import { FilterChips } from '@/features/library/components/filter-chips';
+import { NothingFound } from '@/features/library/components/nothing-found';
 import type { Browsing } from '@/features/library/hooks/use-browsing';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
@@ -15,45 +16,69 @@ import { View } from 'react-native';
 
 interface Props extends ResultsProps {
   browsing: Browsing;
+  /** Beside the search field. */
+  actions?: ReactNode;
 }
 
+/** The Library tab's and the picker's search, filters, body map and list. */
 export function ExerciseBrowser({
-  browsing: { filters, filter },
-  ...results
+  browsing,
+  actions,
+  among,
+  selected,
+  onPress
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const settled = useDeferredValue(filters);
+  const { filters, filter } = browsing;
+  // A typed letter shows at once; the list follows.
+  const listed = useDeferredValue(browsing);
 
   return (
     <View className="flex-1 gap-2">
-      <Field
-        hideLabel
-        className="px-4"
-        icon={Search}
-        label={t('library.browse.search')}
-        placeholder={t('library.browse.searchHint')}
-        value={filters.query}
-        onChangeText={query => filter({ query })}
-        trailing={
-          filters.query ? (
-            <IconButton
-              compact
-              icon={X}
-              tone="quiet"
-              label={t('library.browse.clearSearch')}
-              onPress={() => filter({ query: '' })}
+      <View className="flex-row gap-2 px-4">
+        <Field
+          hideLabel
+          className="flex-1"
+          icon={Search}
+          label={t('library.browse.search')}
+          placeholder={t(
+            `library.browse.${actions ? 'searchHintShort' : 'searchHint'}`
+          )}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="search"
+          value={filters.query}
+          onChangeText={query => filter({ query })}
+          trailing={
+            filters.query ? (
+              <IconButton
+                compact
+                icon={X}
+                tone="quiet"
+                label={t('library.browse.clearSearch')}
+                onPress={() => filter({ query: '' })}
+              />
+            ) : null
+          }
+        />
+        {actions}
+      </View>
+      <FilterChips filters={filters} filter={filter} />
+      <BrowserResults
+        filters={listed.filters}
+        among={among}
+        selected={selected}
+        onPress={onPress}
+        header={
+          listed.mapOpen ? (
+            <BodyMap
+              value={listed.filters.muscle}
+              onChange={muscle => listed.filter({ muscle })}
             />
           ) : null
         }
-      />
-      <FilterChips filters={filters} filter={filter} />
-      <BrowserResults
-        {...results}
-        filters={settled}
-        header={null}
-        empty={
-          <NothingHere icon={Search} message={t('library.browse.noMatch')} />
-        }
+        empty={<NothingFound {...listed} canCreate={!among} />}
       />
     </View>
   );

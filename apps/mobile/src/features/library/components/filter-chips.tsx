@@ -1,7 +1,10 @@
 import { Chip } from '@/components/ui/chip';
-import { chooseOne } from '@/components/ui/menu';
+import {
+  chooseEquipment,
+  chooseMuscle
+} from '@/features/library/components/choose-traits';
 import type { Browsing } from '@/features/library/hooks/use-browsing';
-import { EQUIPMENT, MUSCLES } from '@ironcue/domain/records/exercise';
+import { equipmentName, muscleName } from '@/features/library/traits.utils';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -10,7 +13,7 @@ import { ScrollView, View } from 'react-native';
 
 interface MenuChipProps<Value> {
   label: string;
-  options: readonly Value[];
+  choose: (title: string) => Promise<Value | undefined>;
   labelOf: (option: Value) => string;
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
@@ -18,7 +21,7 @@ interface MenuChipProps<Value> {
 
 function MenuChip<Value extends string>({
   label,
-  options,
+  choose,
   labelOf,
   value,
   onChange
@@ -37,14 +40,7 @@ function MenuChip<Value extends string>({
     <Chip
       icon={ChevronDown}
       label={label}
-      onPress={async () =>
-        onChange(
-          await chooseOne(
-            label,
-            options.map(option => ({ label: labelOf(option), value: option }))
-          )
-        )
-      }
+      onPress={async () => onChange(await choose(label))}
     />
   );
 }
@@ -65,15 +61,15 @@ export function FilterChips({
         <View className="flex-row gap-2 px-4">
           <MenuChip
             label={t('library.browse.muscle')}
-            options={MUSCLES}
-            labelOf={muscle => t(`library.muscles.${muscle}`)}
+            choose={chooseMuscle}
+            labelOf={muscleName}
             value={filters.muscle}
             onChange={muscle => filter({ muscle })}
           />
           <MenuChip
             label={t('library.browse.equipment')}
-            options={EQUIPMENT}
-            labelOf={equipment => t(`library.equipment.${equipment}`)}
+            choose={chooseEquipment}
+            labelOf={equipmentName}
             value={filters.equipment}
             onChange={equipment => filter({ equipment })}
           />

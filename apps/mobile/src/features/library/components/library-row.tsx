@@ -1,6 +1,7 @@
 import { Icon } from '@/components/ui/icon';
 import { Hairline, ListRow } from '@/components/ui/list-row';
 import { headlineBest } from '@/features/library/best-format.utils';
+import { equipmentName, muscleName } from '@/features/library/traits.utils';
 import { classes } from '@/lib/classes.utils';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useUnits } from '@/providers/account-context';
@@ -40,8 +41,8 @@ export function LibraryRow({
 }: Props): ReactNode {
   const units = useUnits();
   const detail = joinDetails(
-    t(`library.muscles.${exercise.primaryMuscle}`),
-    t(`library.equipment.${exercise.equipment}`),
+    muscleName(exercise.primaryMuscle),
+    equipmentName(exercise.equipment),
     exercise.ownerId !== null && t('library.own'),
     bests && headlineBest(bests, exercise.tracking, units)
   );
@@ -50,6 +51,7 @@ export function LibraryRow({
     <View className="px-4">
       <ListRow
         role={checked === undefined ? 'button' : 'checkbox'}
+        testID="exercise-row"
         aria-label={exercise.name}
         aria-checked={checked}
         accessibilityHint={detail}

@@ -1,17 +1,25 @@
 import { Button } from '@/components/ui/button';
 import { openSheet } from '@/components/ui/sheet.store';
+import { BrowserActions } from '@/features/library/components/browser-actions';
 import { ExerciseBrowser } from '@/features/library/components/exercise-browser';
 import type { ResultsProps } from '@/features/library/components/browser-results';
 import { useBrowsing } from '@/features/library/hooks/use-browsing';
+import { toggled } from '@/features/library/selection.utils';
 import { haptic } from '@/lib/haptics';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 function SheetBrowser(props: ResultsProps): ReactNode {
-  const browsing = useBrowsing();
+  const browsing = useBrowsing(props.onPress);
 
-  return <ExerciseBrowser {...props} browsing={browsing} />;
+  return (
+    <ExerciseBrowser
+      {...props}
+      browsing={browsing}
+      actions={<BrowserActions browsing={browsing} canCreate={!props.among} />}
+    />
+  );
 }
 
 function SeveralPicker({
@@ -24,9 +32,7 @@ function SeveralPicker({
 
   function toggle(id: string): void {
     haptic('selection');
-    setSelected(ids =>
-      ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]
-    );
+    setSelected(ids => toggled(ids, id));
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { Filters } from '@/features/library/browse.utils';
+import { openExerciseForm } from '@/features/library/components/exercise-form-sheet';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -6,33 +7,47 @@ export interface Browsing {
   filters: Filters;
   mapOpen: boolean;
   filter: (change: Partial<Filters>) => void;
-  /** Drops every filter, and searches for `query` alone. */
-  restart: (query: string) => void;
+  clearChips: () => void;
   toggleMap: () => void;
+  /** Opens the form with whatever was being looked for. */
+  create: () => Promise<void>;
 }
 
-export function useBrowsing(): Browsing {
+export function useBrowsing(onCreated?: (id: string) => void): Browsing {
   const [filters, setFilters] = useState<Filters>({ query: '' });
   const [mapOpen, setMapOpen] = useState(false);
 
-  return {
-    filters,
-    mapOpen,
-    filter: change => {
-      setFilters(current => ({ ...current, ...change }));
+  function filter(change: Partial<Filters>): void {
+    setFilters(current => ({ ...current, ...change }));
 
-      // Between the map and the keyboard there is no room for results.
-      if (change.query) {
-        setMapOpen(false);
-      }
-    },
-    restart: query => {
-      setFilters({ query });
+    // Between the map and the keyboard there is no room for results.
+    if (change.query) {
       setMapOpen(false);
-    },
-    toggleMap: () => {
-      Keyboard.dismiss();
-      setMapOpen(open => !open);
     }
-  };
+  }
+
+  function clearChips(): void {
+    setFilters(({ query }) => ({ query }));
+  }
+
+  function toggleMap(): void {
+    Keyboard.dismiss();
+    setMapOpen(open => !open);
+  }
+
+  async function create(): Promise<void> {
+    const created = await openExerciseForm({
+      name: filters.query.trim(),
+      primaryMuscle: filters.muscle,
+      equipment: filters.equipment
+    });
+
+    if (created) {
+      clearChips();
+      filter({ query: created.name });
+      onCreated?.(created.id);
+    }
+  }
+
+  return { filters, mapOpen, filter, clearChips, toggleMap, create };
 }

@@ -3,23 +3,27 @@ import {
   type ExerciseGroup,
   type Filters
 } from '@/features/library/browse.utils';
-import {
-  useExerciseIndex,
-  useOwnExercises
-} from '@/features/library/hooks/use-exercise-index';
+import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { useStandings } from '@/features/library/hooks/use-standings';
+import { archiveQuery } from '@/features/library/library.repository';
+import { useStoreQuery } from '@/providers/store-query';
 
 /** `among` offers just those ids, archived or not. Undefined until history is read. */
 export function useExerciseGroups(
   filters: Filters,
   among?: string[]
 ): ExerciseGroup[] | undefined {
-  const { all } = useExerciseIndex();
-  const own = useOwnExercises();
+  const { all, get } = useExerciseIndex();
+  // The index hears of a restored exercise before the query does.
+  const archived = useStoreQuery(archiveQuery)?.filter(
+    ({ id }) => get(id)?.archived
+  );
   const standings = useStandings();
-  const archived = own
-    .filter(exercise => exercise.archived)
-    .sort((a, b) => a.name.localeCompare(b.name));
+
+  if (!standings || !archived) {
+    return undefined;
+  }
+
   const sources = among
     ? {
         offered: [...all, ...archived].filter(({ id }) => among.includes(id)),
@@ -27,5 +31,5 @@ export function useExerciseGroups(
       }
     : { offered: all, archived };
 
-  return standings && browse({ ...sources, standings }, filters);
+  return browse({ ...sources, standings }, filters);
 }

@@ -1,10 +1,8 @@
 import {
   currentExercises,
-  ownExercises,
   watchExercises
 } from '@/features/library/library.repository';
 import { useStore } from '@/providers/account-context';
-import type { LocalStore } from '@/db/store.types';
 import type { ExerciseIndex } from '@ironcue/domain/catalogue/exercise-index';
 import {
   exerciseSchema,
@@ -13,21 +11,9 @@ import {
 import { t } from 'i18next';
 import { useSyncExternalStore } from 'react';
 
-interface Exercises extends Pick<ExerciseIndex, 'get' | 'trackingOf'> {
-  readonly all: Exercise[];
+interface Exercises extends ExerciseIndex {
   /** For an id that has not arrived, a stand-in whose muscle means nothing. */
   exerciseOf: (id: string) => Exercise;
-}
-
-function useExercisesAs<Reading>(
-  read: (store: LocalStore) => Reading
-): Reading {
-  const store = useStore();
-
-  return useSyncExternalStore(
-    listener => watchExercises(store, listener),
-    () => read(store)
-  );
 }
 
 function standIn(id: string): Exercise {
@@ -53,10 +39,11 @@ function withStandIns(index: ExerciseIndex): Exercises {
 
 /** The built-in exercises and the user's own, kept current. */
 export function useExerciseIndex(): Exercises {
-  return withStandIns(useExercisesAs(currentExercises));
-}
+  const store = useStore();
+  const index = useSyncExternalStore(
+    listener => watchExercises(store, listener),
+    () => currentExercises(store)
+  );
 
-/** Archived ones too. */
-export function useOwnExercises(): Exercise[] {
-  return useExercisesAs(ownExercises);
+  return withStandIns(index);
 }

@@ -1,0 +1,3 @@
+export function pressedBy(onPress: () => void): object {
+  return { onPress };
+}
