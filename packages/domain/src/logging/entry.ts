@@ -67,8 +67,11 @@ export function enterValue(
     { [entry.measure]: value },
     now
   );
+  // A failed attempt is no plan for the sets after it.
+  const planned =
+    value || entry.measure === 'weight' ? value : entry.earlier[entry.measure];
 
-  return edited === workout ? workout : lead(edited, entry, value);
+  return edited === workout ? workout : lead(edited, entry, planned);
 }
 
 /** Puts back what stood before the first key. */

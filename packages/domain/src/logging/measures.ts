@@ -37,3 +37,11 @@ export function effortOf(set: Effort | undefined): Effort {
 
   return { weight, reps, seconds, metres };
 }
+
+/** Blanks what the exercise has no field for, so that a tick logs nothing unseen. */
+export function shownEffort(effort: Effort, exercise: Tracked): Effort {
+  return measuresOf(exercise).reduce(
+    (shown, measure) => ({ ...shown, [measure]: effort[measure] }),
+    effortOf(undefined)
+  );
+}

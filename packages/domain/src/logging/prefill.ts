@@ -22,7 +22,7 @@ export function setsByBlock(
 
 /**
  * Last time's blocks of an exercise, from the one that answers to a block that
- * follows `earlier`. If last time had fewer blocks, its sets carry on instead.
+ * follows `earlier`. If last time had fewer blocks, its working sets carry on.
  */
 export function lastTimeAfter(
   earlier: Pick<SetEntry, 'kind'>[][],
@@ -34,7 +34,9 @@ export function lastTimeAfter(
 
   const matched = new Set(matchPrevious(earlier.flat(), lastTime.flat()));
 
-  return [lastTime.flat().filter(set => !matched.has(set))];
+  return [
+    lastTime.flat().filter(set => set.kind !== 'warmup' && !matched.has(set))
+  ];
 }
 
 function weightAtPercent(

@@ -1,6 +1,8 @@
 import type { LocalStore, StoreQuery } from '@/db/store.types';
+import { currentExercises } from '@/features/library/library.repository';
 import type { Cutoff } from '@/features/logging/editor-context';
 import type { NewBlocks } from '@ironcue/domain/logging/block-edits';
+import { shownEffort } from '@ironcue/domain/logging/measures';
 import {
   lastTimeAfter,
   prefillRows,
@@ -84,6 +86,7 @@ export async function prepareBlocks(
         note,
         plan
       };
+      const exercise = currentExercises(store).get(exerciseId);
       const earlier = setsByBlock(shown, exerciseId);
       const sets = prefillRows({
         plan,
@@ -92,7 +95,7 @@ export async function prepareBlocks(
         above: earlier.flat().at(-1),
         oneRepMaxKg: bests.est1RM?.value
       }).map((row, order) =>
-        newSet(row, block, {
+        newSet({ ...row, ...(exercise && shownEffort(row, exercise)) }, block, {
           id: randomUUID(),
           sessionId,
           order,
