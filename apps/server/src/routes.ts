@@ -1,4 +1,5 @@
 import type { Context } from '@server/context';
+import { achievementRoutes } from '@server/features/achievements/achievements.routes';
 import { credentialRoutes } from '@server/features/auth/credentials.routes';
 import { signInRoutes } from '@server/features/auth/sign-in.routes';
 import { bestRoutes } from '@server/features/bests/bests.routes';
@@ -18,6 +19,7 @@ export function allRoutes(context: Context): Route[] {
     syncRoutes,
     recordRoutes,
     exerciseRoutes,
-    bestRoutes
+    bestRoutes,
+    achievementRoutes
   ].flatMap(routesOf => routesOf(context));
 }
