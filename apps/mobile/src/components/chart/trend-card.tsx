@@ -69,12 +69,14 @@ function Trend<Point extends ChartPoint>({
 export function TrendCard<Point extends ChartPoint>({
   heading,
   children,
+  onRange,
   ...trend
 }: TrendProps<Point> & {
   /** In place of the label, such as a DropButton. */
   heading?: ReactNode;
   /** Goes under the chart. */
   children?: ReactNode;
+  onRange?(range: Range): void;
 }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -82,15 +84,21 @@ export function TrendCard<Point extends ChartPoint>({
   const range = chosen ?? openingRange(trend.points, today);
   const points = withinRange(trend.points, range, today);
 
+  function choose(next: Range): void {
+    setChosen(next);
+    onRange?.(next);
+  }
+
   async function chooseRange(): Promise<void> {
     const options = RANGES.map(value => ({
       value,
       label: t(`progress.chart.ranges.${value}`)
     }));
+    const next = await chooseOne(t('progress.chart.range'), options, range);
 
-    setChosen(
-      (await chooseOne(t('progress.chart.range'), options, range)) ?? chosen
-    );
+    if (next) {
+      choose(next);
+    }
   }
 
   return (
@@ -116,7 +124,7 @@ export function TrendCard<Point extends ChartPoint>({
           message={t('progress.chart.emptyRange')}
           action={{
             label: t('progress.chart.showAll'),
-            onPress: () => setChosen('all')
+            onPress: () => choose('all')
           }}
         />
       )}

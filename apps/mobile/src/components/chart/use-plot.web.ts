@@ -1,7 +1,10 @@
 import type { PlotState } from '@/components/chart/chart.types';
+import { useIsFocused } from '@react-navigation/native';
+import axios from 'axios';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+const CANVASKIT = '/canvaskit.wasm';
 // Leaves the network to the first sync.
 const PREFETCH_AFTER_MS = 3000;
 
@@ -10,19 +13,13 @@ const usePlotState = create<PlotState>(() => ({}));
 let started = false;
 
 async function fetchPlot(): Promise<PlotState> {
-  // LoadSkiaWeb remembers a failure for good, so it is given nothing to fetch.
-  const [compiled, { LoadSkiaWeb }] = await Promise.all([
-    WebAssembly.compileStreaming(fetch('/canvaskit.wasm', { priority: 'low' })),
-    import('@shopify/react-native-skia/lib/module/web')
-  ]);
+  const { LoadSkiaWeb } =
+    await import('@shopify/react-native-skia/lib/module/web');
 
-  await LoadSkiaWeb({
-    instantiateWasm(imports, ready) {
-      void WebAssembly.instantiate(compiled, imports).then(ready, fail);
-
-      return {};
-    }
-  });
+  // LoadSkiaWeb remembers a failure for good, so the long download is done
+  // first, where it can be tried again, and reaches it through the HTTP cache.
+  await axios.get(CANVASKIT, { responseType: 'blob' });
+  await LoadSkiaWeb({ locateFile: () => CANVASKIT });
 
   // Skia's modules read CanvasKit as they load, so they come after it.
   return { Plot: (await import('@/components/chart/skia-plot')).SkiaPlot };
@@ -42,9 +39,17 @@ function load(): void {
 }
 
 export function usePlot(): PlotState {
-  useEffect(load, []);
+  const state = usePlotState();
+  const focused = useIsFocused();
 
-  return usePlotState();
+  useEffect(() => {
+    if (focused) {
+      load();
+    }
+  }, [focused]);
+
+  // A canvas on a hidden screen would go on running every frame.
+  return { ...state, Plot: focused ? state.Plot : undefined };
 }
 
 /** Fetches the drawing code in idle time, so that charts outlast the network. */

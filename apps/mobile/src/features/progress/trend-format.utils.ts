@@ -1,0 +1,69 @@
+import type { ValueScale } from '@/components/chart/chart-layout.utils';
+import { bestLabel } from '@/features/library/best-format.utils';
+import { formatClock, formatNumber } from '@/lib/number-format.utils';
+import type { TrendView } from '@ironcue/domain/progress/trends';
+import type { Exercise } from '@ironcue/domain/records/exercise';
+import {
+  distanceUnitOf,
+  fromKg,
+  fromMetres,
+  type DistanceUnit,
+  type Units
+} from '@ironcue/domain/units';
+import { t } from 'i18next';
+
+interface TrendFormat {
+  scale: ValueScale;
+  /** From the stored value to the one plotted. */
+  convert(value: number): number;
+  /** Takes a plotted value. */
+  format(value: number): string;
+}
+
+const WEIGHT_DECIMALS = { volume: 0, est1RM: 1, maxWeight: 2 };
+
+function inUnit(unit: Units | DistanceUnit): TrendFormat['format'] {
+  return value =>
+    t('format.measure', {
+      value: formatNumber(value),
+      unit: t(`units.${unit}`)
+    });
+}
+
+export function trendFormat(
+  view: TrendView,
+  { equipment }: Exercise,
+  units: Units
+): TrendFormat {
+  const distanceUnit = distanceUnitOf(equipment, units);
+
+  switch (view) {
+    case 'maxReps':
+    case 'totalReps':
+      return {
+        scale: 'whole',
+        convert: count => count,
+        format: count => t('counts.reps', { count })
+      };
+    case 'seconds':
+      return { scale: 'seconds', convert: time => time, format: formatClock };
+    case 'metres':
+      return {
+        scale: 'decimal',
+        convert: metres => fromMetres(metres, distanceUnit),
+        format: inUnit(distanceUnit)
+      };
+    default:
+      return {
+        scale: 'decimal',
+        convert: kg => fromKg(kg, units, WEIGHT_DECIMALS[view]),
+        format: inUnit(units)
+      };
+  }
+}
+
+export function trendName(view: TrendView, { tracking }: Exercise): string {
+  return view === 'est1RM' || view === 'maxWeight' || view === 'maxReps'
+    ? bestLabel(view, tracking)
+    : t(`progress.strength.views.${view}`);
+}
