@@ -35,6 +35,10 @@ export const PROBLEMS = {
   session_exercises: `A workout holds at most ${LIMITS.sessionExercises} exercises.`,
   session_sets: `A workout holds at most ${LIMITS.sessionSets} sets.`,
   end_before_start: 'The end cannot be before the start.',
+  bad_time_of_day: 'Enter a time, such as 7:30.',
+  future_date: 'The date cannot be in the future.',
+  future_time: 'This time is still to come.',
+  no_done_set: 'A workout needs at least one ticked set.',
   body_weight_range: `Body weight must be ${span(LIMITS.bodyWeightKg)} kg.`,
   body_fat_range: `Body fat must be ${span(LIMITS.bodyFatPct)}%.`,
   waist_range: `Waist must be ${span(LIMITS.waistCm)} cm.`,
@@ -60,6 +64,35 @@ export const PROBLEMS = {
   bad_time_zone: 'Use a time zone name, such as Europe/Lisbon.',
   nothing_to_change: 'Enter a new e-mail address or a new password.',
   role_linked: 'Unlink from your trainer or clients before changing your role.',
+
+  weeks_range: `A programme has 1 to ${LIMITS.programmeWeeks} weeks.`,
+  day_range: 'A day of the week is 1 to 7.',
+  load_range: `Load must be ${span(LIMITS.loadPercent)}%.`,
+  week_outside: 'This week is past the end of the programme.',
+  day_taken: 'A day of a programme holds one workout.',
+  programme_empty: 'Add a workout to this programme first.',
+  programme_template:
+    'This programme uses a template that no longer exists. Replace it first.',
+  bad_invite:
+    'An invite code is six letters and digits, without I, L, O, 0 or 1.',
+  invite_wrong: 'That invite code isn’t right. Check it with your trainer.',
+  invite_used:
+    'That invite code has been used. Ask your trainer for a new one.',
+  invite_expired:
+    'That invite code has expired. Ask your trainer for a new one.',
+  invite_taken: 'That invite code is taken. Make another.',
+  too_many_invites: `You can have ${LIMITS.openInvites} open invites. Revoke one first.`,
+  already_linked: 'You already have a trainer. Unlink from them first.',
+  trainer_as_client:
+    'A trainer’s account cannot be a client. Change your role first.',
+  not_your_client: 'You can assign workouts only to your own clients.',
+  clients_range: `Choose 1 to ${LIMITS.assignClients} clients.`,
+  too_many_assignments: `You can assign up to ${LIMITS.assignWorkouts} workouts, or 32 MB of them, at once. Choose fewer clients.`,
+  assignment_done: 'This workout is already done.',
+  trainers_assignment: 'Only your trainer can move or cancel this workout.',
+  not_in_programme: 'This workout is not part of a programme.',
+  shift_range: `A programme can move by up to ${LIMITS.shiftDays} days.`,
+  one_source: 'Name either a template or a programme.',
 
   malformed: 'The request could not be read.',
   bad_cursor: 'Use a cursor from an earlier reply, or leave it out.',

@@ -55,3 +55,8 @@ export function formatTimeOfDay(instant: string): string {
     minute: '2-digit'
   });
 }
+
+/** Whether the locale tells the time with am and pm. */
+export const TWELVE_HOUR = !formatTimeOfDay('2000-01-01T13:00:00').startsWith(
+  '13'
+);

@@ -4,7 +4,7 @@ import {
   type Performance,
   type TrackingOf
 } from '@ironcue/domain/training/performance';
-import { lastActivityAt, type Workout } from '@ironcue/domain/training/workout';
+import { endOf, type Workout } from '@ironcue/domain/training/workout';
 
 interface ExerciseSummary extends Pick<
   Performance,
@@ -31,22 +31,10 @@ export function summarise(
   workout: Workout,
   trackingOf: TrackingOf
 ): WorkoutSummary {
-  const {
-    id,
-    name,
-    startedAt,
-    endedAt,
-    localDate,
-    origin,
-    autoClosed,
-    templateId
-  } = workout.session;
+  const { id, name, startedAt, localDate, origin, autoClosed, templateId } =
+    workout.session;
   const performances = performancesOf(workout, trackingOf);
-  const lastSet = Date.parse(lastActivityAt(workout));
-  // Sets can still arrive after the server has closed a session.
-  const end = endedAt
-    ? Math.max(Date.parse(endedAt), autoClosed ? lastSet : -Infinity)
-    : lastSet;
+  const end = Date.parse(endOf(workout));
 
   return {
     sessionId: id,

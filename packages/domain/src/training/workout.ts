@@ -86,3 +86,11 @@ export function lastActivityAt({ session, sets }: Workout): string {
     session.startedAt
   );
 }
+
+/** Sets can still arrive after a session was auto-closed, and move its end. */
+export function endOf(workout: Workout): string {
+  const { endedAt, autoClosed } = workout.session;
+  const lastSet = lastActivityAt(workout);
+
+  return !endedAt || (autoClosed && lastSet > endedAt) ? lastSet : endedAt;
+}

@@ -3,7 +3,7 @@ import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { DoneExercises } from '@/features/history/components/done-sets';
+import { DoneExercises } from '@/features/history/components/done-exercises';
 import { NewAchievements } from '@/features/progress/components/new-achievements';
 import { SyncNotice } from '@/features/settings/components/sync-notice';
 import { WorkoutResults } from '@/features/summary/components/workout-results';

@@ -1,0 +1,63 @@
+import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import {
+  revisionSchema,
+  type Revision
+} from '@ironcue/domain/history/revision';
+import { z } from 'zod';
+
+/** A stored session, or the day for which a past workout is being logged. */
+const subjectSchema = z.union([
+  z.object({ sessionId: z.string() }),
+  z.object({ date: z.string() })
+]);
+
+const draftSchema = z.object({
+  subject: subjectSchema,
+  revision: revisionSchema
+});
+
+export type DraftSubject = z.output<typeof subjectSchema>;
+export type KeptDraft = z.output<typeof draftSchema>;
+
+const DRAFTS: LocalValue<KeptDraft[]> = {
+  key: 'workout-drafts',
+  schema: z.array(draftSchema),
+  initial: []
+};
+
+export const draftsQuery: StoreQuery<KeptDraft[]> = {
+  key: ['history', 'drafts'],
+  topics: [`local:${DRAFTS.key}`],
+  read: ({ local }) => local.get(DRAFTS)
+};
+
+function keyOf(subject: DraftSubject): string {
+  return 'date' in subject
+    ? `date/${subject.date}`
+    : `session/${subject.sessionId}`;
+}
+
+export async function readDraft(
+  { local }: LocalStore,
+  subject: DraftSubject
+): Promise<Revision | undefined> {
+  return (await local.get(DRAFTS)).find(
+    draft => keyOf(draft.subject) === keyOf(subject)
+  )?.revision;
+}
+
+/** Null drops the subject's draft. */
+export async function keepDraft(
+  { local }: LocalStore,
+  subject: DraftSubject,
+  revision: Revision | null
+): Promise<void> {
+  const others = (await local.get(DRAFTS)).filter(
+    draft => keyOf(draft.subject) !== keyOf(subject)
+  );
+
+  await local.set(
+    DRAFTS,
+    revision ? [...others, { subject, revision }] : others
+  );
+}
