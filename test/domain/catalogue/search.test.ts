@@ -32,7 +32,12 @@ describe('searching by name', () => {
     ['inc dum ben', 'Incline Dumbbell Bench Press'],
     ['Squat (Barbell)', 'Squat'],
     ['barbell row', 'Bent-Over Row'],
-    ['bicep curl', 'Dumbbell Curl']
+    ['bicep curl', 'Dumbbell Curl'],
+    ['ham curl', 'Seated Leg Curl'],
+    ['ab machine', 'Machine Crunch'],
+    ['side delt', 'Dumbbell Lateral Raise'],
+    ['dip machine', 'Seated Dip Machine'],
+    ['Triceps Extension (Dumbbell)', 'Overhead Dumbbell Triceps Extension']
   ])('reads %j as %s', (query, name) => {
     expect(find(query)[0]).toBe(name);
   });
@@ -139,7 +144,11 @@ describe('aliases and near misses', () => {
     expect(find('rdl', { own: ['Forward Lunge'] })).not.toContain(
       'Forward Lunge'
     );
-    expect(find('ohp', { own: ['Pharaoh Press'] })).toEqual(['Overhead Press']);
+    expect(find('ohp', { own: ['Pharaoh Press'] })).toEqual([
+      'Overhead Press',
+      'Seated Overhead Press',
+      'Standing Dumbbell Press'
+    ]);
   });
 
   it('lets no letters inside a word hide an alias', () => {
@@ -167,7 +176,14 @@ describe('ranking', () => {
     ['ben', 'Bench Press'],
     ['dead', 'Deadlift'],
     ['row', 'Bent-Over Row'],
-    ['curl', 'Dumbbell Curl']
+    ['curl', 'Dumbbell Curl'],
+    ['incline bench', 'Incline Bench Press'],
+    ['db bench', 'Dumbbell Bench Press'],
+    ['chest press', 'Machine Chest Press'],
+    ['t bar', 'T-Bar Row'],
+    ['trap bar', 'Trap Bar Deadlift'],
+    ['bike', 'Stationary Bike'],
+    ['cardio', 'Treadmill']
   ])('opens %s with %s for a new user', (query, name) => {
     expect(find(query)[0]).toBe(name);
   });

@@ -6,9 +6,15 @@ import type { Exercise, Muscle } from '@ironcue/domain/records/exercise';
 /** How well a query suits an exercise. `weak` may be an accident: `chin` in `machine`. */
 export const FIT = { none: 0, weak: 1, clear: 2, exact: 3 } as const;
 
+/** A typed word. */
+interface Term {
+  spellings: string[];
+  /** The muscles that it names: `ham` in `ham curl`. */
+  muscles: Muscle[];
+}
+
 export interface Query extends Phrase {
-  /** For each typed word, the spellings that may stand for it. */
-  terms: string[][];
+  terms: Term[];
 }
 
 export function nameOrAliasFit(entry: Entry, query: Query): number {
@@ -28,13 +34,15 @@ export function nameOrAliasFit(entry: Entry, query: Query): number {
 export function phraseFit(
   query: Query,
   phrase: Phrase,
-  { implied }: Entry
+  { exercise, implied }: Entry
 ): number {
   let worst: number = FIT.clear;
   let isInPhrase = false;
 
-  for (const spellings of query.terms) {
-    let best: number = FIT.none;
+  for (const { spellings, muscles } of query.terms) {
+    let best: number = muscles.includes(exercise.primaryMuscle)
+      ? FIT.clear
+      : FIT.none;
 
     for (const spelling of spellings) {
       const fit = wordFit(spelling, phrase);

@@ -7,7 +7,7 @@ import {
 } from '@ironcue/domain/catalogue/fit';
 import { musclesNamed } from '@ironcue/domain/catalogue/muscle-names';
 import type { Phrase } from '@ironcue/domain/catalogue/phrase';
-import { phraseOf } from '@ironcue/domain/catalogue/phrase';
+import { isSamePhrase, phraseOf } from '@ironcue/domain/catalogue/phrase';
 import type { Entry } from '@ironcue/domain/catalogue/search-entry';
 import { entryOf } from '@ironcue/domain/catalogue/search-entry';
 import { correctionsOf } from '@ironcue/domain/catalogue/typos';
@@ -18,8 +18,8 @@ export interface Match {
   exercise: Exercise;
   /** A value of `FIT`. */
   fit: number;
-  /** The query is one of its aliases, word for word. */
-  isAlias: boolean;
+  /** A value of `FIT`: exact for an alias word for word, clear for one reworded. */
+  aliasFit: number;
 }
 
 // Correcting is the slow step, and more words than this are pasted text.
@@ -69,9 +69,10 @@ export function findMatches(
 function spell(phrase: Phrase, others: (stem: string) => string[]): Query {
   return {
     ...phrase,
-    terms: phrase.words.map(word => [
-      ...new Set([word, ...others(stemOf(word))])
-    ])
+    terms: phrase.words.map(word => ({
+      spellings: [...new Set([word, ...others(stemOf(word))])],
+      muscles: musclesNamed([word])
+    }))
   };
 }
 
@@ -86,15 +87,26 @@ function matchesOf(
     const fit = fitFor(entry, query);
 
     if (fit > FIT.none) {
-      const isAlias = entry.aliases.some(
-        ({ joined }) => joined === query.joined
-      );
-
-      matches.push({ exercise: entry.exercise, fit, isAlias });
+      matches.push({
+        exercise: entry.exercise,
+        fit,
+        aliasFit: wholeAliasFit(entry, query)
+      });
     }
   }
 
   return matches;
+}
+
+// Word order breaks a tie: `low to high` is not `high to low`.
+function wholeAliasFit({ aliases }: Entry, query: Query): number {
+  if (aliases.some(({ joined }) => joined === query.joined)) {
+    return FIT.exact;
+  }
+
+  return aliases.some(alias => isSamePhrase(alias, query))
+    ? FIT.clear
+    : FIT.none;
 }
 
 function knownWords(entries: Entry[]): string[] {

@@ -31,7 +31,7 @@ export function searchExercises(
   // Filters come after matching, so that one never turns a miss into a guess.
   const matches: Match[] = text
     ? findMatches(exercises, text)
-    : exercises.map(exercise => ({ exercise, fit: 0, isAlias: false }));
+    : exercises.map(exercise => ({ exercise, fit: 0, aliasFit: 0 }));
 
   return matches
     .filter(
@@ -39,10 +39,10 @@ export function searchExercises(
         (!equipment || exercise.equipment === equipment) &&
         (!muscle || works(exercise, muscle))
     )
-    .map(({ exercise, fit, isAlias }) => ({
+    .map(({ exercise, fit, aliasFit }) => ({
       exercise,
       fit,
-      alias: Number(isAlias),
+      aliasFit,
       primary: Number(exercise.primaryMuscle === muscle),
       used: usage(exercise.id),
       plainness: text ? plainnessOf(exercise) : 0
@@ -52,7 +52,7 @@ export function searchExercises(
         b.primary - a.primary ||
         b.fit - a.fit ||
         b.used - a.used ||
-        b.alias - a.alias ||
+        b.aliasFit - a.aliasFit ||
         b.plainness - a.plainness
     )
     .map(({ exercise }) => exercise);

@@ -1,4 +1,7 @@
-/** What lifters log most, commonest first: `row` should not open with Kroc Row. */
+/**
+ * What lifters log most, commonest first: `row` should not open with Kroc Row.
+ * A lift precedes its variants, since whoever wants one types the extra word.
+ */
 export const STAPLES = [
   'bench-press',
   'squat',
@@ -13,9 +16,9 @@ export const STAPLES = [
   'leg-press',
   'leg-extension',
   'romanian-deadlift',
-  'incline-dumbbell-bench-press',
   'dumbbell-bench-press',
   'incline-bench-press',
+  'incline-dumbbell-bench-press',
   'seated-cable-row',
   'dumbbell-shoulder-press',
   'barbell-curl',
@@ -57,7 +60,12 @@ export const STAPLES = [
   'cable-curl',
   'machine-preacher-curl',
   'seated-calf-raise',
+  'leg-press-calf-raise',
+  'assisted-pull-up',
+  't-bar-row',
+  'dumbbell-front-raise',
   'dumbbell-shrug',
+  'trap-bar-deadlift',
   'barbell-shrug',
   'back-extension',
   'machine-hip-adduction',
@@ -65,5 +73,11 @@ export const STAPLES = [
   'walking-lunge',
   'russian-twist',
   'kettlebell-swing',
-  'dumbbell-wrist-curl'
+  'dumbbell-wrist-curl',
+  'treadmill',
+  'running',
+  'stationary-bike',
+  'stair-machine',
+  'rowing-machine',
+  'elliptical'
 ];
