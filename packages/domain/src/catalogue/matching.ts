@@ -12,7 +12,7 @@ import type { Entry } from '@ironcue/domain/catalogue/search-entry';
 import { entryOf } from '@ironcue/domain/catalogue/search-entry';
 import { correctionsOf } from '@ironcue/domain/catalogue/typos';
 import { stemOf } from '@ironcue/domain/catalogue/words';
-import type { Exercise, Muscle } from '@ironcue/domain/records/exercise';
+import type { Exercise } from '@ironcue/domain/records/exercise';
 
 export interface Match {
   exercise: Exercise;
