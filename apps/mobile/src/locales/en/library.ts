@@ -99,7 +99,6 @@ export const library = {
     openLibrary: 'Open the library',
     figure: 'Muscles worked',
     instructions: 'How to do it',
-    addInstructions: 'Add instructions',
     bests: 'Personal bests',
     sessions: 'Recent sessions',
     neverDone:

@@ -23,7 +23,7 @@ export const CALLOUTS: Record<Side, Callout[]> = {
     { muscle: 'traps', edge: 'right', labelY: 22, tip: [13, 52] },
     { muscle: 'chest', edge: 'right', labelY: 66, tip: [15, 73] },
     { muscle: 'obliques', edge: 'right', labelY: 110, tip: [19, 128] },
-    { muscle: 'abs', edge: 'right', labelY: 154, tip: [6, 134] },
+    { muscle: 'abs', edge: 'right', labelY: 154, tip: [6, 138] },
     { muscle: 'adductors', edge: 'right', labelY: 214, tip: [10, 163] }
   ],
   back: [

@@ -1,3 +1,4 @@
+import { LongList } from '@/components/ui/long-list';
 import { Section } from '@/components/ui/section';
 import { LoadingRows } from '@/components/ui/states';
 import type { ExerciseGroup, Filters } from '@/features/library/browse.utils';
@@ -5,7 +6,7 @@ import { LibraryRow } from '@/features/library/components/library-row';
 import { useExerciseGroups } from '@/features/library/hooks/use-exercise-groups';
 import { useStandings } from '@/features/library/hooks/use-standings';
 import type { Exercise } from '@ironcue/domain/records/exercise';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { t } from 'i18next';
 import {
   useLayoutEffect,
@@ -78,7 +79,7 @@ export function BrowserResults({
   }
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       testID="exercise-list"
       data={groups.flatMap(rowsOf)}

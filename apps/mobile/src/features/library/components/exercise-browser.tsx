@@ -10,7 +10,7 @@ import { NothingFound } from '@/features/library/components/nothing-found';
 import type { Browsing } from '@/features/library/hooks/use-browsing';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,8 +30,6 @@ export function ExerciseBrowser({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { filters, filter } = browsing;
-  // A typed letter shows at once; the list follows.
-  const listed = useDeferredValue(browsing);
 
   return (
     <View className="flex-1 gap-2">
@@ -66,19 +64,19 @@ export function ExerciseBrowser({
       </View>
       <FilterChips filters={filters} filter={filter} />
       <BrowserResults
-        filters={listed.filters}
+        filters={filters}
         among={among}
         selected={selected}
         onPress={onPress}
         header={
-          listed.mapOpen ? (
+          browsing.mapOpen ? (
             <BodyMap
-              value={listed.filters.muscle}
-              onChange={muscle => listed.filter({ muscle })}
+              value={filters.muscle}
+              onChange={muscle => filter({ muscle })}
             />
           ) : null
         }
-        empty={<NothingFound {...listed} canCreate={!among} />}
+        empty={<NothingFound {...browsing} canCreate={!among} />}
       />
     </View>
   );
