@@ -54,7 +54,11 @@ export function useCheckedForm<Values extends FieldValues, Parsed>(
       const place =
         field && field in getValues() ? (field as FieldPath<Values>) : 'root';
 
-      setError(place, { type: 'failure', message: failureText(error) });
+      setError(
+        place,
+        { type: 'failure', message: failureText(error) },
+        { shouldFocus: true }
+      );
     }
   }
 
