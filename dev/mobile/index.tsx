@@ -4,6 +4,7 @@ import { DevPanel } from '@dev/mobile/dev-panel';
 import { SERVER } from '@dev/mobile/dev-server';
 import { registerRootComponent } from 'expo';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 const services = createPlatformServices(SERVER);
 
@@ -11,13 +12,13 @@ function DevApp(): ReactNode {
   const [launches, setLaunches] = useState(0);
 
   return (
-    <>
+    <View className="flex-1">
       <App key={launches} services={services} />
       <DevPanel
         services={services}
         onRelaunch={() => setLaunches(launches + 1)}
       />
-    </>
+    </View>
   );
 }
 
