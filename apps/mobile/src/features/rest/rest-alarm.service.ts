@@ -25,7 +25,7 @@ const turns = new Mutex();
 
 /** The countdown on screen works without its alarm. */
 function carryOn(error: unknown): void {
-  console.warn('The rest alarm failed.', error);
+  console.error('The rest alarm failed.', error);
 }
 
 /** Keeps the alarm in step with the stored rest. Stopping leaves a scheduled one, since the app may just be closing. */

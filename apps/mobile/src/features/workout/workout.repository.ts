@@ -20,6 +20,12 @@ export const activeWorkoutQuery: StoreQuery<Workout | null> = {
   read: store => store.workouts.active()
 };
 
+/** Cached apart, or a new workout's screen would open on the bar's stale "none". */
+export const minimisedWorkoutQuery: StoreQuery<Workout | null> = {
+  ...activeWorkoutQuery,
+  key: ['workout', 'minimised']
+};
+
 export function workoutQuery(id: string): StoreQuery<Workout | null> {
   return {
     key: ['workout', 'by-id', id],

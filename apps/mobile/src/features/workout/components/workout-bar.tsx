@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RestDigits } from '@/features/rest/components/rest-bar';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
-import { useWorkoutInProgress } from '@/features/workout/hooks/use-workout';
+import { useMinimisedWorkout } from '@/features/workout/hooks/use-workout';
 import { classes } from '@/lib/classes.utils';
 import { workoutName } from '@/lib/workout-name.utils';
 import { tickedSets } from '@ironcue/domain/lifecycle/finish';
@@ -17,7 +17,7 @@ import { View } from 'react-native';
 function MinimisedWorkout(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const workout = useWorkoutInProgress();
+  const workout = useMinimisedWorkout();
 
   if (!workout) {
     return null;

@@ -2,6 +2,7 @@ import {
   activeWorkoutQuery,
   autoClosedQuery,
   editWorkout,
+  minimisedWorkoutQuery,
   workoutQuery
 } from '@/features/workout/workout.repository';
 import { useStore } from '@/providers/account-context';
@@ -12,6 +13,10 @@ import type { Workout } from '@ironcue/domain/training/workout';
 /** Undefined until read; null if there is none. */
 export function useWorkoutInProgress(): Workout | null | undefined {
   return useStoreQuery(activeWorkoutQuery);
+}
+
+export function useMinimisedWorkout(): Workout | null | undefined {
+  return useStoreQuery(minimisedWorkoutQuery);
 }
 
 export function useWorkout(id: string): Workout | null | undefined {
