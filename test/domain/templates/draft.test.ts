@@ -1,5 +1,6 @@
 import { templateSchema } from '@ironcue/domain/records/template';
 import {
+  differsFrom,
   draftOf,
   insertItems,
   nameWithSuffix,
@@ -36,6 +37,16 @@ it('saves items in the order shown, without their keys', () => {
   expect(templateOf({ ...draft, items: moveSlot(draft.items, 0, 1) })).toEqual(
     aTemplate({ exerciseId: 'deadlift' }, {})
   );
+});
+
+it('sees no change in an edit that was taken back', () => {
+  const saved = aTemplate({ order: 3 }, { order: 9, exerciseId: 'deadlift' });
+  const moved = moveSlot(draftOf(saved).items, 0, 1);
+
+  expect(differsFrom(saved, { name: 'Lower', items: moved })).toBe(true);
+  expect(
+    differsFrom(saved, { name: 'Lower ', items: moveSlot(moved, 1, 0) })
+  ).toBe(false);
 });
 
 it('keeps a draft whose name cannot be saved', () => {

@@ -51,6 +51,18 @@ export function templateOf({ name, items }: TemplateDraft): TemplateData {
   };
 }
 
+/** Whether saving the draft would change the template. */
+export function differsFrom(
+  saved: TemplateData,
+  draft: TemplateDraft
+): boolean {
+  return (
+    saved.name !== draft.name.trim() ||
+    JSON.stringify(templateOf(draftOf(saved))) !==
+      JSON.stringify(templateOf(draft))
+  );
+}
+
 export function newItem(
   exerciseId: string,
   lastSets: SetEntry[],

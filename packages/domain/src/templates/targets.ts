@@ -114,7 +114,7 @@ export function revisedTargets(
   return {
     ...done,
     ...(repsStand && { targetReps, targetRepsMax }),
-    ...(loadStands && { targetWeight: plan.targetWeight }),
+    targetWeight: loadStands ? plan.targetWeight : (done.targetWeight ?? 0),
     ...(plan.targetSeconds === null && { targetSeconds: null }),
     ...(plan.targetMetres === null && { targetMetres: null }),
     targetPercent,

@@ -50,6 +50,8 @@ function DragGrip(): ReactNode {
   );
 }
 
+const GRIP = <DragGrip />;
+
 /**
  * A scrolling list reordered by dragging. Put `grip` in the row, and offer
  * Move up and Move down as well. Rows pad themselves and keep no state.
@@ -64,8 +66,18 @@ export function SortableList<Item>({
 }: Props<Item>): ReactNode {
   const [pan] = useState(verticalPan);
   // A browser reports no layout for a row that only shifts, so rows mount again.
-  const [contentHeight, setContentHeight] = useState(0);
+  const [layouts, setLayouts] = useState(0);
+  const measuredRows = useRef<number>(null);
   const dropped = useRef<ReorderableListDragEndEvent>(null);
+
+  // The index in the key already covers rows that come, go or move.
+  function remeasure(): void {
+    if (measuredRows.current === items.length) {
+      setLayouts(count => count + 1);
+    }
+
+    measuredRows.current = items.length;
+  }
 
   function applyDrop(): void {
     const drop = dropped.current;
@@ -86,8 +98,8 @@ export function SortableList<Item>({
   return (
     <ReorderableList
       data={items}
-      keyExtractor={(item, index) => `${keyOf(item)}/${index}/${contentHeight}`}
-      renderItem={({ item, index }) => renderRow(item, index, <DragGrip />)}
+      keyExtractor={(item, index) => `${keyOf(item)}/${index}/${layouts}`}
+      renderItem={({ item, index }) => renderRow(item, index, GRIP)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
@@ -100,7 +112,7 @@ export function SortableList<Item>({
       }}
       {...(Platform.OS === 'web' && {
         initialNumToRender: items.length,
-        onContentSizeChange: (_, height) => setContentHeight(height)
+        onContentSizeChange: remeasure
       })}
     />
   );

@@ -78,7 +78,7 @@ export function targetsFormSchema(
         return z.NEVER;
       }
 
-      return typed.trim() || name === 'targetReps' ? reading.value : null;
+      return typed.trim() ? reading.value : null;
     });
   }
 
@@ -104,7 +104,8 @@ export function targetsFormSchema(
     )
     .transform((read): z.input<typeof templateItemSchema> => ({
       ...item,
-      ...read
+      ...read,
+      targetReps: read.targetReps ?? 0
     }))
     .pipe(templateItemSchema);
 }

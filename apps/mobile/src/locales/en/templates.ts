@@ -35,7 +35,8 @@ export const templates = {
     remove: 'Remove',
     removed: '{{name}} removed',
     superset: 'Superset',
-    link: 'Superset {{name}} with {{next}}',
+    unlinked: 'Link',
+    link: 'Link {{name}} and {{next}} as a superset',
     rest: 'rest {{rest}}',
     noRest: 'no rest'
   },
@@ -79,7 +80,7 @@ export const templates = {
     added: 'Add {{name}}',
     removed: 'Remove {{name}}',
     change: '{{before}} → {{after}}',
-    restChange: 'Rest: {{before}} → {{after}}',
+    rest: 'Rest for {{name}}',
     order: 'Use this order of exercises',
     supersets: 'Use this workout’s supersets'
   }

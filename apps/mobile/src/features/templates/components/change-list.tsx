@@ -44,8 +44,8 @@ export function ChangeList({
         };
       case 'rest':
         return {
-          title: name,
-          detail: t('templates.offer.restChange', {
+          title: t('templates.offer.rest', { name }),
+          detail: t('templates.offer.change', {
             before: formatRest(change.before.restSeconds),
             after: formatRest(change.item.restSeconds)
           })

@@ -5,6 +5,7 @@ import { openSheet } from '@/components/ui/sheet.store';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { useSheetGuard } from '@/components/ui/use-sheet-guard';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { formatTargets } from '@/features/logging/targets-format.utils';
 import { useTemplateFromWorkout } from '@/features/templates/hooks/use-template-from-workout';
@@ -28,6 +29,8 @@ function NamingForm({
   const { items, obstacle, form } = useTemplateFromWorkout(workout, () =>
     close(true)
   );
+
+  useSheetGuard(form.dirty);
 
   if (obstacle) {
     return (

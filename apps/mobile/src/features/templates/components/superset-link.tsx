@@ -43,7 +43,7 @@ export function SupersetLink({ label, linked, onToggle }: Props): ReactNode {
         >
           <Icon glyph={Link2} tone={tone} size={14} />
           <Text variant="caption" weight="medium" tone={tone}>
-            {t('templates.row.superset')}
+            {t(linked ? 'templates.row.superset' : 'templates.row.unlinked')}
           </Text>
         </View>
       </Touchable>

@@ -16,8 +16,10 @@ import {
 import { moveSlot, toggleLinkToNext } from '@ironcue/domain/training/supersets';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
+import { useEffect, useRef } from 'react';
 
 export interface ItemEdits {
+  itemsFrom(index: number): DraftItem[];
   add(): Promise<void>;
   put(item: DraftItem): void;
   swap(item: DraftItem): Promise<void>;
@@ -32,6 +34,12 @@ export function useItemEdits(
 ): ItemEdits {
   const store = useStore();
   const { exerciseOf, trackingOf } = useExerciseIndex();
+  // Read through a ref, so that editing one row does not render the others.
+  const shown = useRef(items);
+
+  useEffect(() => {
+    shown.current = items;
+  }, [items]);
 
   function put(item: DraftItem): void {
     edit(now => now.map(other => (other.key === item.key ? item : other)));
@@ -39,9 +47,10 @@ export function useItemEdits(
 
   return {
     put,
+    itemsFrom: index => shown.current.slice(index),
     async add() {
       const picked = await pickExercises();
-      const room = LIMITS.templateExercises - items.length;
+      const room = LIMITS.templateExercises - shown.current.length;
       const fresh = await itemsFromLastTime(
         store,
         picked.slice(0, room),
@@ -81,7 +90,7 @@ export function useItemEdits(
     },
     remove(item) {
       const { name } = exerciseOf(item.exerciseId);
-      const place = items.indexOf(item);
+      const place = shown.current.indexOf(item);
 
       // Its partner keeps its group until the save, so Undo restores the superset.
       edit(now => now.filter(({ key }) => key !== item.key));

@@ -11,6 +11,7 @@ import {
   type TemplateData
 } from '@ironcue/domain/records/template';
 import {
+  differsFrom,
   draftOf,
   templateOf,
   type TemplateDraft
@@ -43,10 +44,6 @@ export function useKeptDraft(
   return useStoreQuery(keptDraftQuery(templateId));
 }
 
-function contentOf(draft: TemplateDraft): string {
-  return JSON.stringify(templateOf(draft));
-}
-
 /** Follows the stored template until it is edited; from then on each edit is kept on the device. */
 export function useTemplateDraft({
   templateId,
@@ -58,26 +55,29 @@ export function useTemplateDraft({
   const [checked, setChecked] = useState(false);
   // Sheets and Undo hold on to `edit` across renders.
   const latest = useRef(kept);
-  const saved = draftOf(stored ?? BLANK);
-  const draft = edited ?? saved;
+  const saved = stored ?? BLANK;
+  const draft = edited ?? draftOf(saved);
   const issue = templateSchema.shape.name.safeParse(draft.name).error
     ?.issues[0];
 
+  function edit(change: (draft: TemplateDraft) => TemplateDraft): void {
+    const next = change(latest.current ?? draftOf(saved));
+
+    latest.current = next;
+    setEdited(next);
+    void attempt(() =>
+      keepDraft(store, templateId, differsFrom(saved, next) ? next : null)
+    );
+  }
+
   return {
     draft,
-    unsaved: contentOf(draft) !== contentOf(saved),
+    unsaved: edited !== null && differsFrom(saved, edited),
     nameError:
       issue && (checked || draft.name.trim())
         ? problemText(issue.message)
         : undefined,
-    edit(change) {
-      const next = change(latest.current ?? saved);
-      const untouched = contentOf(next) === contentOf(saved);
-
-      latest.current = next;
-      setEdited(next);
-      void attempt(() => keepDraft(store, templateId, untouched ? null : next));
-    },
+    edit,
     check() {
       setChecked(true);
 

@@ -6,11 +6,10 @@ import { TemplateRow } from '@/features/today/components/template-row';
 import { useListedTemplates } from '@/features/today/hooks/use-listed-templates';
 import type { Template } from '@ironcue/domain/records/template';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 interface Props {
   today: string;
@@ -35,12 +34,13 @@ export function TemplateList({
     onPress: () => navigation.navigate('TemplateEditor')
   };
 
+  // Not FlashList: 2.0 throws if a row goes while the screen comes back into view.
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={({ template }) => template.id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       contentContainerStyle={{ paddingHorizontal: 16 }}
       ListHeaderComponent={
         <View className="gap-4 pt-3">
