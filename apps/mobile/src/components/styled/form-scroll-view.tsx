@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import {
   ScrollView,
   TextInput,
@@ -10,10 +10,15 @@ import {
 const CLEARANCE = 56;
 
 /** Keeps the focused field in view when the keyboard takes part of the height. */
-export function FormScrollView(props: ScrollViewProps): ReactNode {
+export function FormScrollView({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null!);
   const offset = useRef(0);
+
+  useImperativeHandle(ref, () => scroller.current!);
 
   function revealField(visibleHeight: number): void {
     TextInput.State.currentlyFocusedInput()?.measureLayout(

@@ -1,8 +1,8 @@
 import { FormScrollView } from '@/components/styled/form-scroll-view';
 import { classes } from '@/lib/classes.utils';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Keeps content to a readable width on wide screens. */
@@ -15,6 +15,7 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the content is a list that scrolls, and pads, itself. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   className?: string;
 }
 
@@ -22,6 +23,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  scrollRef,
   className,
   children
 }: Props): ReactNode {
@@ -42,6 +44,7 @@ export function Screen({
         {header}
         {scroll ? (
           <FormScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,
