@@ -1,5 +1,6 @@
 import { bodyStatSchema } from '@ironcue/domain/records/body-stat';
 import { exerciseSchema } from '@ironcue/domain/records/exercise';
+import { programmeSchema } from '@ironcue/domain/records/programme';
 import { sessionSchema } from '@ironcue/domain/records/session';
 import { setSchema } from '@ironcue/domain/records/set-entry';
 import { templateSchema } from '@ironcue/domain/records/template';
@@ -9,6 +10,7 @@ import type { z } from 'zod';
 export const RESOURCES = [
   'exercises',
   'templates',
+  'programmes',
   'sessions',
   'sets',
   'body-stats'
@@ -19,6 +21,7 @@ export type Resource = (typeof RESOURCES)[number];
 export const RESOURCE_SCHEMAS = {
   exercises: exerciseSchema,
   templates: templateSchema,
+  programmes: programmeSchema,
   sessions: sessionSchema,
   sets: setSchema,
   'body-stats': bodyStatSchema
