@@ -4,8 +4,8 @@ import { readFile, writeFile } from 'node:fs/promises';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 const { metafile } = await build({
-  entryPoints: ['src/main.ts'],
-  outfile: 'dist/main.js',
+  entryPoints: ['src/main.ts', 'src/nightly.ts'],
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   format: 'esm',

@@ -3,9 +3,11 @@ import {
   DEV_DATABASE_URL
 } from '@dev/server/database';
 import { addDemoData } from '@dev/server/demo/demo-data';
+import { createLocalPush } from '@dev/server/local-push';
 import { startMailCatcher } from '@dev/server/mail-catcher';
 import { startPanelApi } from '@dev/server/panel-api';
 import { systemClock } from '@ironcue/domain/clock';
+import { startJobs } from '@server/jobs';
 import { createLogger } from '@server/lib/logger';
 import { closeOnSignal } from '@server/lib/shutdown';
 import { startServer } from '@server/server';
@@ -29,18 +31,24 @@ async function main(): Promise<void> {
   await createDevDatabaseIfMissing();
 
   const logger = createLogger(settings.LOG_LEVEL);
+  // The demo data's own notifications would bury the address to open.
+  let seeded = false;
   const server = await startServer(settings, {
     clock: systemClock,
     logger,
-    mailer: createSmtpMailer(settings, logger)
+    mailer: createSmtpMailer(settings, logger),
+    push: createLocalPush(line => seeded && console.log(line))
   });
 
   await addDemoData(server, mail);
+  seeded = true;
 
+  const stopJobs = await startJobs(server.context);
   const panelApi = await startPanelApi(settings, mail);
 
   closeOnSignal(async () => {
     panelApi.close();
+    await stopJobs();
     await server.close();
     await mail.close();
   }, logger);

@@ -1,5 +1,6 @@
 import { createLogger } from '@server/lib/logger';
 import { startServer } from '@server/server';
+import { inboxGateway } from '@server/services/inbox-gateway';
 import { readSettings } from '@server/settings';
 import { createFakeClock } from '@test/fakes/clock';
 import { createFakeMailer } from '@test/fakes/mailer';
@@ -16,6 +17,7 @@ export async function startTestServer({ env = {}, services = {} } = {}) {
     {
       clock,
       mailer,
+      push: inboxGateway,
       logger: createLogger('error'),
       ...services
     }

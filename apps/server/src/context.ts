@@ -1,6 +1,7 @@
 import type { Database } from '@server/db/client';
 import type { Clock } from '@ironcue/domain/clock';
 import type { Mailer } from '@server/services/mailer';
+import type { PushGateway } from '@server/services/push-gateway';
 import type { Settings } from '@server/settings';
 import type { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
@@ -10,6 +11,7 @@ export interface Services {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  push: PushGateway;
 }
 
 /** Raised in this process once a write has committed. */

@@ -1,7 +1,9 @@
+import { startJobs } from '@server/jobs';
 import { createLogger } from '@server/lib/logger';
 import { closeOnSignal } from '@server/lib/shutdown';
 import { startServer } from '@server/server';
 import { systemClock } from '@ironcue/domain/clock';
+import { inboxGateway } from '@server/services/inbox-gateway';
 import { createSmtpMailer } from '@server/services/smtp-mailer';
 import { readSettings } from '@server/settings';
 import { fileURLToPath } from 'node:url';
@@ -14,11 +16,12 @@ async function main(): Promise<void> {
   const mailer = createSmtpMailer(settings, logger);
   const server = await startServer(
     settings,
-    { clock: systemClock, logger, mailer },
+    { clock: systemClock, logger, mailer, push: inboxGateway },
     WEB_ROOT
   );
+  const stopJobs = await startJobs(server.context);
 
-  closeOnSignal(server.close, logger);
+  closeOnSignal(() => stopJobs().finally(server.close), logger);
   logger.info(`Ironcue is at ${server.url}`);
 }
 

@@ -1,10 +1,16 @@
 import type { Context } from '@server/context';
 import { achievementRoutes } from '@server/features/achievements/achievements.routes';
+import { assignmentRoutes } from '@server/features/assignments/assignments.routes';
 import { credentialRoutes } from '@server/features/auth/credentials.routes';
 import { signInRoutes } from '@server/features/auth/sign-in.routes';
 import { bestRoutes } from '@server/features/bests/bests.routes';
+import { clientRoutes } from '@server/features/clients/clients.routes';
+import { commentRoutes } from '@server/features/comments/comments.routes';
 import { exerciseRoutes } from '@server/features/exercises/exercises.routes';
 import { healthRoutes } from '@server/features/health/health.routes';
+import { inviteRoutes } from '@server/features/invites/invites.routes';
+import { linkRoutes } from '@server/features/links/links.routes';
+import { notificationRoutes } from '@server/features/notifications/notifications.routes';
 import { recordRoutes } from '@server/features/records/records.routes';
 import { syncRoutes } from '@server/features/sync/sync.routes';
 import { userRoutes } from '@server/features/users/users.routes';
@@ -20,6 +26,12 @@ export function allRoutes(context: Context): Route[] {
     recordRoutes,
     exerciseRoutes,
     bestRoutes,
-    achievementRoutes
+    achievementRoutes,
+    inviteRoutes,
+    linkRoutes,
+    clientRoutes,
+    assignmentRoutes,
+    commentRoutes,
+    notificationRoutes
   ].flatMap(routesOf => routesOf(context));
 }

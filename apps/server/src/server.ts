@@ -7,7 +7,7 @@ import { attachRealtime } from '@server/features/realtime/realtime.service';
 import { closeHttp } from '@server/lib/shutdown';
 import type { Settings } from '@server/settings';
 import { EventEmitter, once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { fileURLToPath, format } from 'node:url';
 
@@ -21,12 +21,12 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-/** Migrates, then listens. With `webRoot` it serves the browser app too. */
-export async function startServer(
+/** Migrated, but not listening. What it writes still reaches devices, through the servers that are. */
+export async function openServer(
   settings: Settings,
   services: Services,
   webRoot?: string
-): Promise<RunningServer> {
+): Promise<Omit<RunningServer, 'url'> & { http: Server }> {
   const db = openDatabase(settings.DATABASE_URL, services.logger);
   const context: Context = {
     ...services,
@@ -41,12 +41,8 @@ export async function startServer(
   const http = createServer(createApp(context, authenticate, webRoot));
   const realtime = await attachRealtime(http, context, authenticate);
 
-  await once(http.listen(settings.PORT, settings.HOST), 'listening');
-
-  const { port } = http.address() as AddressInfo;
-
   return {
-    url: format({ protocol: 'http', hostname: settings.HOST, port }),
+    http,
     context,
     async close() {
       const closed = closeHttp(http);
@@ -56,5 +52,23 @@ export async function startServer(
       await realtime.close();
       await db.$client.end();
     }
+  };
+}
+
+/** Migrates, then listens. With `webRoot` it serves the browser app too. */
+export async function startServer(
+  settings: Settings,
+  services: Services,
+  webRoot?: string
+): Promise<RunningServer> {
+  const { http, ...server } = await openServer(settings, services, webRoot);
+
+  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+
+  const { port } = http.address() as AddressInfo;
+
+  return {
+    ...server,
+    url: format({ protocol: 'http', hostname: settings.HOST, port })
   };
 }

@@ -1,8 +1,14 @@
-import type { pageQuerySchema } from '@ironcue/domain/api';
+import { pageQuerySchema } from '@ironcue/domain/api';
+import { LIMITS } from '@ironcue/domain/limits';
 import { Refusal } from '@ironcue/domain/problems';
 import { z } from 'zod';
 
 export type PageQuery = z.output<typeof pageQuerySchema>;
+
+/** For lists that are usually wanted whole. */
+export const fullPageQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().default(LIMITS.pageSize)
+});
 
 export interface Page<Item> {
   items: Item[];

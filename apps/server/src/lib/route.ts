@@ -47,7 +47,7 @@ function readInput<Params, Query, Body>(
   request: Request
 ): Input<Params, Query, Body> {
   // Express leaves a body that is absent or not sent as JSON undefined.
-  if (contract.body && request.body === undefined) {
+  if (request.body === undefined && contract.body?.safeParse(undefined).error) {
     throw new Refusal('malformed');
   }
 

@@ -1,6 +1,13 @@
-import { ownerIndex, recordColumns } from '@server/db/record-table';
+import { INSTANT, ownerIndex, recordColumns } from '@server/db/record-table';
 import { users } from '@server/db/schema/users';
-import { bigint, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid
+} from 'drizzle-orm/pg-core';
 
 export const syncCounters = pgTable('sync_counters', {
   userId: uuid()
@@ -8,7 +15,9 @@ export const syncCounters = pgTable('sync_counters', {
     .references(() => users.id, { onDelete: 'cascade' }),
   revision: bigint({ mode: 'number' }).notNull().default(0),
   /** Revisions compare only within one epoch; a restore needs a new one. */
-  epoch: uuid().notNull().defaultRandom()
+  epoch: uuid().notNull().defaultRandom(),
+  /** When a device last pushed or pulled. */
+  syncedAt: timestamp(INSTANT)
 });
 
 /** A deleted record leaves its own table, so no query can show it by mistake. */

@@ -26,6 +26,7 @@ export const users = pgTable(
     trainerId: uuid().references((): AnyPgColumn => users.id, {
       onDelete: 'set null'
     }),
+    linkedAt: timestamp({ withTimezone: true, precision: 3 }),
     allowLive: boolean().notNull().default(false),
     shareHistory: boolean().notNull().default(false),
     shareBodyStats: boolean().notNull().default(false),

@@ -3,7 +3,7 @@ import { ACHIEVEMENT_CODES } from '@ironcue/domain/progress/milestones';
 import type { Context } from '@server/context';
 import {
   ownerQuerySchema,
-  readableOwner
+  readableScope
 } from '@server/features/access/access.service';
 import { listAchievements } from '@server/features/achievements/achievements.service';
 import { slicePage } from '@server/lib/cursor';
@@ -28,7 +28,10 @@ export function achievementRoutes(context: Context): Route[] {
       },
       async ({ caller, query }) =>
         slicePage(
-          await listAchievements(context, readableOwner(caller, query)),
+          await listAchievements(
+            context,
+            await readableScope(context, caller, query)
+          ),
           query
         )
     )

@@ -12,9 +12,10 @@ import { withPassword } from '@server/features/auth/passwords.service';
 import { hashSecret } from '@server/features/auth/secrets.utils';
 import { deleteSignInsOf } from '@server/features/auth/sign-in.repository';
 import { startSignIn } from '@server/features/auth/sign-in.service';
+import { deleteInvites } from '@server/features/invites/invites.repository';
+import { cutLinks } from '@server/features/links/links.service';
 import { spend } from '@server/features/rate-limits/rate-limits.service';
 import {
-  cutLinks,
   readAccount,
   updateAccount
 } from '@server/features/users/users.repository';
@@ -32,14 +33,16 @@ export async function resetPassword(
   { email, code, password }: Reset,
   address: string
 ): Promise<SignedIn> {
-  const { ended, signedIn } = await redeemCode(
+  const { cut, ended, signedIn } = await redeemCode(
     context,
     { email, code, purpose: 'reset' },
     address,
     async (tx, { id, emailConfirmed }) => {
       // Whoever registered someone else's address keeps no way to watch them.
-      if (!emailConfirmed) {
-        await cutLinks(tx, id);
+      const cut = emailConfirmed ? null : await cutLinks(context, tx, id);
+
+      if (cut) {
+        await deleteInvites(tx, id);
       }
 
       const account = await updateAccount(tx, id, {
@@ -48,6 +51,7 @@ export async function resetPassword(
       });
 
       return {
+        cut,
         ended: await deleteSignInsOf(tx, id),
         signedIn: await startSignIn(context, tx, account)
       };
@@ -55,6 +59,7 @@ export async function resetPassword(
   );
 
   announceEnded(context, ended);
+  cut?.announce();
 
   return signedIn;
 }

@@ -4,7 +4,7 @@ import { personalBestSchema } from '@ironcue/domain/training/bests';
 import type { Context } from '@server/context';
 import {
   ownerQuerySchema,
-  readableOwner
+  readableScope
 } from '@server/features/access/access.service';
 import { listBests } from '@server/features/bests/bests.service';
 import { slicePage } from '@server/lib/cursor';
@@ -28,7 +28,7 @@ export function bestRoutes(context: Context): Route[] {
         slicePage(
           await listBests(
             context,
-            readableOwner(caller, query),
+            await readableScope(context, caller, query),
             query.exerciseId
           ),
           query

@@ -1,19 +1,22 @@
+import type { ExerciseStanding } from '@ironcue/domain/coaching/client-training';
 import { compareText, groupBy } from '@ironcue/domain/collections';
-import { bestsOf, type PersonalBest } from '@ironcue/domain/training/bests';
+import type { PersonalBest } from '@ironcue/domain/training/bests';
 import { countedPerformances } from '@ironcue/domain/training/performance';
 import { BEST_KINDS } from '@ironcue/domain/training/scores';
+import { standingOf } from '@ironcue/domain/training/standing';
 import type { Context } from '@server/context';
+import type { Scope } from '@server/features/access/access.types';
 import { loadFinishedWorkouts } from '@server/features/workouts/workouts.service';
 
 /** Worked out from the sets each time, so they follow every edit and deletion. */
-export async function listBests(
+export async function listStandings(
   context: Context,
-  userId: string,
+  scope: Scope,
   exerciseId?: string
-): Promise<(PersonalBest & { userId: string })[]> {
+): Promise<ExerciseStanding[]> {
   const { workouts, trackingOf } = await loadFinishedWorkouts(
     context,
-    userId,
+    scope,
     exerciseId
   );
   const performances = workouts.flatMap(workout =>
@@ -22,10 +25,18 @@ export async function listBests(
 
   return [...groupBy(performances, performance => performance.exerciseId)]
     .sort(([a], [b]) => compareText(a, b))
-    .flatMap(([id, history]) => {
-      const bests = bestsOf(history, trackingOf(id));
+    .map(([exerciseId, history]) => ({
+      exerciseId,
+      ...standingOf(history, trackingOf(exerciseId))!
+    }));
+}
 
-      return BEST_KINDS.flatMap(kind => bests[kind] ?? []);
-    })
-    .map(best => ({ ...best, userId }));
+export async function listBests(
+  context: Context,
+  scope: Scope,
+  exerciseId?: string
+): Promise<(PersonalBest & { userId: string })[]> {
+  return (await listStandings(context, scope, exerciseId))
+    .flatMap(({ bests }) => BEST_KINDS.flatMap(kind => bests[kind] ?? []))
+    .map(best => ({ ...best, userId: scope.userId }));
 }

@@ -8,7 +8,7 @@ import {
 import type { Context } from '@server/context';
 import {
   ownerQuerySchema,
-  readableOwner
+  readableScope
 } from '@server/features/access/access.service';
 import {
   getExercise,
@@ -42,8 +42,8 @@ export function exerciseRoutes(context: Context): Route[] {
         query: searchQuerySchema,
         reply: pageOf(exerciseReplySchema)
       },
-      ({ caller, query }) =>
-        listExercises(context, readableOwner(caller, query), {
+      async ({ caller, query }) =>
+        listExercises(context, await readableScope(context, caller, query), {
           ...query,
           query: query.q
         })
@@ -57,8 +57,12 @@ export function exerciseRoutes(context: Context): Route[] {
         query: ownerQuerySchema,
         reply: exerciseReplySchema
       },
-      ({ caller, params, query }) =>
-        getExercise(context, readableOwner(caller, query), params.id)
+      async ({ caller, params, query }) =>
+        getExercise(
+          context,
+          await readableScope(context, caller, query),
+          params.id
+        )
     )
   ];
 }

@@ -10,6 +10,8 @@ import {
 import { Refusal } from '@ironcue/domain/problems';
 import type { Exercise } from '@ironcue/domain/records/exercise';
 import type { Context } from '@server/context';
+import type { Executor } from '@server/db/prepared';
+import type { Scope } from '@server/features/access/access.types';
 import { findCustomExercises } from '@server/features/exercises/exercises.repository';
 import { slicePage, type Page, type PageQuery } from '@server/lib/cursor';
 
@@ -17,20 +19,20 @@ function withInstructions(exercise: Exercise): Exercise {
   return { ...exercise, instructions: instructionsOf(exercise) };
 }
 
-/** The catalogue together with the user's own exercises. */
+/** The catalogue together with the custom exercises in scope. */
 export async function loadExercises(
-  { db }: Context,
-  userId: string
+  db: Executor,
+  scope: Scope
 ): Promise<ExerciseIndex> {
-  return indexExercises(await findCustomExercises(db, userId));
+  return indexExercises(await findCustomExercises(db, scope));
 }
 
 export async function getExercise(
-  context: Context,
-  userId: string,
+  { db }: Context,
+  scope: Scope,
   id: string
 ): Promise<Exercise> {
-  const exercise = (await loadExercises(context, userId)).get(id);
+  const exercise = (await loadExercises(db, scope)).get(id);
 
   if (!exercise) {
     throw new Refusal('not_found');
@@ -40,11 +42,11 @@ export async function getExercise(
 }
 
 export async function listExercises(
-  context: Context,
-  userId: string,
+  { db }: Context,
+  scope: Scope,
   search: ExerciseSearch & PageQuery
 ): Promise<Page<Exercise>> {
-  const { all } = await loadExercises(context, userId);
+  const { all } = await loadExercises(db, scope);
   const { items, nextCursor } = slicePage(searchExercises(all, search), search);
 
   return { items: items.map(withInstructions), nextCursor };

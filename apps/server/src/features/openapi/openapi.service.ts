@@ -28,7 +28,10 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params: params as z.ZodObject | undefined,
       query: query as z.ZodObject | undefined,
-      body: body && { required: true, content: asJson(body) }
+      body: body && {
+        required: !body.safeParse(undefined).success,
+        content: asJson(body)
+      }
     },
     responses: {
       [status]: {

@@ -1,3 +1,4 @@
+import type { AssignmentData } from '@ironcue/domain/coaching/assignment';
 import {
   dateSchema,
   idSchema,
@@ -5,16 +6,23 @@ import {
   orderSchema
 } from '@ironcue/domain/fields';
 import { LIMITS } from '@ironcue/domain/limits';
-import type { Resource } from '@ironcue/domain/sync/resources';
-import type { Database } from '@server/db/client';
+import type { SessionData } from '@ironcue/domain/records/session';
+import type { Executor } from '@server/db/prepared';
+import { assignments } from '@server/db/schema/assignments';
 import { bodyStats } from '@server/db/schema/body-stats';
+import { comments } from '@server/db/schema/comments';
+import { notifications } from '@server/db/schema/notifications';
+import { programmes } from '@server/db/schema/programmes';
 import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import { templates } from '@server/db/schema/templates';
+import type { Scope } from '@server/features/access/access.types';
+import { inScope } from '@server/features/access/visibility.repository';
 import {
   dataOf,
   TABLES,
-  valueOf
+  valueOf,
+  type AnyResource
 } from '@server/features/records/tables.repository';
 import {
   and,
@@ -22,6 +30,7 @@ import {
   desc,
   eq,
   gte,
+  isNotNull,
   sql,
   type Column,
   type SQL
@@ -29,12 +38,14 @@ import {
 import { z } from 'zod';
 
 /** Exercises are read with the catalogue, not from their table alone. */
-export type PlainResource = Exclude<Resource, 'exercises'>;
+export type PlainResource = Exclude<AnyResource, 'exercises'>;
 
 export interface Filters {
   from?: string;
   to?: string;
   sessionId?: string;
+  state?: SessionData['state'];
+  status?: AssignmentData['status'];
 }
 
 interface Row {
@@ -48,8 +59,6 @@ interface Listing {
   /** The values of `order` that a cursor holds. */
   position: z.ZodType<unknown[]>;
   newestFirst?: boolean;
-  /** Rows that fail it are kept for sync, and read as missing. */
-  visible?: SQL;
   where?(filters: Filters): SQL | undefined;
 }
 
@@ -63,9 +72,10 @@ const setOfSession = and(
   eq(sets.sessionId, sessions.id)
 );
 
-// Paging needs the domain's `isInHistory` and `visibleSets` said in SQL.
+// Paging needs the domain's `isInHistory` said in SQL.
 export const LISTINGS: Record<PlainResource, Listing> = {
   templates: { order: [templates.id], position: z.tuple([idSchema]) },
+  programmes: { order: [programmes.id], position: z.tuple([idSchema]) },
   sessions: {
     order: [sessions.localDate, sessions.startedAt, sessions.id],
     position: z.tuple([dateSchema, instantSchema, idSchema]),
@@ -73,6 +83,7 @@ export const LISTINGS: Record<PlainResource, Listing> = {
     where: filters =>
       and(
         within(sessions.localDate, filters),
+        filters.state && eq(sessions.state, filters.state),
         sql`(not ${sessions.autoClosed} or exists (
           select from ${sets} where ${setOfSession} and ${sets.completed}))`
       )
@@ -80,8 +91,6 @@ export const LISTINGS: Record<PlainResource, Listing> = {
   sets: {
     order: [sets.sessionId, sets.order, sets.id],
     position: z.tuple([idSchema, orderSchema, idSchema]),
-    visible: sql`exists (select from ${sessions}
-      where ${setOfSession} and (${sets.completed} or ${sessions.state} = 'active'))`,
     where: ({ sessionId }) =>
       sessionId ? eq(sets.sessionId, sessionId) : gte(sets.sessionId, '')
   },
@@ -90,12 +99,32 @@ export const LISTINGS: Record<PlainResource, Listing> = {
     position: z.tuple([dateSchema, idSchema]),
     newestFirst: true,
     where: filters => within(bodyStats.date, filters)
+  },
+  assignments: {
+    order: [assignments.dueDate, assignments.id],
+    position: z.tuple([dateSchema, idSchema]),
+    where: filters =>
+      and(
+        within(assignments.dueDate, filters),
+        filters.status && eq(assignments.status, filters.status)
+      )
+  },
+  comments: {
+    order: [comments.createdAt, comments.id],
+    position: z.tuple([instantSchema, idSchema]),
+    where: ({ sessionId = '' }) => eq(comments.sessionId, sessionId)
+  },
+  notifications: {
+    order: [notifications.createdAt, notifications.id],
+    position: z.tuple([instantSchema, idSchema]),
+    newestFirst: true,
+    where: () => isNotNull(notifications.createdAt)
   }
 };
 
 export async function findRow(
-  db: Database,
-  userId: string,
+  db: Executor,
+  scope: Scope,
   resource: PlainResource,
   id: string
 ): Promise<Row | undefined> {
@@ -107,26 +136,20 @@ export async function findRow(
       data: dataOf<object>(table)
     })
     .from(table)
-    .where(
-      and(
-        eq(table.userId, userId),
-        eq(table.id, id),
-        LISTINGS[resource].visible
-      )
-    );
+    .where(and(inScope(resource, scope), eq(table.id, id)));
 
   return row;
 }
 
 /** A page bounded in rows and in bytes, with the position to go on from if more follow. */
 export async function findRows(
-  db: Database,
-  userId: string,
+  db: Executor,
+  scope: Scope,
   resource: PlainResource,
   { after, limit, ...filters }: Filters & { after?: unknown[]; limit: number }
 ): Promise<{ rows: Row[]; next?: unknown[] }> {
   const table = TABLES[resource];
-  const { order, newestFirst, visible, where } = LISTINGS[resource];
+  const { order, newestFirst, where } = LISTINGS[resource];
   const orderBy = sql.join(newestFirst ? order.map(desc) : order, sql`, `);
   const found = await db
     .select({
@@ -140,8 +163,7 @@ export async function findRows(
     .from(table)
     .where(
       and(
-        eq(table.userId, userId),
-        visible,
+        inScope(resource, scope),
         where?.(filters),
         after &&
           (newestFirst ? sql`${order} < ${after}` : sql`${order} > ${after}`)

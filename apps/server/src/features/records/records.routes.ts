@@ -1,10 +1,11 @@
 import { pageOf, pageQuerySchema } from '@ironcue/domain/api';
+import { ASSIGNMENT_STATUSES } from '@ironcue/domain/coaching/assignment';
 import { dateSchema, idSchema } from '@ironcue/domain/fields';
 import { RESOURCES, type Resource } from '@ironcue/domain/sync/resources';
 import type { Context } from '@server/context';
 import {
   ownerQuerySchema,
-  readableOwner,
+  readableScope,
   type OwnerQuery
 } from '@server/features/access/access.service';
 import {
@@ -23,7 +24,7 @@ import {
 import { pushOne } from '@server/features/sync/push.service';
 import type { PageQuery } from '@server/lib/cursor';
 import { route, type Route } from '@server/lib/route';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 const listQuerySchema = pageQuerySchema.extend(ownerQuerySchema.shape);
 
@@ -32,17 +33,25 @@ const datedQuerySchema = listQuerySchema.extend({
   to: dateSchema.optional()
 });
 
+/** Comments are read under their session. */
+type Listed = Exclude<PlainResource, 'comments'>;
+
 const LIST_QUERIES: Record<
-  PlainResource,
+  Listed,
   z.ZodType<Filters & OwnerQuery & PageQuery>
 > = {
   templates: listQuerySchema,
+  programmes: listQuerySchema,
   sessions: datedQuerySchema,
   sets: listQuerySchema.extend({ sessionId: idSchema.optional() }),
-  'body-stats': datedQuerySchema
+  'body-stats': datedQuerySchema,
+  assignments: datedQuerySchema.extend({
+    status: z.enum(ASSIGNMENT_STATUSES).optional()
+  }),
+  notifications: listQuerySchema
 };
 
-function readRoutes(context: Context, resource: PlainResource): Route[] {
+function readRoutes(context: Context, resource: Listed): Route[] {
   return [
     route(
       {
@@ -52,8 +61,13 @@ function readRoutes(context: Context, resource: PlainResource): Route[] {
         query: LIST_QUERIES[resource],
         reply: pageOf(recordSchemaOf(resource))
       },
-      ({ caller, query }) =>
-        listRecords(context, readableOwner(caller, query), resource, query)
+      async ({ caller, query }) =>
+        listRecords(
+          context,
+          await readableScope(context, caller, query, resource),
+          resource,
+          query
+        )
     ),
     route(
       {
@@ -64,8 +78,13 @@ function readRoutes(context: Context, resource: PlainResource): Route[] {
         query: ownerQuerySchema,
         reply: recordSchemaOf(resource)
       },
-      ({ caller, params, query }) =>
-        getRecord(context, readableOwner(caller, query), resource, params.id)
+      async ({ caller, params, query }) =>
+        getRecord(
+          context,
+          await readableScope(context, caller, query, resource),
+          resource,
+          params.id
+        )
     )
   ];
 }
@@ -102,8 +121,10 @@ function writeRoutes(context: Context, resource: Resource): Route[] {
 }
 
 export function recordRoutes(context: Context): Route[] {
-  return RESOURCES.flatMap(resource => [
-    ...(resource === 'exercises' ? [] : readRoutes(context, resource)),
-    ...writeRoutes(context, resource)
-  ]);
+  return [
+    ...(Object.keys(LIST_QUERIES) as Listed[]).flatMap(resource =>
+      readRoutes(context, resource)
+    ),
+    ...RESOURCES.flatMap(resource => writeRoutes(context, resource))
+  ];
 }

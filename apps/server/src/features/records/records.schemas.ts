@@ -3,15 +3,19 @@ import {
   RESOURCE_SCHEMAS,
   type Resource
 } from '@ironcue/domain/sync/resources';
+import { SERVER_RESOURCE_SCHEMAS } from '@ironcue/domain/sync/server-resources';
 import {
   OWNER_FIELDS,
   type FlatRecord
 } from '@server/features/records/records.utils';
+import type { AnyResource } from '@server/features/records/tables.repository';
 import { z } from 'zod';
 
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const stampSchema = z.object({ updatedAt: instantSchema });
+
+const SCHEMAS = { ...RESOURCE_SCHEMAS, ...SERVER_RESOURCE_SCHEMAS };
 
 const stampedSchema = idParamsSchema.extend(stampSchema.shape);
 
@@ -30,12 +34,12 @@ export function bodySchemaOf(
   });
 }
 
-export function recordSchemaOf(resource: Resource): z.ZodType<FlatRecord> {
+export function recordSchemaOf(resource: AnyResource): z.ZodType<FlatRecord> {
   const ownerField = OWNER_FIELDS[resource];
 
   return z.object({
     ...stampedSchema.shape,
-    ...RESOURCE_SCHEMAS[resource].shape,
+    ...SCHEMAS[resource].shape,
     ...(ownerField && { [ownerField]: z.uuid() })
   });
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
+import type { Scope } from '@server/features/access/access.types';
 import {
   findRow,
   findRows,
@@ -22,33 +23,33 @@ export type { Filters, PlainResource };
 
 export async function getRecord(
   { db }: Context,
-  userId: string,
+  scope: Scope,
   resource: PlainResource,
   id: string
 ): Promise<FlatRecord> {
-  const row = await findRow(db, userId, resource, id);
+  const row = await findRow(db, scope, resource, id);
 
   if (!row) {
     throw new Refusal('not_found');
   }
 
-  return flatten(resource, userId, id, row);
+  return flatten(resource, scope.userId, id, row);
 }
 
 export async function listRecords(
   { db }: Context,
-  userId: string,
+  scope: Scope,
   resource: PlainResource,
   { cursor, ...query }: Filters & PageQuery
 ): Promise<Page<FlatRecord>> {
   const after = readCursor(cursor, LISTINGS[resource].position);
-  const { rows, next } = await findRows(db, userId, resource, {
+  const { rows, next } = await findRows(db, scope, resource, {
     ...query,
     after
   });
 
   return {
-    items: rows.map(row => flatten(resource, userId, row.id, row)),
+    items: rows.map(row => flatten(resource, scope.userId, row.id, row)),
     nextCursor: next ? writeCursor(next) : null
   };
 }

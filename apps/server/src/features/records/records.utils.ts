@@ -1,20 +1,28 @@
 import type { PushResult } from '@ironcue/domain/sync/protocol';
-import type { Resource, Version } from '@ironcue/domain/sync/resources';
+import type { Version } from '@ironcue/domain/sync/resources';
+import type { AnyResource } from '@server/features/records/tables.repository';
 
 export type FlatRecord = NonNullable<PushResult['record']>;
 
 /** What each record calls its owner. A set's is its session's. */
-export const OWNER_FIELDS: Record<Resource, 'ownerId' | 'userId' | null> = {
+export const OWNER_FIELDS: Record<
+  AnyResource,
+  'ownerId' | 'userId' | 'clientId' | null
+> = {
   exercises: 'ownerId',
   templates: 'ownerId',
+  programmes: 'ownerId',
   sessions: 'userId',
   sets: null,
-  'body-stats': 'userId'
+  'body-stats': 'userId',
+  assignments: 'clientId',
+  comments: 'userId',
+  notifications: 'userId'
 };
 
 /** A record as the API returns it. */
 export function flatten(
-  resource: Resource,
+  resource: AnyResource,
   userId: string,
   id: string,
   { updatedAt, data }: Version<object>

@@ -1,22 +1,33 @@
 import type { Resource } from '@ironcue/domain/sync/resources';
+import type { ServerResource } from '@ironcue/domain/sync/server-resources';
 import { recordColumns } from '@server/db/record-table';
+import { assignments } from '@server/db/schema/assignments';
 import { bodyStats } from '@server/db/schema/body-stats';
+import { comments } from '@server/db/schema/comments';
 import { exercises } from '@server/db/schema/exercises';
+import { notifications } from '@server/db/schema/notifications';
+import { programmes } from '@server/db/schema/programmes';
 import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import { templates } from '@server/db/schema/templates';
 import { getTableColumns, is, sql, type Column, type SQL } from 'drizzle-orm';
 import { PgTimestamp } from 'drizzle-orm/pg-core';
 
+export type AnyResource = Resource | ServerResource;
+
 export const TABLES = {
   exercises,
   templates,
+  programmes,
   sessions,
   sets,
-  'body-stats': bodyStats
-} satisfies Record<Resource, unknown>;
+  'body-stats': bodyStats,
+  assignments,
+  comments,
+  notifications
+} satisfies Record<AnyResource, unknown>;
 
-export type RecordTable = (typeof TABLES)[Resource];
+export type RecordTable = (typeof TABLES)[AnyResource];
 
 /** A column as the domain has it: instants are ISO 8601 text in UTC. */
 export function valueOf(column: Column): SQL<string> {

@@ -16,6 +16,7 @@ export interface ChangePage {
   latest: number;
   /** The revision up to which the page holds every change. */
   reached: number;
+  syncedAt: Date | null;
   changes: PulledChange[];
 }
 
@@ -67,6 +68,7 @@ export async function readChanges(
     db
       .select({
         epoch: syncCounters.epoch,
+        syncedAt: syncCounters.syncedAt,
         latest: syncCounters.revision,
         reached: sql`coalesce(page.reached, ${syncCounters.revision})`.mapWith(
           Number

@@ -1,6 +1,9 @@
 import type { PullReply } from '@ironcue/domain/sync/protocol';
 import type { Context } from '@server/context';
-import { withCountersLocked } from '@server/features/sync/counter.repository';
+import {
+  noteSync,
+  withCountersLocked
+} from '@server/features/sync/counter.repository';
 import {
   readChanges,
   type ChangePage
@@ -9,6 +12,9 @@ import { readCursor, writeCursor, type PageQuery } from '@server/lib/cursor';
 import { z } from 'zod';
 
 const positionSchema = z.tuple([z.string(), z.int().min(0)]);
+
+/** Close enough for "not synced since", and most pulls write nothing. */
+const SYNC_NOTED_EVERY_MS = 5 * 60_000;
 
 export async function pullChanges(
   { db, clock }: Context,
@@ -33,11 +39,17 @@ export async function pullChanges(
     page = await pageAfter(0);
   }
 
+  const now = clock.now();
+
+  if (now.getTime() - (page.syncedAt?.getTime() ?? 0) >= SYNC_NOTED_EVERY_MS) {
+    await noteSync(db, userId, now);
+  }
+
   return {
     changes: page.changes,
     cursor: writeCursor([page.epoch, page.reached]),
     epoch: page.epoch,
     hasMore: page.reached < page.latest,
-    serverTime: clock.now().toISOString()
+    serverTime: now.toISOString()
   };
 }

@@ -10,6 +10,7 @@ import {
   flatten,
   type FlatRecord
 } from '@server/features/records/records.utils';
+import { reviewWorkouts } from '@server/features/reviews/reviews.service';
 import { withCountersLocked } from '@server/features/sync/counter.repository';
 import {
   orRejection,
@@ -49,12 +50,14 @@ function readEnvelope(change: unknown, now: Date): Envelope {
 }
 
 async function commit(
-  { db, events }: Context,
+  context: Context,
   caller: Caller,
   envelopes: Envelope[]
 ): Promise<Map<Envelope, Outcome>> {
+  const { db, events, clock } = context;
   const groups = groupBy(envelopes, ({ resource }) => resource);
   const outcomes = new Map<Envelope, Outcome>();
+  let marked = false;
 
   async function writeAll(executor: Executor): Promise<boolean> {
     let changed = false;
@@ -67,13 +70,15 @@ async function commit(
           executor,
           caller.userId,
           resource,
-          group
+          group,
+          clock.now()
         );
 
         group.forEach((envelope, index) =>
           outcomes.set(envelope, written.outcomes[index]!)
         );
         changed ||= written.changed;
+        marked ||= written.marked;
       }
     }
 
@@ -91,6 +96,10 @@ async function commit(
 
   if (changed) {
     events.emit('recordsChanged', caller);
+  }
+
+  if (marked) {
+    await reviewWorkouts(context, caller.userId);
   }
 
   return outcomes;

@@ -5,38 +5,17 @@ import {
   TABLES,
   type RecordTable
 } from '@server/features/records/tables.repository';
-import type { Versions } from '@server/features/sync/sync.types';
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import { getTableConfig, type PgTable } from 'drizzle-orm/pg-core';
+import { markForReview } from '@server/features/sync/review-marks.repository';
+import {
+  rowOf,
+  upsert,
+  type RowKey
+} from '@server/features/sync/rows.repository';
+import type { Touched, Versions } from '@server/features/sync/sync.types';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 const { placeholder } = sql;
 const counterMoved = sql`exists (select from counter)`;
-
-/** Rows come as one JSON value, so that one statement fits any number of them. */
-function upsert(db: Executor, table: PgTable, rows: string) {
-  const columns = Object.entries(getTableColumns(table));
-  const shape = columns.map(
-    ([key, column]) =>
-      sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`
-  );
-
-  return db
-    .insert(table)
-    .select(
-      sql`select * from json_to_recordset(${placeholder(rows)})
-        as incoming (${sql.join(shape, sql`, `)}) where ${counterMoved}`
-    )
-    .onConflictDoUpdate({
-      target: getTableConfig(table).primaryKeys.flatMap(key => key.columns),
-      set: Object.fromEntries(
-        columns.map(([key]) => [
-          key,
-          sql`excluded.${sql.identifier(toSnakeCase(key))}`
-        ])
-      )
-    });
-}
 
 function remove(
   db: Executor,
@@ -64,7 +43,10 @@ function saveStatement(db: Executor, resource: Resource) {
   const counter = db.$with('counter').as(
     db
       .update(syncCounters)
-      .set({ revision: sql`${placeholder('next')}` })
+      .set({
+        revision: sql`${placeholder('next')}`,
+        syncedAt: sql`${placeholder('now')}`
+      })
       .where(
         and(
           eq(syncCounters.userId, placeholder('userId')),
@@ -77,62 +59,62 @@ function saveStatement(db: Executor, resource: Resource) {
   return db
     .with(
       counter,
-      db.$with('written').as(upsert(db, table, 'live')),
+      db
+        .$with('written')
+        .as(upsert(db, table, placeholder('live'), counterMoved)),
       db
         .$with('restored')
         .as(
           remove(db, tombstones, 'liveIds', eq(tombstones.resource, resource))
         ),
-      db.$with('buried').as(upsert(db, tombstones, 'dead')),
-      db.$with('deleted').as(remove(db, table, 'deadIds'))
+      db
+        .$with('buried')
+        .as(upsert(db, tombstones, placeholder('dead'), counterMoved)),
+      db.$with('deleted').as(remove(db, table, 'deadIds')),
+      db.$with('marked', {}).as(markForReview(resource, counterMoved))
     )
-    .select()
+    .select({ marked: sql<boolean>`exists (select from marked)` })
     .from(counter);
 }
 
 /**
  * Moves the user's counter on from `seen` and saves each record under a
  * revision of its own, all in one statement. If another writer moved the
- * counter first, it saves nothing and returns false.
+ * counter first, it saves nothing and returns undefined. `marked` says that
+ * a workout now waits for review.
  */
 export async function saveVersions(
   db: Executor,
   userId: string,
   resource: Resource,
-  seen: number,
-  changed: Versions<object>
-): Promise<boolean> {
-  const live: { id: string }[] = [];
-  const dead: { id: string }[] = [];
+  changed: Versions<object>,
+  { seen, now, touched }: { seen: number; now: Date; touched?: Touched }
+): Promise<{ marked: boolean } | undefined> {
+  const live: RowKey[] = [];
+  const dead: RowKey[] = [];
   let revision = seen;
 
-  for (const [id, { updatedAt, data, parentId }] of changed) {
+  for (const [id, version] of changed) {
     revision += 1;
-
-    const bytes = Buffer.byteLength(JSON.stringify({ id, updatedAt, data }));
-    const row = {
-      userId,
-      id,
-      updatedAt,
-      revision,
-      bytes,
-      ...(data ?? { resource, parentId })
-    };
-
-    (data ? live : dead).push(row);
+    (version.data ? live : dead).push(
+      rowOf(resource, { userId, id }, version, revision)
+    );
   }
 
-  const moved = await prepared(db, `save ${resource}`, () =>
+  const [saved] = await prepared(db, `save ${resource}`, () =>
     saveStatement(db, resource)
   ).execute({
     userId,
     seen,
     next: revision,
+    now,
+    sessionIds: [...new Set(touched?.sessionIds)],
+    assigned: touched?.assigned,
     live: JSON.stringify(live),
     liveIds: live.map(({ id }) => id),
     dead: JSON.stringify(dead),
     deadIds: dead.map(({ id }) => id)
   });
 
-  return moved.length > 0;
+  return saved;
 }

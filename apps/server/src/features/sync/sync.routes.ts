@@ -1,4 +1,3 @@
-import { pageQuerySchema } from '@ironcue/domain/api';
 import { LIMITS } from '@ironcue/domain/limits';
 import { because } from '@ironcue/domain/problems';
 import {
@@ -9,6 +8,7 @@ import {
 import type { Context } from '@server/context';
 import { pullChanges } from '@server/features/sync/pull.service';
 import { pushChanges } from '@server/features/sync/push.service';
+import { fullPageQuerySchema } from '@server/lib/cursor';
 import { route, type Route } from '@server/lib/route';
 import { z } from 'zod';
 
@@ -17,10 +17,6 @@ const pushBodySchema = z.object({
   changes: z
     .array(pushRequestSchema.shape.changes.element.or(z.unknown()))
     .max(LIMITS.pushChanges, because('too_many_changes'))
-});
-
-const pullQuerySchema = pageQuerySchema.extend({
-  limit: pageQuerySchema.shape.limit.unwrap().default(LIMITS.pageSize)
 });
 
 export function syncRoutes(context: Context): Route[] {
@@ -40,7 +36,7 @@ export function syncRoutes(context: Context): Route[] {
         method: 'get',
         path: '/sync/pull',
         summary: 'Read the changes made since a cursor',
-        query: pullQuerySchema,
+        query: fullPageQuerySchema,
         reply: pullReplySchema
       },
       ({ caller, query }) => pullChanges(context, caller.userId, query)

@@ -1,7 +1,13 @@
+import type { ExerciseData } from '@ironcue/domain/records/exercise';
 import type { Version } from '@ironcue/domain/sync/resources';
+import type {
+  ServerRecord,
+  ServerResource
+} from '@ironcue/domain/sync/server-resources';
+import type { Transaction } from '@server/db/client';
 import type { Executor } from '@server/db/prepared';
 
-interface StoredVersion<Data> extends Version<Data> {
+export interface StoredVersion<Data> extends Version<Data> {
   /** What a deleted record belonged to. */
   parentId?: string | null;
 }
@@ -17,6 +23,13 @@ export interface Batch<Data> {
   db: Executor;
   userId: string;
   stored: Versions<Data>;
+}
+
+/** The workouts that a batch may have changed for an assignment or a trainer. */
+export interface Touched {
+  sessionIds: string[];
+  /** Whether any names an assignment, which matters even with no trainer. */
+  assigned: boolean;
 }
 
 /** Throws a refusal to reject one write, which would turn `before` into `after`. */
@@ -39,5 +52,24 @@ export interface WriteHooks<Data> {
   guard?(batch: Batch<Data>, writes: Write<Data>[]): Promise<Guard<Data>>;
   /** Amends the records about to be saved, or adds others to them. */
   settle?(batch: Batch<Data>, changed: Versions<Data>): Promise<void>;
+  touched?(batch: Batch<Data>, changed: Versions<Data>): Touched;
   parentOf?(data: Data): string;
+}
+
+type ServerWritten = { [Name in ServerResource]: ServerRecord<Name> } & {
+  exercises: ExerciseData & { id: string };
+};
+
+/** The server's own writes. They are saved together at the end, so reads don't see them. */
+export interface ServerWrite {
+  tx: Transaction;
+  now: Date;
+  put<Name extends keyof ServerWritten>(
+    resource: Name,
+    userId: string,
+    record: ServerWritten[Name]
+  ): void;
+  remove(resource: ServerResource, userId: string, id: string): void;
+  /** Has a user's devices told after the commit, as `put` and `remove` do. */
+  tell(userId: string): void;
 }

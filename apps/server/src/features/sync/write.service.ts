@@ -37,6 +37,8 @@ interface Written {
   /** In the order of the writes. */
   outcomes: Outcome[];
   changed: boolean;
+  /** A workout now waits for review. */
+  marked: boolean;
 }
 
 /** Another writer got in between reading and saving. Nothing was saved. */
@@ -59,7 +61,8 @@ export async function writeResource<Name extends Resource>(
   db: Executor,
   userId: string,
   resource: Name,
-  requested: Write<object>[]
+  requested: Write<object>[],
+  now: Date
 ): Promise<Written> {
   type Data = DataOf<Name>;
 
@@ -119,16 +122,27 @@ export async function writeResource<Name extends Resource>(
     'error' in write ? write : orRejection(() => apply(write))
   );
 
+  let marked = false;
+
   if (changed.size > 0) {
     await hooks.settle?.(batch, changed);
 
-    if (!(await saveVersions(db, userId, resource, loaded.revision, changed))) {
+    const saved = await saveVersions(db, userId, resource, changed, {
+      seen: loaded.revision,
+      now,
+      touched: hooks.touched?.(batch, changed)
+    });
+
+    if (!saved) {
       throw new Overtaken();
     }
+
+    marked = saved.marked;
   }
 
   return {
     changed: changed.size > 0,
+    marked,
     outcomes: verdicts.map(verdict =>
       'error' in verdict
         ? verdict

@@ -1,7 +1,7 @@
 import { Refusal } from '@ironcue/domain/problems';
 import type { Database, Transaction } from '@server/db/client';
 import { users } from '@server/db/schema/users';
-import { and, eq, isNotNull, or, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
 /** A user's row, password hash included: never a reply. */
@@ -77,30 +77,4 @@ export function updateAccount(
     .where(eq(users.id, id))
     .returning()
     .then(callerAmong, refuseTaken('newEmail'));
-}
-
-/** The client's side of each link that a user is part of. */
-function linksOf(id: string): SQL | undefined {
-  return or(
-    eq(users.trainerId, id),
-    and(eq(users.id, id), isNotNull(users.trainerId))
-  );
-}
-
-export async function isLinked(tx: Transaction, id: string): Promise<boolean> {
-  return (await tx.$count(users, linksOf(id))) > 0;
-}
-
-/** Parts a user from their trainer and from their clients. */
-export async function cutLinks(tx: Transaction, id: string): Promise<void> {
-  await tx
-    .update(users)
-    .set({
-      trainerId: null,
-      role: 'lifter',
-      allowLive: false,
-      shareHistory: false,
-      shareBodyStats: false
-    })
-    .where(linksOf(id));
 }

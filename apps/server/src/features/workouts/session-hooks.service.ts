@@ -1,4 +1,3 @@
-import { tz } from '@date-fns/tz';
 import { instantSchema } from '@ironcue/domain/fields';
 import type { SessionData } from '@ironcue/domain/records/session';
 import { byStart } from '@ironcue/domain/training/performance';
@@ -13,7 +12,7 @@ import {
   findCompletedSets,
   findTimeZone
 } from '@server/features/workouts/workouts.repository';
-import { formatISO } from 'date-fns/formatISO';
+import { dateIn } from '@server/lib/local-date';
 import { z } from 'zod';
 
 const undatedSchema = z.object({
@@ -73,10 +72,7 @@ export const sessionHooks: WriteHooks<SessionData> = {
 
       timeZone ??= findTimeZone(db, userId);
 
-      return formatISO(startedAt, {
-        representation: 'date',
-        in: tz(await timeZone)
-      });
+      return dateIn(await timeZone, startedAt);
     }
 
     return Promise.all(
@@ -110,5 +106,21 @@ export const sessionHooks: WriteHooks<SessionData> = {
         });
       }
     }
+  },
+
+  touched({ stored }, changed) {
+    const ended = [...changed]
+      .map(([id, { data }]) => ({ id, versions: [stored.get(id)?.data, data] }))
+      // Null is a deletion, and undefined a session that the server had not seen.
+      .filter(({ versions }) =>
+        versions.some(data => data !== undefined && data?.state !== 'active')
+      );
+
+    return {
+      sessionIds: ended.map(({ id }) => id),
+      assigned: ended.some(({ versions }) =>
+        versions.some(data => data?.assignmentId)
+      )
+    };
   }
 };

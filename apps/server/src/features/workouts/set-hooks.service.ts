@@ -7,6 +7,13 @@ import { countSets } from '@server/features/workouts/workouts.repository';
 export const setHooks: WriteHooks<SetData> = {
   parentOf: ({ sessionId }) => sessionId,
 
+  touched: (_, changed) => ({
+    sessionIds: [...changed.values()].flatMap(
+      ({ data, parentId }) => data?.sessionId ?? parentId ?? []
+    ),
+    assigned: false
+  }),
+
   async guard({ db, userId, stored }, writes) {
     const growing = writes.flatMap(({ id, data }) =>
       data && !stored.get(id)?.data ? data.sessionId : []

@@ -5,6 +5,8 @@ import { eachId, prepared, type Executor } from '@server/db/prepared';
 import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import { users } from '@server/db/schema/users';
+import type { Scope } from '@server/features/access/access.types';
+import { inScope } from '@server/features/access/visibility.repository';
 import { dataOf, valueOf } from '@server/features/records/tables.repository';
 import type { Versions } from '@server/features/sync/sync.types';
 import { and, eq, inArray, sql } from 'drizzle-orm';
@@ -62,10 +64,10 @@ export async function findActiveSessions(
   return new Map(rows.map(({ id, ...version }) => [id, version]));
 }
 
-/** Every finished session, or only those among `ids`. */
+/** Every finished session in scope, or only those among `ids`. */
 export async function findFinishedSessions(
   db: Executor,
-  userId: string,
+  scope: Scope,
   ids?: string[]
 ): Promise<Session[]> {
   const rows = await db
@@ -73,7 +75,7 @@ export async function findFinishedSessions(
     .from(sessions)
     .where(
       and(
-        eq(sessions.userId, userId),
+        inScope('sessions', scope),
         eq(sessions.state, 'finished'),
         ids && sql`${sessions.id} = any(${sql.param(ids)})`
       )

@@ -1,29 +1,49 @@
+import type { Session } from '@ironcue/domain/records/session';
 import type { TrackingOf } from '@ironcue/domain/training/performance';
 import { isInHistory, type Workout } from '@ironcue/domain/training/workout';
 import type { Context } from '@server/context';
+import type { Executor } from '@server/db/prepared';
+import type { Scope } from '@server/features/access/access.types';
 import { loadExercises } from '@server/features/exercises/exercises.service';
 import {
   findCompletedSets,
   findFinishedSessions
 } from '@server/features/workouts/workouts.repository';
 
+/** Each session with its completed sets. */
+export async function withSets(
+  db: Executor,
+  userId: string,
+  sessions: Session[]
+): Promise<Workout[]> {
+  const sets = await findCompletedSets(db, userId, {
+    sessionIds: sessions.map(({ id }) => id)
+  });
+
+  return sessions.map(session => ({
+    session,
+    sets: sets.get(session.id) ?? []
+  }));
+}
+
 /**
- * A user's finished workouts with their completed sets, oldest first. With
+ * The finished workouts in scope with their completed sets, oldest first. With
  * `exerciseId`, only that exercise's sets and the workouts that have any.
  */
 export async function loadFinishedWorkouts(
   context: Context,
-  userId: string,
+  scope: Scope,
   exerciseId?: string
 ): Promise<{ workouts: Workout[]; trackingOf: TrackingOf }> {
   const { db } = context;
+  const { userId } = scope;
   const [{ trackingOf }, sets] = await Promise.all([
-    loadExercises(context, userId),
+    loadExercises(db, { userId }),
     findCompletedSets(db, userId, { exerciseId })
   ]);
   const sessions = await findFinishedSessions(
     db,
-    userId,
+    scope,
     exerciseId ? [...sets.keys()] : undefined
   );
   const workouts = sessions

@@ -1,0 +1,143 @@
+import type {
+  Assignment,
+  AssignRequest,
+  EditedSource
+} from '@ironcue/domain/coaching/assignment';
+import type { Executor } from '@server/db/prepared';
+import { assignments } from '@server/db/schema/assignments';
+import { sessions } from '@server/db/schema/sessions';
+import type { LinkedClient } from '@server/features/access/access.types';
+import {
+  findHeld,
+  findOwned,
+  type Held
+} from '@server/features/records/server-records.repository';
+import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+
+export type HeldAssignment = Held<'assignments'>;
+
+// A parameter in place of a literal would not match the partial indexes.
+export const isPending = sql`${assignments.status} = 'pending'`;
+
+export const notStarted = sql`${isPending} and not exists (select from ${sessions}
+  where ${sessions.userId} = ${assignments.userId} and ${sessions.state} = 'active'
+    and ${sessions.assignmentId} = ${assignments.id})`;
+
+function assignedBy(authorId: string): SQL {
+  return sql`coalesce(${assignments.trainerId}, ${assignments.userId}) = ${authorId}`;
+}
+
+function madeFrom(
+  authorId: string,
+  { templateId, programmeId = '' }: EditedSource
+): SQL | undefined {
+  return and(
+    assignedBy(authorId),
+    templateId
+      ? eq(assignments.templateId, templateId)
+      : eq(assignments.programmeId, programmeId)
+  );
+}
+
+export async function findAssignment(
+  db: Executor,
+  userIds: string[],
+  id: string
+): Promise<HeldAssignment | undefined> {
+  return (
+    await findHeld(db, 'assignments', userIds, eq(assignments.id, id))
+  )[0];
+}
+
+/** What an earlier sending of this request has left. */
+export function findAssigned(
+  db: Executor,
+  authorId: string,
+  request: AssignRequest
+): Promise<HeldAssignment[]> {
+  const sameDate =
+    'dueDate' in request
+      ? and(
+          eq(assignments.dueDate, request.dueDate),
+          isNull(assignments.programmeId)
+        )
+      : eq(assignments.startDate, request.startDate);
+
+  return findHeld(
+    db,
+    'assignments',
+    request.clientIds,
+    and(madeFrom(authorId, request), sameDate)
+  );
+}
+
+export function findOfRun(
+  db: Executor,
+  userId: string,
+  runId: string
+): Promise<Assignment[]> {
+  return findOwned(db, 'assignments', userId, eq(assignments.runId, runId));
+}
+
+export function findNotYetDue(
+  db: Executor,
+  { userId, link }: LinkedClient,
+  today: string
+): Promise<Assignment[]> {
+  return findOwned(
+    db,
+    'assignments',
+    userId,
+    and(assignedBy(link.trainerId), isPending, gt(assignments.dueDate, today))
+  );
+}
+
+export function findNotStarted(
+  db: Executor,
+  userId: string,
+  authorId: string,
+  source: EditedSource
+): Promise<Assignment[]> {
+  return findOwned(
+    db,
+    'assignments',
+    userId,
+    and(madeFrom(authorId, source), notStarted)
+  );
+}
+
+/** Those of `userIds` who have something pending from a source. */
+export async function findFollowers(
+  db: Executor,
+  userIds: string[],
+  authorId: string,
+  source: EditedSource
+): Promise<Set<string>> {
+  const rows = await db
+    .selectDistinct({ userId: assignments.userId })
+    .from(assignments)
+    .where(
+      and(
+        inArray(assignments.userId, userIds),
+        madeFrom(authorId, source),
+        isPending
+      )
+    );
+
+  return new Set(rows.map(({ userId }) => userId));
+}
+
+/** The assignments with one of `ids`, or completed by one of `sessionIds`. */
+export function findConcerned(
+  db: Executor,
+  userId: string,
+  ids: string[],
+  sessionIds: string[]
+): Promise<Assignment[]> {
+  return findOwned(
+    db,
+    'assignments',
+    userId,
+    or(inArray(assignments.id, ids), inArray(assignments.sessionId, sessionIds))
+  );
+}

@@ -1,0 +1,53 @@
+import type { Context } from '@server/context';
+import { inTurns } from '@server/db/migrate';
+import { checkMissed } from '@server/features/assignments/missed.service';
+import { forgetOldInvites } from '@server/features/invites/invites.service';
+import { reviewLeftovers } from '@server/features/reviews/reviews.service';
+import PgBoss from 'pg-boss';
+
+/** Returns how many assignments it marked missed. */
+export async function runNightly(context: Context): Promise<number> {
+  // First, so that no finished workout is taken for a missed one.
+  await reviewLeftovers(context);
+  await forgetOldInvites(context);
+
+  return checkMissed(context);
+}
+
+const JOBS = [
+  // Every quarter of an hour, a day ends in some time zone or other.
+  { name: 'nightly', cron: '1-59/15 * * * *', run: runNightly },
+  { name: 'review-leftovers', cron: '* * * * *', run: reviewLeftovers }
+];
+
+/** Any number of servers may call this: one of them takes each run. Resolves to a function that stops it. */
+export async function startJobs(
+  context: Context
+): Promise<() => Promise<void>> {
+  const { db, logger } = context;
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => db.$client.query(text, values) }
+  });
+
+  boss.on('error', err => logger.warn({ err }, 'job queue failed'));
+
+  await inTurns(db, async () => {
+    await boss.start();
+
+    for (const { name, cron } of JOBS) {
+      // At most one waits, and a failed run leaves its work to the next.
+      await boss.createQueue(name, { name, policy: 'short', retryLimit: 0 });
+      await boss.schedule(name, cron);
+    }
+  });
+
+  for (const { name, run } of JOBS) {
+    await boss.work(name, async () => {
+      await run(context).catch((err: unknown) =>
+        logger.error({ err, job: name }, 'job failed')
+      );
+    });
+  }
+
+  return () => boss.stop({ timeout: 5000 });
+}
