@@ -40,10 +40,14 @@ export function bucketKeys(resource: Resource): string[] {
   );
 }
 
-export function bucketKey(resource: Resource, id: string): string {
-  const sum = [...id].reduce((total, char) => total + char.charCodeAt(0), 0);
+export function bucketOf(id: string): number {
+  return (
+    [...id].reduce((total, char) => total + char.charCodeAt(0), 0) % BUCKETS
+  );
+}
 
-  return `${RECORD_KEYS}${resource}/${sum % BUCKETS}`;
+export function bucketKey(resource: Resource, id: string): string {
+  return `${RECORD_KEYS}${resource}/${bucketOf(id)}`;
 }
 
 /** The resource that a key is named after, then its session id or bucket. */

@@ -4,6 +4,7 @@ import { openCustomExercises } from '@/db/custom-exercises';
 import { createHistoryIndex } from '@/db/history/history-index';
 import { createLocalValues } from '@/db/local-values';
 import { createOutbox } from '@/db/outbox';
+import { createReceived } from '@/db/received/received';
 import { createRecords, type InTurn } from '@/db/records';
 import { keepUnreadable, recover } from '@/db/recovery';
 import { openReplica, type Replica } from '@/db/replica';
@@ -52,7 +53,7 @@ export async function openStore({
       await index.catchUp();
 
       if (await recover(values, outbox, active, index)) {
-        notify(new Set(['active', 'history', 'recovered']));
+        notify(new Set(['active', 'history', 'assignments', 'recovered']));
       }
     }).catch(leaveForLater);
   }
@@ -74,18 +75,33 @@ export async function openStore({
   // The index scores sets by the exercises' tracking, so it follows them.
   const followers = [outbox, active, exercises, index];
   const records = createRecords({ values, inTurn, followers, notify });
+  const { receive, ...received } = createReceived({
+    values,
+    inTurn,
+    notify,
+    finishOf: index.finishOf
+  });
 
   opened = true;
   await repair();
 
   return {
+    ...received,
     exercises: createCollection('exercises', records, stamps),
     templates: createCollection('templates', records, stamps),
+    programmes: createCollection('programmes', records, stamps),
     bodyStats: createCollection('body-stats', records, stamps),
     workouts: createWorkouts(records, stamps, active),
     history: index.history,
     local: createLocalValues(values, inTurn, notify),
-    replica: await openReplica({ values, inTurn, records, stamps, outbox }),
+    replica: await openReplica({
+      values,
+      inTurn,
+      records,
+      stamps,
+      outbox,
+      receive
+    }),
     customExercises: exercises.list,
     subscribe(listener) {
       listeners.add(listener);

@@ -1,10 +1,17 @@
 import { FORMAT, type Values } from '@/db/values';
+import { NOTIFICATION_KINDS } from '@ironcue/domain/coaching/notification';
 import { RESOURCES } from '@ironcue/domain/sync/resources';
+import { SERVER_RESOURCES } from '@ironcue/domain/sync/server-resources';
 
 const POSITION_KEY = 'sync/position';
 
 /** A release that understands more pulls again what an earlier one skipped. */
-const UNDERSTOOD = [FORMAT, ...RESOURCES].join();
+const UNDERSTOOD = [
+  FORMAT,
+  ...RESOURCES,
+  ...SERVER_RESOURCES,
+  ...NOTIFICATION_KINDS
+].join();
 
 export interface PullPosition {
   cursor?: string;

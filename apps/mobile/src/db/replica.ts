@@ -12,6 +12,7 @@ import {
   readPosition,
   type PullPosition
 } from '@/db/pull-position';
+import type { Receive } from '@/db/received/received';
 import type { InTurn, Records } from '@/db/records';
 import { countUnreadableRecords } from '@/db/recovery';
 import { inSlices } from '@/db/slices';
@@ -34,6 +35,7 @@ export interface Replica extends Pick<Stamps, 'restamp' | 'learnServerTime'> {
     items: Item[],
     decide: (item: Item, held: Entry | undefined) => Entry
   ): Promise<void>;
+  receive: Receive;
   markAllUnsent(): Promise<void>;
   requeueSetAside(): Promise<void>;
   position(): Promise<PullPosition>;
@@ -49,6 +51,7 @@ interface Parts {
   records: Records;
   stamps: Stamps;
   outbox: Outbox;
+  receive: Receive;
 }
 
 /** Null for the tombstone of a set that the server never placed in a session. */
@@ -86,10 +89,12 @@ export async function openReplica({
   inTurn,
   records,
   stamps,
-  outbox
+  outbox,
+  receive
 }: Parts): Promise<Replica> {
   return {
     outbox,
+    receive,
     restamp: stamps.restamp,
     learnServerTime: stamps.learnServerTime,
     sendable: async key => sendableIn(await records.read(key)),

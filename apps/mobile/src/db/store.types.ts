@@ -1,8 +1,12 @@
+import type { Assignment } from '@ironcue/domain/coaching/assignment';
+import type { Comment } from '@ironcue/domain/coaching/comment';
+import type { Notification } from '@ironcue/domain/coaching/notification';
 import type { BodyStatData } from '@ironcue/domain/records/body-stat';
 import type { Exercise, ExerciseData } from '@ironcue/domain/records/exercise';
+import type { ProgrammeData } from '@ironcue/domain/records/programme';
 import type { TemplateData } from '@ironcue/domain/records/template';
-import type { Bests } from '@ironcue/domain/training/bests';
 import type { Performance } from '@ironcue/domain/training/performance';
+import type { Standing } from '@ironcue/domain/training/standing';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 import type { Workout } from '@ironcue/domain/training/workout';
 import type { z } from 'zod';
@@ -32,13 +36,7 @@ export interface Workouts {
   remove(id: string): Promise<void>;
 }
 
-/** Where the user stands on one exercise, over the sessions that count. */
-export interface Standing {
-  sessions: number;
-  lastSessionId: string;
-  lastStartedAt: string;
-  bests: Bests;
-}
+export type { Standing };
 
 /** Indexes over finished workouts. No read here opens the whole history. */
 export interface History {
@@ -49,6 +47,19 @@ export interface History {
   /** Oldest first. */
   performances(exerciseId: string): Promise<Performance[]>;
   standings(): Promise<ReadonlyMap<string, Standing>>;
+}
+
+/** Statuses already follow the sessions finished or deleted on this device. */
+export interface Assignments {
+  /** By due date, both ends included. With no `to`, all that lie ahead. */
+  between(from: string, to?: string): Promise<Assignment[]>;
+  get(id: string): Promise<Assignment | null>;
+}
+
+export interface Notifications {
+  /** Newest first. */
+  latest(limit: number): Promise<Notification[]>;
+  unread(): Promise<number>;
 }
 
 /** A value of this account that stays on this device, such as a rest timer. */
@@ -67,7 +78,11 @@ export interface LocalValues {
 export type Topic =
   | 'exercises'
   | 'templates'
+  | 'programmes'
   | 'body-stats'
+  | 'assignments'
+  | 'comments'
+  | 'notifications'
   | 'active'
   | 'history'
   | 'outbox'
@@ -78,9 +93,14 @@ export type Topic =
 export interface LocalStore {
   exercises: Collection<ExerciseData>;
   templates: Collection<TemplateData>;
+  programmes: Collection<ProgrammeData>;
   bodyStats: Collection<BodyStatData>;
   workouts: Workouts;
   history: History;
+  assignments: Assignments;
+  /** On the user's own sessions, oldest first. */
+  comments: { of(sessionId: string): Promise<Comment[]> };
+  notifications: Notifications;
   local: LocalValues;
   /** The user's own exercises, archived too; the same array until one changes. */
   customExercises(): Exercise[];

@@ -39,6 +39,8 @@ export async function pullPage(
   }
 
   await replica.merge(pulled, afterPull);
+  // A pull from the top brings every server-written record that still exists.
+  await replica.receive(changes, !from.cursor || from.epoch !== epoch);
 
   // Last, so that a kill before this line only repeats the page.
   const advanced = await replica.advance(from, {

@@ -3,11 +3,14 @@ import type { CustomExercises } from '@/db/custom-exercises';
 import type { Revision } from '@/db/draft';
 import { createIndexValues } from '@/db/history/index-values';
 import {
+  ASSIGNMENT_SHELVES,
   placementsOf,
   readShelves,
   reshelve,
+  type Row,
   type Stale
 } from '@/db/history/shelves';
+import type { FinishOf } from '@/db/received/assignments';
 import { readBundle, type Follower } from '@/db/records';
 import type { History } from '@/db/store.types';
 import type { Values } from '@/db/values';
@@ -17,6 +20,7 @@ const NOTE_KEY = 'notes/stale-history';
 
 export interface HistoryIndex extends Follower {
   history: History;
+  finishOf: FinishOf;
   /** Finishes whatever a kill or a full disk cut short. */
   catchUp(): Promise<void>;
   rebuild(sessionIds: string[]): Promise<void>;
@@ -27,6 +31,15 @@ function touchesHistory({ before, after, dataChanged }: Revision): boolean {
     dataChanged &&
     [before, after].some(
       bundle => recordsOf(bundle, 'sessions')[0]?.state === 'finished'
+    )
+  );
+}
+
+function touchesAssignment(revision: Revision): boolean {
+  return (
+    touchesHistory(revision) &&
+    recordsOf([...revision.before, ...revision.after], 'sessions').some(
+      session => session.assignmentId
     )
   );
 }
@@ -71,6 +84,8 @@ export function createHistoryIndex(
 
   return {
     history,
+    finishOf: async id =>
+      (await index.read<Row>(ASSIGNMENT_SHELVES + id))[0]?.sessionId,
     catchUp,
     async rebuild(sessionIds) {
       await index.clear();
@@ -97,6 +112,12 @@ export function createHistoryIndex(
         shelves: [...new Set(shelves.concat(earlier?.shelves ?? []))]
       } satisfies Stale);
     },
-    follow: (_, topics) => catchUp(() => topics.add('history'))
+    follow(revisions, topics) {
+      if (revisions.some(touchesAssignment)) {
+        topics.add('assignments');
+      }
+
+      return catchUp(() => topics.add('history'));
+    }
   };
 }

@@ -1,6 +1,7 @@
 import type { IndexValues } from '@/db/history/index-values';
-import { overallStanding, standingOf } from '@/db/history/standings';
+import { overallStanding } from '@/db/history/standings';
 import type { History, Standing } from '@/db/store.types';
+import { isOwnFinish } from '@ironcue/domain/coaching/assignment';
 import { compareText, groupBy } from '@ironcue/domain/collections';
 import { monthOf } from '@ironcue/domain/dates';
 import {
@@ -9,6 +10,7 @@ import {
   type Performance,
   type TrackingOf
 } from '@ironcue/domain/training/performance';
+import { standingOf } from '@ironcue/domain/training/standing';
 import {
   summarise,
   type WorkoutSummary
@@ -17,10 +19,12 @@ import { isInHistory, type Workout } from '@ironcue/domain/training/workout';
 import { replaceEqualDeep } from '@tanstack/query-core';
 
 // A shelf has one row for each session, and stays small however long the
-// history is: `month/<YYYY-MM>` and `exercise/<id>/<YYYY>`. Tables of
-// [name, value] sum them up: `months`, `years/<id>` and `standings`.
+// history is: `month/<YYYY-MM>`, `exercise/<id>/<YYYY>` and `assignment/<id>`.
+// Tables of [name, value] sum them up: `months`, `years/<id>` and `standings`.
 
-type Row = WorkoutSummary | Performance;
+export const ASSIGNMENT_SHELVES = 'assignment/';
+
+export type Row = Pick<WorkoutSummary, 'sessionId' | 'startedAt'>;
 type Line<Value> = [name: string, value: Value];
 
 interface Placement {
@@ -42,7 +46,19 @@ export function placementsOf(
     return [];
   }
 
+  const { id: sessionId, startedAt, assignmentId } = workout.session;
+  const completed =
+    assignmentId && isOwnFinish(workout.session)
+      ? [
+          {
+            shelf: ASSIGNMENT_SHELVES + assignmentId,
+            row: { sessionId, startedAt }
+          }
+        ]
+      : [];
+
   return [
+    ...completed,
     {
       shelf: `month/${monthOf(workout.session.localDate)}`,
       row: summarise(workout, trackingOf)
@@ -82,7 +98,9 @@ async function sumUp(
 
   if (kind === 'month') {
     await setLine(index, 'months', name, rows.length > 0 || null);
+  }
 
+  if (kind !== 'exercise') {
     return;
   }
 

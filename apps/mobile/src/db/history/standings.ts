@@ -1,25 +1,7 @@
-import type { Standing } from '@/db/store.types';
 import type { Tracking } from '@ironcue/domain/records/exercise';
-import { bestsOf, type Bests } from '@ironcue/domain/training/bests';
-import type { Performance } from '@ironcue/domain/training/performance';
+import type { Bests } from '@ironcue/domain/training/bests';
 import { beats } from '@ironcue/domain/training/scores';
-
-/** `performances` is oldest first. */
-export function standingOf(
-  performances: Performance[],
-  tracking: Tracking
-): Standing | null {
-  const last = performances.at(-1);
-
-  return last
-    ? {
-        sessions: performances.length,
-        lastSessionId: last.sessionId,
-        lastStartedAt: last.startedAt,
-        bests: bestsOf(performances, tracking)
-      }
-    : null;
-}
+import type { Standing } from '@ironcue/domain/training/standing';
 
 /** `years` is oldest first, so the earliest keeps a tied record. */
 export function overallStanding(

@@ -29,6 +29,7 @@ export const settings = {
     resources: {
       exercises: 'Exercise',
       templates: 'Template',
+      programmes: 'Programme',
       sessions: 'Workout',
       sets: 'Set',
       'body-stats': 'Body stat'
