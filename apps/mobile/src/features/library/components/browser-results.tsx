@@ -83,7 +83,8 @@ export function BrowserResults({
       ref={list}
       testID="exercise-list"
       data={groups.flatMap(rowsOf)}
-      keyExtractor={row => ('id' in row ? row.id : `#${row.name}`)}
+      // No keyExtractor: the rows hold no state, and when many keys change at
+      // once FlashList draws some rows twice.
       getItemType={row => ('id' in row ? 'exercise' : 'heading')}
       renderItem={({ item }) =>
         'id' in item ? (
