@@ -1,9 +1,14 @@
+import { shownMeasure } from '@ironcue/domain/history/body-measures';
 import { LIMITS } from '@ironcue/domain/limits';
 import { PROBLEMS } from '@ironcue/domain/problems';
 import { fromKg } from '@ironcue/domain/units';
 
 function poundSpan({ min = 0, max }: { min?: number; max: number }): string {
   return `${Math.ceil(fromKg(min, 'lb'))} to ${Math.floor(fromKg(max, 'lb'))} lb`;
+}
+
+function inchSpan({ min, max }: { min: number; max: number }): string {
+  return `${Math.ceil(shownMeasure(min, 'waistCm', 'lb'))} to ${Math.floor(shownMeasure(max, 'waistCm', 'lb'))} in`;
 }
 
 export const shared = {
@@ -77,6 +82,7 @@ export const shared = {
   problems: {
     ...PROBLEMS,
     weight_range_lb: `Weight must be ${poundSpan({ max: LIMITS.weightKg })}.`,
+    waist_range_lb: `Waist must be ${inchSpan(LIMITS.waistCm)}.`,
     body_weight_range_lb: `Body weight must be ${poundSpan(LIMITS.bodyWeightKg)}.`
   }
 } as const;
