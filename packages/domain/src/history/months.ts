@@ -1,4 +1,5 @@
 import { monthOf, shiftDate, weekStartOf } from '@ironcue/domain/dates';
+import { isCounted } from '@ironcue/domain/progress/counted';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 
 export function shiftMonth(month: string, months: number): string {
@@ -28,13 +29,12 @@ export function yearsSpanning(months: string[]): string[] {
   );
 }
 
-/** External sessions are listed, but count in no total. */
 export function totalsOf(sessions: WorkoutSummary[]): {
   workouts: number;
   seconds: number;
   volumeKg: number;
 } {
-  const counted = sessions.filter(({ origin }) => origin !== 'external');
+  const counted = sessions.filter(isCounted);
 
   return {
     workouts: counted.length,

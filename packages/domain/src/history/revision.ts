@@ -38,6 +38,8 @@ const detailsSchema = timingSchema.extend({
 /** Unsaved changes to a finished workout. The details are as typed, valid or not. */
 export const revisionSchema = z.object({
   original: workoutSchema,
+  /** Not stored yet: a forgotten workout that is being logged. */
+  isNew: z.boolean(),
   workout: workoutSchema,
   openedDetails: detailsSchema,
   details: detailsSchema
@@ -78,6 +80,7 @@ export function beginRevision(
 
   return {
     original,
+    isNew: false,
     workout: editable(original),
     openedDetails: details,
     details
@@ -111,7 +114,10 @@ export function revisedSpan({
 
 function timingFault(revision: Revision, now: Date): TimingFault | null {
   // What another device's clock or zone wrote is not the user's mistake.
-  if (isSameTiming(revision.openedDetails, revision.details)) {
+  if (
+    !revision.isNew &&
+    isSameTiming(revision.openedDetails, revision.details)
+  ) {
     return null;
   }
 

@@ -13,6 +13,8 @@ export interface OpenDraft {
   edit(change: (workout: Workout) => Workout): Promise<void>;
   /** Shows at once, so that typing is not held up. */
   type(details: Partial<Details>): Promise<void>;
+  /** Once the edits under way are in. */
+  latest(): Promise<Revision>;
   /** Drops the kept draft, after `save` if given. Later edits are ignored. */
   close(save?: (revision: Revision) => Promise<void>): Promise<void>;
 }
@@ -53,6 +55,7 @@ export function createDraftStore(
 
       return inTurn(() => keepIfChanged(get().revision));
     },
+    latest: () => turns.runExclusive(() => get().revision),
     close: save =>
       inTurn(async () => {
         await save?.(get().revision);

@@ -1,6 +1,7 @@
 import type { LocalStore, StoreQuery } from '@/db/store.types';
 import { applyRevision, type Revision } from '@ironcue/domain/history/revision';
 import { Refusal } from '@ironcue/domain/problems';
+import { byDate } from '@ironcue/domain/progress/counted';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 
 export const trainedMonthsQuery: StoreQuery<string[]> = {
@@ -21,7 +22,7 @@ export function monthQuery(month: string): StoreQuery<HistoryMonth> {
     topics: ['history'],
     read: async ({ history }) => ({
       month,
-      sessions: [...(await history.month(month))].reverse()
+      sessions: [...(await history.month(month))].sort((a, b) => byDate(b, a))
     })
   };
 }

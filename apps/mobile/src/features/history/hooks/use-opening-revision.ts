@@ -6,7 +6,7 @@ import { workoutQuery } from '@/features/workout/workout.repository';
 import { TWELVE_HOUR } from '@/lib/date-format.utils';
 import { useServices } from '@/providers/services-context';
 import { useStoreQuery } from '@/providers/store-query';
-import { forgottenWorkout } from '@ironcue/domain/history/forgotten-workout';
+import { beginForgotten } from '@ironcue/domain/history/forgotten-workout';
 import { beginRevision, type Revision } from '@ironcue/domain/history/revision';
 import { isInHistory } from '@ironcue/domain/training/workout';
 import { randomUUID } from 'expo-crypto';
@@ -32,10 +32,16 @@ export function useOpeningRevision(
         return kept;
       }
 
-      const workout =
-        'date' in subject
-          ? forgottenWorkout(randomUUID(), subject.date, clock.now())
-          : await workoutQuery(subject.sessionId).read(store);
+      if ('date' in subject) {
+        return beginForgotten(
+          randomUUID(),
+          subject.date,
+          clock.now(),
+          TWELVE_HOUR
+        );
+      }
+
+      const workout = await workoutQuery(subject.sessionId).read(store);
 
       return workout && isInHistory(workout)
         ? beginRevision(workout, TWELVE_HOUR)

@@ -43,10 +43,11 @@ interface Revising extends Pick<OpenDraft, 'revision' | 'edit'> {
   save(): Promise<void>;
 }
 
-async function confirmSets(
-  { original, workout }: Revision,
-  isNew: boolean
-): Promise<boolean> {
+async function confirmSets({
+  original,
+  workout,
+  isNew
+}: Revision): Promise<boolean> {
   const ticked = tickedSets(workout);
   const unticked = workout.sets.length - ticked;
 
@@ -79,7 +80,7 @@ export function useRevision({
   const [draft] = useState(() =>
     createDraftStore(opening, revision => keepDraft(store, subject, revision))
   );
-  const { revision, edit, type, close } = useZustand(draft);
+  const { revision, edit, type, latest, close } = useZustand(draft);
   const allowLeaving = useLeaveGuard(hasChanges(revision), () => close());
 
   async function save(): Promise<void> {
@@ -87,12 +88,12 @@ export function useRevision({
       return;
     }
 
-    const settled = draft.getState().revision;
+    const settled = await latest();
 
     if (Object.values(detailProblems(settled, clock.now())).some(Boolean)) {
       onRefused();
-    } else if (await confirmSets(settled, 'date' in subject)) {
-      await close(latest => saveRevision(store, latest));
+    } else if (await confirmSets(settled)) {
+      await close(final => saveRevision(store, final));
       allowLeaving();
       onSaved(id);
       toast(t('history.editor.saved'));
