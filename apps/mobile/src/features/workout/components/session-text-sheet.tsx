@@ -1,6 +1,7 @@
 import { FormField } from '@/components/ui/form-field';
 import { openSheet } from '@/components/ui/sheet.store';
 import { SubmitButton } from '@/components/ui/submit-button';
+import { useSheetGuard } from '@/components/ui/use-sheet-guard';
 import { useEditWorkout } from '@/features/workout/hooks/use-workout';
 import { useCheckedForm } from '@/lib/use-checked-form';
 import { nameSchema, noteSchema } from '@ironcue/domain/fields';
@@ -31,6 +32,8 @@ function SessionTextForm({ session, part, onSaved }: Props): ReactNode {
       onSaved();
     }
   );
+
+  useSheetGuard(form.dirty);
 
   return (
     <>
