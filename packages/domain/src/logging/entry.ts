@@ -2,7 +2,6 @@ import type { Measure } from '@ironcue/domain/logging/measures';
 import {
   blockOfSet,
   editSet,
-  findSet,
   patchSet,
   patchUnticked
 } from '@ironcue/domain/logging/set-edits';

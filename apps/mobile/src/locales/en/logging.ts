@@ -96,6 +96,7 @@ export const logging = {
     applyWeight: 'Use {{weight}}'
   },
   stopwatch: {
+    name: 'Stopwatch',
     start: 'Start stopwatch',
     stop: 'Stop and log',
     cancel: 'Cancel stopwatch'

@@ -1,6 +1,7 @@
 import { FormField } from '@/components/ui/form-field';
 import { openSheet } from '@/components/ui/sheet.store';
 import { SubmitButton } from '@/components/ui/submit-button';
+import { useSheetGuard } from '@/components/ui/use-sheet-guard';
 import { useCheckedForm } from '@/lib/use-checked-form';
 import { noteSchema } from '@ironcue/domain/fields';
 import { t } from 'i18next';
@@ -16,6 +17,8 @@ interface Props {
 
 function NoteForm({ note, save }: Props): ReactNode {
   const form = useCheckedForm(schema, { note }, typed => save(typed.note));
+
+  useSheetGuard(form.dirty);
 
   return (
     <>

@@ -27,7 +27,7 @@ const styleOf = cva(
 interface Props {
   label: string;
   status: RowStatus;
-  onPress(): void;
+  onPress?(): void;
 }
 
 export function DoneTick({ label, status, onPress }: Props): ReactNode {

@@ -1,11 +1,8 @@
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { formatNumber } from '@/lib/number-format.utils';
-import type { SetEntry } from '@ironcue/domain/records/set-entry';
+import type { SetKind } from '@ironcue/domain/records/set-entry';
 import { t } from 'i18next';
-import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 const KIND_TONES = {
@@ -15,25 +12,21 @@ const KIND_TONES = {
   failure: 'alert'
 } as const;
 
-interface Props extends Pick<SetEntry, 'kind' | 'rpe'> {
+interface Props extends PropsWithChildren {
   /** The row's accessible name. */
   row: string;
+  kind: SetKind;
   number: number;
-  /** What was done in this place last time. */
-  last: string | undefined;
-  isBest: boolean;
-  onPress(): void;
+  onPress?(): void;
 }
 
-/** A row's number and hints. All of it opens the set's menu. */
+/** A row's number, with what stands beside it. All of it opens the set's menu. */
 export function SetLabel({
   row,
   kind,
   number,
-  last,
-  rpe,
-  isBest,
-  onPress
+  onPress,
+  children
 }: Props): ReactNode {
   return (
     <View className="min-h-11 flex-1 justify-center pl-7">
@@ -55,35 +48,7 @@ export function SetLabel({
           {kind === 'normal' ? number : t(`logging.kinds.${kind}.letter`)}
         </Text>
       </Touchable>
-      <View pointerEvents="none">
-        {last ? (
-          <Text variant="small" tone="quiet">
-            {t('logging.last', { set: last })}
-          </Text>
-        ) : null}
-        {(isBest || rpe !== null) && (
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            {isBest && (
-              <View
-                accessible
-                role="img"
-                aria-label={t('logging.row.best', { row })}
-                className="flex-row items-center gap-1"
-              >
-                <Icon glyph={Trophy} tone="done" size={12} />
-                <Text variant="caption" weight="semibold" tone="done">
-                  {t('logging.best')}
-                </Text>
-              </View>
-            )}
-            {rpe !== null && (
-              <Text variant="caption" weight="semibold">
-                {t('logging.rpe', { rpe: formatNumber(rpe) })}
-              </Text>
-            )}
-          </View>
-        )}
-      </View>
+      {children}
     </View>
   );
 }

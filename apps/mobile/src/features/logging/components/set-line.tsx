@@ -1,6 +1,7 @@
 import { ErrorText } from '@/components/ui/field';
 import { DoneTick } from '@/features/logging/components/done-tick';
 import { MeasureField } from '@/features/logging/components/measure-field';
+import { SetHints } from '@/features/logging/components/set-hints';
 import { SetLabel } from '@/features/logging/components/set-label';
 import { SetStopwatch } from '@/features/logging/components/set-stopwatch';
 import { SwipeActions } from '@/features/logging/components/swipe-actions';
@@ -25,6 +26,8 @@ interface Props {
   bests: Bests;
   isNext: boolean;
   isBest: boolean;
+  /** Puts the hints under the row. */
+  cramped: boolean;
   /** Only where a set can be timed. */
   stopwatches: Stopwatches | undefined;
 }
@@ -37,6 +40,7 @@ export function SetLine({
   bests,
   isNext,
   isBest,
+  cramped,
   stopwatches
 }: Props): ReactNode {
   const editor = useEditor();
@@ -52,6 +56,13 @@ export function SetLine({
   const waiting = isNext ? 'next' : 'waiting';
   const status = completed ? 'done' : waiting;
   const error = fields.find(field => field.error)?.error;
+  const hints = (
+    <SetHints row={row} last={last} rpe={set.rpe} isBest={isBest} />
+  );
+
+  function openMenu(): void {
+    void showSetMenu(editor, set, row, exercise.equipment);
+  }
 
   return (
     <>
@@ -59,40 +70,42 @@ export function SetLine({
         onCopy={() => copyRow(editor, id)}
         onDelete={() => deleteRow(editor, id, row)}
       >
-        <View
-          className={classes(
-            'flex-row items-center gap-1.5 rounded-input p-0.5',
-            completed ? 'bg-done-tint' : 'bg-surface'
-          )}
-        >
-          <SetLabel
-            row={row}
-            kind={kind}
-            number={number}
-            last={last}
-            rpe={set.rpe}
-            isBest={isBest}
-            onPress={() =>
-              void showSetMenu(editor, set, row, exercise.equipment)
-            }
-          />
-          {fields.map(field => (
-            <MeasureField
-              key={field.measure}
-              label={t(`logging.row.${field.measure}`, { row })}
-              measure={field.measure}
-              text={field.text}
-              status={status}
-              invalid={Boolean(field.error)}
-              handlers={handlers}
-            />
-          ))}
-          <DoneTick
-            label={t('logging.row.done', { row })}
-            status={status}
-            onPress={toggle}
-          />
-        </View>
+        {swiped => (
+          <View
+            className={classes(
+              'rounded-input p-0.5',
+              completed ? 'bg-done-tint' : 'bg-surface'
+            )}
+          >
+            <View className="flex-row items-center gap-1.5">
+              <SetLabel
+                row={row}
+                kind={kind}
+                number={number}
+                onPress={swiped ? undefined : openMenu}
+              >
+                {!cramped && hints}
+              </SetLabel>
+              {fields.map(field => (
+                <MeasureField
+                  key={field.measure}
+                  label={t(`logging.row.${field.measure}`, { row })}
+                  measure={field.measure}
+                  text={field.text}
+                  status={status}
+                  invalid={Boolean(field.error)}
+                  handlers={handlers}
+                />
+              ))}
+              <DoneTick
+                label={t('logging.row.done', { row })}
+                status={status}
+                onPress={swiped ? undefined : toggle}
+              />
+            </View>
+            {cramped && <View className="pl-2.5">{hints}</View>}
+          </View>
+        )}
       </SwipeActions>
       {error ? (
         <View className="px-2 pb-1">

@@ -20,7 +20,10 @@ import { t } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+
+/** In a narrower window, or with larger text, a hint does not fit beside the fields. */
+const ROOMY_WIDTH = 350;
 
 function ColumnTitles({ exercise }: { exercise: Exercise }): ReactNode {
   const { units } = useEditor();
@@ -66,6 +69,7 @@ export function SetTable({
 }: Props): ReactNode {
   const editor = useEditor();
   const stopwatches = useStopwatches();
+  const { width, fontScale } = useWindowDimensions();
   const timed =
     editor.mode === 'live' && measuresOf(exercise).includes('seconds');
   const hints = matchPrevious(sets, previous).map(
@@ -87,17 +91,18 @@ export function SetTable({
           bests={bests}
           isNext={set.id === nextSetId}
           isBest={bestIds?.has(set.id) ?? false}
+          cramped={width / fontScale < ROOMY_WIDTH}
           stopwatches={timed ? stopwatches : undefined}
         />
       ))}
       {children}
-      <View className="flex-row">
+      <View className="flex-row flex-wrap">
         <Button
           compact
           variant="link"
           icon={Plus}
           label={t('logging.addSet')}
-          className="shrink grow"
+          className="grow"
           onPress={() => void attempt(() => appendRow(editor, id, previous))}
         />
         {timed && toDo && !stopwatches.isRunning(toDo.id) && (
@@ -105,8 +110,9 @@ export function SetTable({
             compact
             variant="link"
             icon={Timer}
-            label={t('logging.stopwatch.start')}
-            className="shrink grow"
+            label={t('logging.stopwatch.name')}
+            aria-label={t('logging.stopwatch.start')}
+            className="grow"
             onPress={() => void attempt(() => stopwatches.start(toDo.id))}
           />
         )}

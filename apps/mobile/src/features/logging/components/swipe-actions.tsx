@@ -3,28 +3,30 @@ import { attempt } from '@/components/ui/toast';
 import { t } from 'i18next';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-interface Props extends PropsWithChildren {
+interface Props {
   onCopy(): Promise<void>;
   onDelete(): Promise<void>;
+  /** Ignore presses while `swiped`: a browser ends a drag with a click on whatever it began on. */
+  children(swiped: boolean): ReactNode;
 }
 
 /** A swipe to the left uncovers Copy and Delete. Until then they are out of Tab's and a screen reader's way. */
 export function SwipeActions({ onCopy, onDelete, children }: Props): ReactNode {
-  const [uncovered, setUncovered] = useState(false);
+  const [swiped, setSwiped] = useState(false);
 
   return (
     <Swipeable
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setUncovered(true)}
-      onSwipeableWillOpen={() => setUncovered(true)}
-      onSwipeableClose={() => setUncovered(false)}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableWillOpen={() => setSwiped(true)}
+      onSwipeableWillClose={() => setSwiped(false)}
       renderRightActions={(_progress, _offset, row) => (
         <View className="w-26 flex-row items-center justify-end gap-1.5 pr-0.5">
-          {uncovered && (
+          {swiped && (
             <>
               <IconButton
                 compact
@@ -50,7 +52,7 @@ export function SwipeActions({ onCopy, onDelete, children }: Props): ReactNode {
         </View>
       )}
     >
-      {children}
+      {children(swiped)}
     </Swipeable>
   );
 }

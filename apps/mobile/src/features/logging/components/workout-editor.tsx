@@ -7,13 +7,12 @@ import {
   type EditorMode,
   type EditWorkout
 } from '@/features/logging/editor-context';
+import { useGradualCount } from '@/features/logging/hooks/use-gradual-count';
 import { useOutline } from '@/features/logging/hooks/use-outline';
 import { useStableEditor } from '@/features/logging/hooks/use-stable-editor';
 import type { Workout } from '@ironcue/domain/training/workout';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
-export type { EditWorkout };
 
 interface Props {
   workout: Workout;
@@ -38,6 +37,7 @@ export function WorkoutEditor({
   const editor = useStableEditor(mode, edit, onSetDone);
   const { exerciseOf } = useExerciseIndex();
   const outline = useOutline(workout);
+  const shown = useGradualCount(outline.length);
   const before = cutoffOf(workout.session, mode);
 
   if (outline.length === 0) {
@@ -47,7 +47,7 @@ export function WorkoutEditor({
   return (
     <EditorContext value={editor}>
       <View className="gap-3">
-        {outline.map(placed => (
+        {outline.slice(0, shown).map(placed => (
           <BlockCard
             key={placed.block.id}
             placed={placed}
