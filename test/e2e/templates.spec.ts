@@ -167,7 +167,8 @@ test('targets start from last time, fit the exercise and leave untouched values 
   await button(app, 'Next exercise').click();
   await radio(app, '% of 1RM').click();
   await fill(app, { '% of 1RM': '75', Note: 'Hook grip' });
-  await field(app, 'RPE').pressSequentially('85');
+  await fill(app, { RPE: '8' });
+  await fill(app, { RPE: '85' });
   await button(app, 'Close').click();
   await act(app, 'Actions for Deadlift', 'Swap exercise');
   await field(sheet(app), 'Search exercises').fill('Bench Press');

@@ -1,4 +1,5 @@
 import { Field } from '@/components/ui/field';
+import { LongList } from '@/components/ui/long-list';
 import { Section } from '@/components/ui/section';
 import { LoadingRows } from '@/components/ui/states';
 import { NoTemplates } from '@/features/today/components/no-templates';
@@ -9,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 interface Props {
   today: string;
@@ -34,13 +35,12 @@ export function TemplateList({
     onPress: () => navigation.navigate('TemplateEditor')
   };
 
-  // Not FlashList: 2.0 throws if a row goes while the screen comes back into view.
   return (
-    <FlatList
+    <LongList
       data={rows}
       keyExtractor={({ template }) => template.id}
       keyboardShouldPersistTaps="handled"
-      windowSize={5}
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16 }}
       ListHeaderComponent={
         <View className="gap-4 pt-3">
