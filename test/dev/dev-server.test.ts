@@ -38,7 +38,7 @@ async function startDevServer(DATABASE_URL) {
     expect(await dev.exitCode).toBe(0);
   }
 
-  return { api: apiClient(url, token), panel, user, stop };
+  return { api: apiClient(url, token), url, panel, user, stop };
 }
 
 async function pullAll(api, query = '') {
@@ -90,6 +90,30 @@ test('a first run makes the database and a lifter with months of history', async
       return !(startedAt < completedAt && completedAt < endedAt);
     })
   ).toEqual([]);
+});
+
+test('the demo trainer has clients in every state, one with a workout due today', async () => {
+  const { api, url, panel } = await startDevServer(await aMissingDatabase());
+  const [, ...logins] = (await panel.get('/demo-users')).body;
+  const [trainer, client] = await Promise.all(
+    logins.map(async login =>
+      apiClient(url, (await api.post('/auth/login', login)).body.token)
+    )
+  );
+  const { items } = (await trainer.get('/clients')).body;
+
+  expect(
+    items.map(({ attention }) => attention[0]?.reason ?? 'none').sort()
+  ).toEqual(['missed', 'none', 'none', 'none', 'notSynced', 'programmeEnding']);
+  expect(
+    (await client.get('/assignments?status=pending')).body.items[0]
+  ).toMatchObject({
+    dueDate: localDateOf(new Date()),
+    programme: { name: 'Strength block', week: 3, weeks: 8 }
+  });
+  expect((await client.get('/notifications')).body.items[0].event.kind).toBe(
+    'comment'
+  );
 });
 
 test('the app can read mail that the real mailer sent, newest first', async () => {

@@ -8,10 +8,12 @@ import type {
   Resource,
   RESOURCE_SCHEMAS
 } from '@ironcue/domain/sync/resources';
+import type { Context } from '@server/context';
 import type { z } from 'zod';
 
 export interface DemoTarget {
   url: string;
+  context: Context;
   mail: MailCatcher;
 }
 
@@ -19,6 +21,8 @@ interface Connection {
   url: string;
   token?: string;
 }
+
+export type DemoAccount = Connection & SignedIn;
 
 export type DemoRecord = {
   [Name in Resource]: {
@@ -28,7 +32,7 @@ export type DemoRecord = {
   };
 }[Resource];
 
-async function send<Reply>(
+export async function send<Reply>(
   { url, token = '' }: Connection,
   method: string,
   path: string,
@@ -69,10 +73,10 @@ export async function openDemoAccount(
   { url, mail }: DemoTarget,
   demoUser: DemoUser,
   profile: Partial<Profile>
-): Promise<Connection> {
+): Promise<DemoAccount> {
   const { token, user } = await enter(url, demoUser);
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const account = { url, token };
+  const account = { url, token, user };
 
   if (!user.emailConfirmed) {
     const { text } = await mail.take(user.email);

@@ -1,5 +1,6 @@
 import type { DemoTarget } from '@dev/server/demo/demo-account';
 import { addLifter } from '@dev/server/demo/lifter';
+import { addTrainer } from '@dev/server/demo/trainer';
 import type { MailCatcher } from '@dev/server/mail-catcher';
 import type { RunningServer } from '@server/server';
 
@@ -8,7 +9,8 @@ import type { RunningServer } from '@server/server';
  * to repeat. A new step also reaches dev databases that exist already.
  */
 const STEPS: Record<string, (target: DemoTarget) => Promise<void>> = {
-  lifter: addLifter
+  lifter: addLifter,
+  trainer: addTrainer
 };
 
 export async function addDemoData(
@@ -25,7 +27,7 @@ export async function addDemoData(
 
   for (const [name, step] of Object.entries(STEPS)) {
     if (!rows.some(row => row.name === name)) {
-      await step({ url, mail });
+      await step({ url, context, mail });
       await pool.query('insert into dev.demo_steps values ($1)', [name]);
     }
   }

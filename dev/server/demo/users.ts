@@ -9,5 +9,15 @@ export const DEMO_USERS = {
     label: 'Alex, lifter',
     email: 'demo@ironcue.test',
     password: 'ironcue-demo'
+  },
+  trainer: {
+    label: 'Dana, trainer',
+    email: 'trainer@ironcue.test',
+    password: 'ironcue-demo'
+  },
+  client: {
+    label: 'Maya, client',
+    email: 'client@ironcue.test',
+    password: 'ironcue-demo'
   }
 } satisfies Record<string, DemoUser>;
