@@ -4,7 +4,7 @@ const FIRST_SCREENFUL = 3;
 
 /**
  * How many cards to draw. Those below the first screenful follow one at a
- * time, so that a long workout opens as quickly as a short one.
+ * time, so that a long workout does not hold up its own first rows.
  */
 export function useGradualCount(total: number): number {
   const [count, setCount] = useState(FIRST_SCREENFUL);
