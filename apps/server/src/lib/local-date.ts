@@ -1,6 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { formatISO } from 'date-fns/formatISO';
+import { tzOffset } from '@date-fns/tz';
 
 export function dateIn(timeZone: string, instant: Date | string): string {
-  return formatISO(instant, { representation: 'date', in: tz(timeZone) });
+  const at = new Date(instant);
+
+  return new Date(at.getTime() + tzOffset(timeZone, at) * 60_000)
+    .toISOString()
+    .slice(0, 10);
 }
