@@ -131,10 +131,9 @@ it('loads finished workouts whole, oldest first', async ({
 }) => {
   await lifter.push(...week, ...changesOf(aWorkout([{}], { state: 'active' })));
 
-  const { workouts } = await loadFinishedWorkouts(
-    server.context,
-    lifter.user.id
-  );
+  const { workouts } = await loadFinishedWorkouts(server.context, {
+    userId: lifter.user.id
+  });
 
   expect(workouts).toEqual(
     [monday, friday].map(({ session, sets }) => ({

@@ -42,6 +42,13 @@ const FULL = {
       }
     ]
   },
+  programmes: {
+    name: 'Block',
+    weeks: 4,
+    deloadWeeks: [4],
+    source: 'ai',
+    days: [{ week: 4, day: 7, templateId: 'legs', loadPercent: 62.5 }]
+  },
   sessions: aWorkout([{}], {
     note: AWKWARD,
     hrAvg: 120,

@@ -1,4 +1,3 @@
-import type { Session, SessionData } from '@ironcue/domain/records/session';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import type { Workout } from '@ironcue/domain/training/workout';
 import type { Executor } from '@server/db/prepared';
@@ -7,7 +6,6 @@ import { sets } from '@server/db/schema/sets';
 import { unreviewedWorkouts } from '@server/db/schema/unreviewed-workouts';
 import type { Scope } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
-import { dataOf } from '@server/features/records/tables.repository';
 import { and, eq, inArray, lt } from 'drizzle-orm';
 
 export async function findUsersToReview(db: Executor): Promise<string[]> {
@@ -29,26 +27,6 @@ export async function takeMarks(
     .returning();
 
   return rows.map(({ sessionId }) => sessionId);
-}
-
-/** The sessions started from these assignments, earliest first. */
-export async function findAttempts(
-  db: Executor,
-  userId: string,
-  assignmentIds: string[]
-): Promise<Session[]> {
-  const rows = await db
-    .select({ id: sessions.id, data: dataOf<SessionData>(sessions) })
-    .from(sessions)
-    .where(
-      and(
-        eq(sessions.userId, userId),
-        inArray(sessions.assignmentId, assignmentIds)
-      )
-    )
-    .orderBy(sessions.startedAt, sessions.id);
-
-  return rows.map(({ id, data }) => ({ id, ...data }));
 }
 
 /**

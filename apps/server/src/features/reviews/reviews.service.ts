@@ -9,12 +9,14 @@ import { findNotifications } from '@server/features/notifications/notifications.
 import { withdrawOutOfSight } from '@server/features/notifications/notifications.service';
 import { reportFinished } from '@server/features/reviews/reports.service';
 import {
-  findAttempts,
   findUsersToReview,
   takeMarks
 } from '@server/features/reviews/reviews.repository';
 import type { ServerWrite } from '@server/features/sync/sync.types';
-import { findFinishedSessions } from '@server/features/workouts/workouts.repository';
+import {
+  findAttempts,
+  findFinishedSessions
+} from '@server/features/workouts/workouts.repository';
 
 /** Completes or reopens the assignments that these sessions concern. Returns the ids of those done. */
 async function settleAssignments(

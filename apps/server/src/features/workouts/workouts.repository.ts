@@ -9,7 +9,7 @@ import type { Scope } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
 import { dataOf, valueOf } from '@server/features/records/tables.repository';
 import type { Versions } from '@server/features/sync/sync.types';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 const owner = sql.placeholder('userId');
 
@@ -64,25 +64,47 @@ export async function findActiveSessions(
   return new Map(rows.map(({ id, ...version }) => [id, version]));
 }
 
-/** Every finished session in scope, or only those among `ids`. */
-export async function findFinishedSessions(
+async function findSessions(
   db: Executor,
   scope: Scope,
-  ids?: string[]
+  where: SQL | undefined
 ): Promise<Session[]> {
   const rows = await db
     .select({ id: sessions.id, data: dataOf<SessionData>(sessions) })
     .from(sessions)
-    .where(
-      and(
-        inScope('sessions', scope),
-        eq(sessions.state, 'finished'),
-        ids && sql`${sessions.id} = any(${sql.param(ids)})`
-      )
-    )
+    .where(and(inScope('sessions', scope), where))
     .orderBy(sessions.startedAt, sessions.id);
 
   return rows.map(({ id, data }) => ({ id, ...data }));
+}
+
+/** Every finished session in scope, or only those among `ids`. */
+export function findFinishedSessions(
+  db: Executor,
+  scope: Scope,
+  ids?: string[]
+): Promise<Session[]> {
+  return findSessions(
+    db,
+    scope,
+    and(
+      eq(sessions.state, 'finished'),
+      ids && sql`${sessions.id} = any(${sql.param(ids)})`
+    )
+  );
+}
+
+/** The sessions started from these assignments, earliest first. */
+export function findAttempts(
+  db: Executor,
+  userId: string,
+  assignmentIds: string[]
+): Promise<Session[]> {
+  return findSessions(
+    db,
+    { userId },
+    inArray(sessions.assignmentId, assignmentIds)
+  );
 }
 
 /** By session id. */
