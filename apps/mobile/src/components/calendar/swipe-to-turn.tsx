@@ -1,4 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  Fragment,
+  useState,
+  type PropsWithChildren,
+  type ReactNode
+} from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -16,6 +21,8 @@ export function SwipeToTurn({
   onTurn,
   children
 }: PropsWithChildren<{ onTurn(pages: number): void }>): ReactNode {
+  // A browser clicks whatever a mouse drag began on, unless it has been replaced.
+  const [swipes, setSwipes] = useState(0);
   const drag = useSharedValue(0);
   const following = useAnimatedStyle(() => ({
     opacity: Math.max(0.3, 1 - Math.abs(drag.get()) / FADE_DISTANCE),
@@ -33,13 +40,16 @@ export function SwipeToTurn({
         drag.set(-translationX);
       }
 
+      setSwipes(count => count + 1);
       drag.set(withTiming(0, { duration: 180 }));
     });
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} style={{ overflow: 'hidden' }}>
-        <Animated.View style={following}>{children}</Animated.View>
+        <Animated.View style={following}>
+          <Fragment key={swipes}>{children}</Fragment>
+        </Animated.View>
       </View>
     </GestureDetector>
   );

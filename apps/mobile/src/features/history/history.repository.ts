@@ -1,7 +1,8 @@
-import type { LocalStore, StoreQuery } from '@/db/store.types';
+import type { LocalStore, StoreQuery, Workouts } from '@/db/store.types';
 import { applyRevision, type Revision } from '@ironcue/domain/history/revision';
 import { Refusal } from '@ironcue/domain/problems';
 import { byDate } from '@ironcue/domain/progress/counted';
+import type { Session } from '@ironcue/domain/records/session';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 
 export const trainedMonthsQuery: StoreQuery<string[]> = {
@@ -27,6 +28,11 @@ export function monthQuery(month: string): StoreQuery<HistoryMonth> {
   };
 }
 
+/** A delete leaves the sets stored. Handing in older copies would undo what another device did to them since. */
+function restore(workouts: Workouts, session: Session): Promise<void> {
+  return workouts.create({ session, sets: [] });
+}
+
 /** Resolves with the undo, which brings back every set, the unticked ones too. */
 export async function removeWorkout(
   { workouts }: LocalStore,
@@ -40,19 +46,23 @@ export async function removeWorkout(
 
   await workouts.remove(id);
 
-  return () => workouts.create(workout);
+  return () => restore(workouts, workout.session);
 }
 
-/** A workout that is new, or was deleted elsewhere in the meantime, is stored whole. */
+/** A workout that was deleted elsewhere in the meantime comes back. */
 export async function saveRevision(
   { workouts }: LocalStore,
   revision: Revision
 ): Promise<void> {
-  const { id } = revision.original.session;
+  const { session } = revision.original;
 
-  if (await workouts.get(id)) {
-    await workouts.update(id, latest => applyRevision(revision, latest));
-  } else {
-    await workouts.create(applyRevision(revision, revision.original));
+  if (!(await workouts.get(session.id))) {
+    if (revision.isNew) {
+      return workouts.create(applyRevision(revision, revision.original));
+    }
+
+    await restore(workouts, session);
   }
+
+  await workouts.update(session.id, latest => applyRevision(revision, latest));
 }

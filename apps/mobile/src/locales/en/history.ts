@@ -15,7 +15,7 @@ export const history = {
   wholeMonth: 'Whole month',
   logPast: 'Log a past workout',
   empty: {
-    ever: 'Workouts that you finish appear here.',
+    ever: 'Finished workouts appear here.',
     month: 'No workouts in {{month}}.',
     day: 'No workout on this day.'
   },
@@ -60,6 +60,7 @@ export const history = {
     nights_one: 'Ends the next day',
     nights_other: 'Ends {{count}} days later',
     duration: 'Duration: {{duration}}',
+    noDuration: 'Duration: –',
     empty: 'Add the exercises that you did.',
     saved: 'Workout saved',
     unticked: {

@@ -1,4 +1,5 @@
 import { Hairline, ListRow } from '@/components/ui/list-row';
+import { LongList } from '@/components/ui/long-list';
 import { Section } from '@/components/ui/section';
 import { formatBodyValue } from '@/features/body-stats/body-format.utils';
 import { BodyTrend } from '@/features/body-stats/components/body-trend';
@@ -10,7 +11,6 @@ import {
   shownMeasure
 } from '@ironcue/domain/history/body-measures';
 import type { BodyStat } from '@ironcue/domain/records/body-stat';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -56,7 +56,7 @@ export function BodyStatsLog({ stats, onAdd, onOpen }: Props): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <FlashList
+    <LongList
       data={stats}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -29,7 +29,7 @@ export function BodyTrend({ stats }: { stats: BodyStat[] }): ReactNode {
         formatValue={value => formatBodyValue(value, measure, units)}
       >
         {logged.length > 1 && (
-          <Segments
+          <Segments<BodyMeasure>
             label={t('bodyStats.measure')}
             options={logged}
             labelOf={each => t(`bodyStats.measures.${each}`)}

@@ -82,7 +82,7 @@ export function DetailsFields({
       <View className="-my-2 min-h-11 flex-row items-center justify-between">
         <Text variant="small" tone="quiet" className="shrink">
           {'problem' in span
-            ? ''
+            ? t('history.editor.noDuration')
             : t('history.editor.duration', {
                 duration: formatDuration(
                   differenceInSeconds(span.end, span.start)

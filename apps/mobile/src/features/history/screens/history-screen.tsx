@@ -2,6 +2,7 @@ import { MonthPager } from '@/components/calendar/month-pager';
 import { Button, IconButton } from '@/components/ui/button';
 import { TabTitle } from '@/components/ui/headers';
 import { Hairline } from '@/components/ui/list-row';
+import { LongList } from '@/components/ui/long-list';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { LoadingRows, NothingHere } from '@/components/ui/states';
@@ -16,7 +17,6 @@ import { formatDate, formatTimeOfDay } from '@/lib/date-format.utils';
 import { useToday } from '@/lib/use-clock';
 import { monthOf } from '@ironcue/domain/dates';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -74,7 +74,7 @@ export function HistoryScreen(): ReactNode {
         </TabTitle>
       }
     >
-      <FlashList
+      <LongList
         data={listed}
         keyExtractor={({ sessionId }) => sessionId}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -94,7 +94,7 @@ export function HistoryScreen(): ReactNode {
                 setPlace({ month, day: date === day ? undefined : date })
               }
             />
-            <MonthTotals sessions={sessions} />
+            {!day && <MonthTotals sessions={sessions} />}
             {day ? (
               <Section
                 label={formatDate(day, 'weekdayDayMonth')}

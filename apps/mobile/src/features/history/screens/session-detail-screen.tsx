@@ -56,7 +56,7 @@ export function SessionDetailScreen({
   return (
     <Screen
       header={
-        <PageHeader title={name} titleLines={3}>
+        <PageHeader title={name} titleLines={2}>
           <Button
             compact
             variant="link"
