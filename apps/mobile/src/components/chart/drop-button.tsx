@@ -22,7 +22,7 @@ export function DropButton({ label, value, quiet, onPress }: Props): ReactNode {
     <Touchable
       aria-label={t('progress.chart.choice', { label, value })}
       className={classes(
-        'min-h-11 min-w-11 flex-row items-center gap-1.5',
+        'min-h-11 min-w-11 flex-row items-center gap-1.5 py-2',
         !quiet && 'shrink'
       )}
       onPress={onPress}

@@ -38,6 +38,13 @@ function load(): void {
   }
 }
 
+/** After a failure, the next try is the user's or a chart's. */
+function prefetch(): void {
+  if (!usePlotState.getState().retry) {
+    load();
+  }
+}
+
 export function usePlot(): PlotState {
   const state = usePlotState();
   const focused = useIsFocused();
@@ -57,7 +64,7 @@ export function usePlotPrefetch(): void {
   useEffect(() => {
     // Safari has no requestIdleCallback.
     const whenIdle = window.requestIdleCallback ?? setTimeout;
-    const timer = setTimeout(() => whenIdle(load), PREFETCH_AFTER_MS);
+    const timer = setTimeout(() => whenIdle(prefetch), PREFETCH_AFTER_MS);
 
     return () => clearTimeout(timer);
   }, []);

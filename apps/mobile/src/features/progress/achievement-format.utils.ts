@@ -12,6 +12,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Weight from 'lucide-react-native/icons/weight';
 
+const NO_BREAK_SPACE = '\u00A0';
 const LIFT = { icon: Medal, weighed: true };
 const VOLUME = { icon: Weight, weighed: true };
 
@@ -40,7 +41,11 @@ export function presentAchievement(
 ): { icon: Glyph; name: string; task: string; progress: string } {
   const { icon, weighed } = LOOKS[measure];
   const goalIn = (unit: Units): string =>
-    formatWeight(unit === 'lb' && goalLb ? toKg(goalLb, unit) : goal, unit, 0);
+    formatWeight(
+      unit === 'lb' && goalLb ? toKg(goalLb, unit) : goal,
+      unit,
+      0
+    ).replace(' ', NO_BREAK_SPACE);
   const own = weighed ? goalIn(units) : formatNumber(goal);
   const other = goalIn(units === 'kg' ? 'lb' : 'kg');
 

@@ -76,7 +76,7 @@ export const progress = {
     recent: 'Recent bests',
     seeAll: 'See all',
     seeAllBests: 'See all bests',
-    empty: 'Finish a workout to set your first personal bests.',
+    empty: 'Finish a workout with weights or reps to set your first bests.',
     search: 'Search bests',
     noMatch: 'You have no best for an exercise of that name.',
     clearSearch: 'Clear search'

@@ -1,6 +1,7 @@
 import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
 import { Ruled } from '@/components/ui/list-row';
+import { LongList } from '@/components/ui/long-list';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import {
@@ -10,7 +11,6 @@ import {
 import { useToday } from '@/lib/use-clock';
 import { searchExercises } from '@ironcue/domain/catalogue/search';
 import { groupBy } from '@ironcue/domain/collections';
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function BestsList({
   const exercises = [...byExercise.keys()].map(exerciseOf);
 
   return (
-    <FlashList
+    <LongList
       data={query.trim() ? searchExercises(exercises, { query }) : exercises}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"

@@ -7,10 +7,16 @@ import { useTranslation } from 'react-i18next';
 interface Props {
   exerciseId: string;
   heading?: ReactNode;
+  /** Follows the card and waits for it, so that nothing jumps down. */
+  children?: ReactNode;
 }
 
 /** The user's own trend card of one exercise, or nothing if it has no history. */
-export function ExerciseTrend({ exerciseId, heading }: Props): ReactNode {
+export function ExerciseTrend({
+  exerciseId,
+  heading,
+  children
+}: Props): ReactNode {
   const { t } = useTranslation();
   const history = usePerformances(exerciseId);
 
@@ -19,15 +25,18 @@ export function ExerciseTrend({ exerciseId, heading }: Props): ReactNode {
   }
 
   return (
-    <StrengthCard
-      {...history}
-      heading={
-        heading ?? (
-          <Text weight="semibold" className="py-3">
-            {t('progress.strength.trend')}
-          </Text>
-        )
-      }
-    />
+    <>
+      <StrengthCard
+        {...history}
+        heading={
+          heading ?? (
+            <Text weight="semibold" className="py-3">
+              {t('progress.strength.trend')}
+            </Text>
+          )
+        }
+      />
+      {children}
+    </>
   );
 }

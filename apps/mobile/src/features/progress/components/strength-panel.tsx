@@ -11,23 +11,47 @@ import { RecentBests } from '@/features/progress/components/recent-bests';
 import { WeekFigures } from '@/features/progress/components/week-figures';
 import { WeeklyBars } from '@/features/progress/components/weekly-bars';
 import { useDoneExercises } from '@/features/progress/hooks/use-done-exercises';
-import { useRecentTraining } from '@/features/progress/hooks/use-recent-training';
+import {
+  useRecentTraining,
+  useStreak
+} from '@/features/progress/hooks/use-recent-training';
+import type { WeekTotal } from '@ironcue/domain/progress/weeks';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  type PropsWithChildren,
+  type ReactNode
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 interface Props {
+  /** Until one is chosen, the exercise done most of late. */
+  chosen: string | undefined;
+  onChoose(exerciseId: string | undefined): void;
   onOpenSession(sessionId: string): void;
   onSeeBests(): void;
 }
 
-export function StrengthPanel({ onOpenSession, onSeeBests }: Props): ReactNode {
+function ThisWeek({ week }: { week: WeekTotal }): ReactNode {
+  return <WeekFigures week={week} streak={useStreak(week.start)} />;
+}
+
+/** Lets what is on screen paint first. */
+function BelowTheFold({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(children, null);
+}
+
+export function StrengthPanel({
+  chosen,
+  onChoose,
+  onOpenSession,
+  onSeeBests
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { exerciseOf } = useExerciseIndex();
   const done = useDoneExercises();
   const recent = useRecentTraining();
-  const [chosen, setChosen] = useState<string>();
 
   if (!done || !recent) {
     return <PanelLoading />;
@@ -46,7 +70,7 @@ export function StrengthPanel({ onOpenSession, onSeeBests }: Props): ReactNode {
   const pick = async (): Promise<void> => {
     const title = t('progress.strength.pick');
 
-    setChosen((await pickOneExercise({ title, among })) ?? chosen);
+    onChoose((await pickOneExercise({ title, among })) ?? chosen);
   };
 
   return (
@@ -61,16 +85,19 @@ export function StrengthPanel({ onOpenSession, onSeeBests }: Props): ReactNode {
               onPress={pick}
             />
           }
-        />
-        <WeekFigures week={recent.weeks.at(-1)!} streak={recent.streak} />
-        <RecentBests
-          bests={done.bests}
-          exerciseOf={exerciseOf}
-          onOpenSession={onOpenSession}
-          onSeeAll={onSeeBests}
-        />
-        <WeeklyBars weeks={recent.weeks} />
-        <MuscleLoad muscles={recent.muscles} />
+        >
+          <ThisWeek week={recent.weeks.at(-1)!} />
+          <RecentBests
+            bests={done.bests}
+            exerciseOf={exerciseOf}
+            onOpenSession={onOpenSession}
+            onSeeAll={onSeeBests}
+          />
+          <BelowTheFold>
+            <WeeklyBars weeks={recent.weeks} />
+            <MuscleLoad muscles={recent.muscles} />
+          </BelowTheFold>
+        </ExerciseTrend>
       </View>
     </ScrollView>
   );

@@ -20,8 +20,6 @@ interface RecentTraining {
   weeks: WeekTotal[];
   muscles: MuscleSets[];
   mostDone: string | undefined;
-  /** A streak of years is read after the rest. */
-  streak: number | undefined;
 }
 
 export function useRecentTraining(): RecentTraining | undefined {
@@ -32,14 +30,16 @@ export function useRecentTraining(): RecentTraining | undefined {
     workoutsSinceQuery(shiftDate(thisWeek, -7 * (WEEKS_SHOWN - 1))),
     { keepPrevious: true }
   );
-  const streak = useStoreQuery(streakQuery(thisWeek));
 
   return (
     workouts && {
       weeks: weeklyTotals(workouts, thisWeek, WEEKS_SHOWN),
       muscles: recentMuscleSets(workouts, today, get),
-      mostDone: mostDoneExercise(workouts),
-      streak
+      mostDone: mostDoneExercise(workouts)
     }
   );
+}
+
+export function useStreak(thisWeek: string): number | undefined {
+  return useStoreQuery(streakQuery(thisWeek));
 }

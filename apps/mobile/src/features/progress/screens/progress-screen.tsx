@@ -17,6 +17,7 @@ export function ProgressScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [panel, setPanel] = useState<Panel>('strength');
+  const [exerciseId, setExerciseId] = useState<string>();
 
   function openSession(sessionId: string): void {
     navigation.navigate('SessionDetail', { sessionId });
@@ -34,6 +35,8 @@ export function ProgressScreen(): ReactNode {
       />
       {panel === 'strength' && (
         <StrengthPanel
+          chosen={exerciseId}
+          onChoose={setExerciseId}
           onOpenSession={openSession}
           onSeeBests={() => setPanel('bests')}
         />
