@@ -1,5 +1,6 @@
 import type { LocalStore } from '@/db/store.types';
 import type { Api } from '@/services/api/api';
+import type { RealtimeConnection } from '@/services/realtime/realtime';
 import type { SyncEngine, SyncState } from '@/sync/sync.types';
 import type { User } from '@ironcue/domain/accounts/user';
 import type { Units } from '@ironcue/domain/units';
@@ -9,6 +10,7 @@ import { createContext, use, useSyncExternalStore } from 'react';
 export interface Account {
   /** Sends the user's token, and returns to Sign-in on a 401. */
   api: Api;
+  connection: RealtimeConnection;
   store: LocalStore;
   sync: SyncEngine;
 }

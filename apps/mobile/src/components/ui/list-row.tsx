@@ -16,8 +16,11 @@ import { View } from 'react-native';
 interface Props extends Omit<TouchableProps, 'children'> {
   title: string;
   detail?: string;
+  detailTone?: Tone;
   value?: string;
   tone?: Tone;
+  /** Drawn before the text, such as an Avatar. */
+  leading?: ReactNode;
   icon?: Glyph;
   iconTone?: Tone;
   /** In place of the chevron that a pressable row has; null for nothing. */
@@ -27,7 +30,9 @@ interface Props extends Omit<TouchableProps, 'children'> {
 export function ListRow({
   title,
   detail,
+  detailTone = 'quiet',
   value,
+  leading,
   tone,
   icon,
   iconTone,
@@ -45,13 +50,14 @@ export function ListRow({
         className
       )}
     >
+      {leading}
       {icon && <Icon glyph={icon} tone={iconTone ?? tone ?? 'quiet'} />}
       <View className="flex-1">
         <Text weight="semibold" tone={tone} numberOfLines={2}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" tone="quiet" numberOfLines={3}>
+          <Text variant="small" tone={detailTone} numberOfLines={3}>
             {detail}
           </Text>
         ) : null}

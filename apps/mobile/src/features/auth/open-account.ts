@@ -1,5 +1,6 @@
 import { openStore } from '@/db/open-store';
 import type { Account } from '@/providers/account-context';
+import { refreshQueriesOnNews, worthRetrying } from '@/providers/server-query';
 import { refreshQueriesOnWrite } from '@/providers/store-query';
 import { ApiError, type Api } from '@/services/api/api';
 import type { Services } from '@/services/services';
@@ -55,7 +56,9 @@ export async function openAccount(
     clock,
     onUnauthorized
   });
-  const queryClient = new QueryClient();
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { retry: worthRetrying } }
+  });
   const stopRefreshing = refreshQueriesOnWrite(store, queryClient);
   const stopWatchingNetwork = network.subscribe(online =>
     onlineManager.setOnline(online)
@@ -68,8 +71,11 @@ export async function openAccount(
     }
   });
 
+  refreshQueriesOnNews(connection, queryClient);
+
   return {
     api: withToken(api, token, onUnauthorized),
+    connection,
     store,
     sync,
     queryClient,

@@ -1,31 +1,45 @@
+import { assignments } from '@/locales/en/assignments';
 import { auth } from '@/locales/en/auth';
 import { bodyStats } from '@/locales/en/body-stats';
+import { clients } from '@/locales/en/clients';
+import { comments } from '@/locales/en/comments';
 import { history } from '@/locales/en/history';
+import { inbox } from '@/locales/en/inbox';
 import { library } from '@/locales/en/library';
+import { live } from '@/locales/en/live';
 import { logging } from '@/locales/en/logging';
 import { plates } from '@/locales/en/plates';
+import { programmes } from '@/locales/en/programmes';
 import { progress } from '@/locales/en/progress';
 import { rest } from '@/locales/en/rest';
 import { settings } from '@/locales/en/settings';
+import { shared } from '@/locales/en/shared';
 import { summary } from '@/locales/en/summary';
 import { templates } from '@/locales/en/templates';
 import { today } from '@/locales/en/today';
+import { trainer } from '@/locales/en/trainer';
 import { workout } from '@/locales/en/workout';
-import { shared } from '@/locales/en/shared';
 
 export const english = {
   ...shared,
+  assignments,
   auth,
   bodyStats,
+  clients,
+  comments,
   history,
+  inbox,
   library,
+  live,
   logging,
   plates,
+  programmes,
   progress,
   rest,
   settings,
   summary,
   templates,
   today,
+  trainer,
   workout
 };

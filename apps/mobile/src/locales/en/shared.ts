@@ -45,7 +45,8 @@ export const shared = {
     Today: 'Today',
     Library: 'Library',
     History: 'History',
-    Progress: 'Progress'
+    Progress: 'Progress',
+    Clients: 'Clients'
   },
   units: {
     kg: 'kg',

@@ -1,12 +1,13 @@
 import { fetchProfile, updateProfile } from '@/features/auth/auth.repository';
 import { saveProfile } from '@/features/auth/saved-sign-in.repository';
 import { useAccount } from '@/providers/account-context';
+import { serverKey } from '@/providers/server-query';
 import { useServices } from '@/providers/services-context';
 import type { Profile, User } from '@ironcue/domain/accounts/user';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-const queryKey = ['profile'];
+const queryKey = serverKey('profile');
 
 /** The saved copy at once, then the server's whenever it answers. */
 export function useFreshProfile(saved: User): User {

@@ -1,0 +1,45 @@
+import { useAccount } from '@/providers/account-context';
+import { ApiError, type Api } from '@/services/api/api';
+import type { RealtimeConnection } from '@/services/realtime/realtime';
+import {
+  useQuery,
+  type QueryClient,
+  type UseQueryResult
+} from '@tanstack/react-query';
+
+/** An online read that a repository declares. */
+export interface ServerQuery<Result> {
+  key: unknown[];
+  read(api: Api): Promise<Result>;
+}
+
+/** A query under this key is read again whenever the server says that something changed. */
+export function serverKey(...key: unknown[]): unknown[] {
+  return ['server', ...key];
+}
+
+export function useServerQuery<Result>({
+  key,
+  read
+}: ServerQuery<Result>): UseQueryResult<Result> {
+  const { api } = useAccount();
+
+  return useQuery({ queryKey: serverKey(...key), queryFn: () => read(api) });
+}
+
+/** A refusal would only be repeated. */
+export function worthRetrying(failures: number, error: Error): boolean {
+  return failures < 2 && !(error instanceof ApiError && error.status < 500);
+}
+
+export function refreshQueriesOnNews(
+  connection: RealtimeConnection,
+  client: QueryClient
+): void {
+  for (const event of ['connect', 'changed'] as const) {
+    connection.on(
+      event,
+      () => void client.invalidateQueries({ queryKey: serverKey() })
+    );
+  }
+}
