@@ -16,6 +16,10 @@ export function recentOutcomes(
   );
 }
 
+export function percentDone(done: number, due: number): number | null {
+  return due > 0 ? Math.round((100 * done) / due) : null;
+}
+
 /** `adherencePct` is null while nothing was done or missed. */
 export function adherenceOf(
   assignments: Outcome[],
@@ -27,7 +31,6 @@ export function adherenceOf(
   return {
     done,
     missed: recent.length - done,
-    adherencePct:
-      recent.length > 0 ? Math.round((100 * done) / recent.length) : null
+    adherencePct: percentDone(done, recent.length)
   };
 }

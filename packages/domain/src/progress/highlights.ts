@@ -2,6 +2,7 @@ import { compareText, groupBy } from '@ironcue/domain/collections';
 import { isCounted, wasWorked } from '@ironcue/domain/progress/counted';
 import type { Bests, PersonalBest } from '@ironcue/domain/training/bests';
 import { BEST_KINDS } from '@ironcue/domain/training/scores';
+import type { Standing } from '@ironcue/domain/training/standing';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 
 /** The exercise in most of these workouts; on a tie, the heaviest. */
@@ -20,6 +21,26 @@ export function mostDoneExercise(
 
 export function listOfBests(bests: Bests): PersonalBest[] {
   return BEST_KINDS.flatMap(kind => bests[kind] ?? []);
+}
+
+export interface DoneSoFar {
+  exerciseIds: string[];
+  bests: PersonalBest[];
+}
+
+/** What someone has done and the bests in it, the most done first. */
+export function doneExercisesOf(
+  standings: Iterable<[string, Standing]>
+): DoneSoFar {
+  const ordered = [...standings].sort(
+    ([, a], [, b]) =>
+      b.sessions - a.sessions || compareText(b.lastStartedAt, a.lastStartedAt)
+  );
+
+  return {
+    exerciseIds: ordered.map(([id]) => id),
+    bests: ordered.flatMap(([, { bests }]) => listOfBests(bests))
+  };
 }
 
 /** Each exercise's newest record, newest first. */

@@ -26,7 +26,7 @@ function standIn(id: string): Exercise {
   return { ...data, id, ownerId: null };
 }
 
-function withStandIns(index: ExerciseIndex): Exercises {
+export function withStandIns(index: ExerciseIndex): Exercises {
   return {
     get all() {
       return index.all;

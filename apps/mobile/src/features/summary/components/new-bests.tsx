@@ -59,9 +59,14 @@ function BeatenRecords({ exercise, records }: ExerciseRecords): ReactNode {
   );
 }
 
-export function NewBests({ sessionId }: { sessionId: string }): ReactNode {
+export function RecordsSection({
+  beaten,
+  firsts = []
+}: {
+  beaten: ExerciseRecords[];
+  firsts?: ExerciseRecords[];
+}): ReactNode {
   const { t } = useTranslation();
-  const { beaten, firsts } = useRecordsSet(sessionId);
 
   return (
     beaten.length + firsts.length > 0 && (
@@ -86,4 +91,8 @@ export function NewBests({ sessionId }: { sessionId: string }): ReactNode {
       </Section>
     )
   );
+}
+
+export function NewBests({ sessionId }: { sessionId: string }): ReactNode {
+  return <RecordsSection {...useRecordsSet(sessionId)} />;
 }

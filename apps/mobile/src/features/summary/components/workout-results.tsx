@@ -7,37 +7,48 @@ import {
   formatWeight
 } from '@/lib/number-format.utils';
 import { useUnits } from '@/providers/account-context';
-import { summarise } from '@ironcue/domain/training/summary';
+import {
+  summarise,
+  type WorkoutSummary
+} from '@ironcue/domain/training/summary';
 import type { Workout } from '@ironcue/domain/training/workout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-/** Duration, sets and volume in one ruled card, then the bests that the workout set. */
-export function WorkoutResults({ workout }: { workout: Workout }): ReactNode {
+export function WorkoutTotals({
+  summary
+}: {
+  summary: WorkoutSummary;
+}): ReactNode {
+  const { durationSeconds, sets, volumeKg } = summary;
   const { t } = useTranslation();
   const units = useUnits();
-  const { trackingOf } = useExerciseIndex();
-  const { sessionId, durationSeconds, sets, volumeKg } = summarise(
-    workout,
-    trackingOf
+
+  return (
+    <Figures
+      figures={[
+        {
+          label: t('summary.duration'),
+          value: formatDuration(durationSeconds)
+        },
+        { label: t('summary.sets'), value: formatNumber(sets) },
+        {
+          label: t('summary.volume'),
+          value: formatWeight(volumeKg, units, 0)
+        }
+      ]}
+    />
   );
+}
+
+/** The totals of the user's own workout, then the bests that it set. */
+export function WorkoutResults({ workout }: { workout: Workout }): ReactNode {
+  const { trackingOf } = useExerciseIndex();
 
   return (
     <>
-      <Figures
-        figures={[
-          {
-            label: t('summary.duration'),
-            value: formatDuration(durationSeconds)
-          },
-          { label: t('summary.sets'), value: formatNumber(sets) },
-          {
-            label: t('summary.volume'),
-            value: formatWeight(volumeKg, units, 0)
-          }
-        ]}
-      />
-      <NewBests sessionId={sessionId} />
+      <WorkoutTotals summary={summarise(workout, trackingOf)} />
+      <NewBests sessionId={workout.session.id} />
     </>
   );
 }

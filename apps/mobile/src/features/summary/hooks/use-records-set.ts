@@ -14,18 +14,22 @@ function isFirst({ records }: ExerciseRecords): boolean {
   return records.every(({ change }) => change === null);
 }
 
+export function recordsByExercise(
+  all: SetRecord[],
+  exerciseOf: (id: string) => Exercise
+): ExerciseRecords[] {
+  return [...groupBy(all, ({ exerciseId }) => exerciseId)].map(
+    ([id, records]) => ({ exercise: exerciseOf(id), records })
+  );
+}
+
 /** The exercises on which a session beat a record, and those that had none before. */
 export function useRecordsSet(
   sessionId: string
 ): Record<'beaten' | 'firsts', ExerciseRecords[]> {
   const { exerciseOf } = useExerciseIndex();
   const all = useStoreQuery(recordsSetQuery(sessionId)) ?? [];
-  const groups = [...groupBy(all, ({ exerciseId }) => exerciseId)].map(
-    ([id, records]) => ({
-      exercise: exerciseOf(id),
-      records
-    })
-  );
+  const groups = recordsByExercise(all, exerciseOf);
 
   return {
     beaten: groups.filter(group => !isFirst(group)),
