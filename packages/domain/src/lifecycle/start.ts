@@ -6,7 +6,7 @@ import {
   type Targets
 } from '@ironcue/domain/records/plan';
 import { sessionSchema, type Session } from '@ironcue/domain/records/session';
-import type { Template } from '@ironcue/domain/records/template';
+import type { TemplateData } from '@ironcue/domain/records/template';
 import { blocksOf, type Workout } from '@ironcue/domain/training/workout';
 
 export function startedSession(
@@ -28,7 +28,7 @@ export function startedSession(
 /** A template's exercises in order, each with its own copy of the targets. */
 export function plannedSlots({
   items
-}: Template): (Slot & { plan: Targets })[] {
+}: TemplateData): (Slot & { plan: Targets })[] {
   return [...items]
     .sort((a, b) => a.order - b.order)
     .map(item => ({

@@ -53,6 +53,21 @@ function weightAtPercent(
   return toKg(steps * step, units);
 }
 
+/** The plan with its percentage as a weight, for a lifter who has an estimated 1RM. */
+export function withOwnWeight(
+  plan: Targets,
+  oneRepMaxKg: number | undefined,
+  units: Units
+): Targets {
+  return plan.targetPercent && oneRepMaxKg
+    ? {
+        ...plan,
+        targetPercent: null,
+        targetWeight: weightAtPercent(plan.targetPercent, oneRepMaxKg, units)
+      }
+    : plan;
+}
+
 /** Failure is how a set ended, so it is not planned again. */
 function repeated(set: Row): Row {
   return {
@@ -75,11 +90,9 @@ function plannedRow(
   last: Effort,
   { oneRepMaxKg, units }: Sources
 ): Row {
-  const { targetPercent, targetWeight, targetReps, targetRepsMax } = plan;
+  const { targetReps, targetRepsMax } = plan;
   const weight =
-    targetPercent && oneRepMaxKg
-      ? weightAtPercent(targetPercent, oneRepMaxKg, units)
-      : (targetWeight ?? last.weight);
+    withOwnWeight(plan, oneRepMaxKg, units).targetWeight ?? last.weight;
   // Within a range, the same weight starts from the reps already reached.
   const reached =
     weight === last.weight ? Math.min(last.reps, targetRepsMax ?? 0) : 0;

@@ -1,5 +1,7 @@
 import type { LocalStore, StoreQuery } from '@/db/store.types';
 import { prepareBlocks } from '@/features/logging/logging.repository';
+import { sessionLinksOf } from '@ironcue/domain/coaching/agenda';
+import type { Assignment } from '@ironcue/domain/coaching/assignment';
 import { discarded, withSession } from '@ironcue/domain/lifecycle/finish';
 import { plannedSlots, repeatOf } from '@ironcue/domain/lifecycle/start';
 import type { Session } from '@ironcue/domain/records/session';
@@ -9,7 +11,8 @@ import type { Workout } from '@ironcue/domain/training/workout';
 import type { Units } from '@ironcue/domain/units';
 import { randomUUID } from 'expo-crypto';
 
-export type WorkoutSource = { template: Template } | { repeat: Workout };
+export type WorkoutSource =
+  { template: Template } | { assignment: Assignment } | { repeat: Workout };
 
 // The next start closes a workout, so it lies in the last months trained.
 const AUTO_CLOSED_MONTHS = 3;
@@ -73,14 +76,17 @@ async function fill(
     return repeatOf(source.repeat, session, randomUUID);
   }
 
-  const { id: templateId, name } = source.template;
+  const [plan, links] =
+    'template' in source
+      ? [source.template, { templateId: source.template.id }]
+      : [source.assignment.workout, sessionLinksOf(source.assignment)];
   const { blocks, sets } = await prepareBlocks(store, {
     sessionId: session.id,
     units,
-    slots: plannedSlots(source.template)
+    slots: plannedSlots(plan)
   });
 
-  return withSession({ session, sets }, { name, templateId, blocks });
+  return withSession({ session, sets }, { ...links, name: plan.name, blocks });
 }
 
 export async function beginWorkout(

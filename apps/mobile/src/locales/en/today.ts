@@ -10,5 +10,6 @@ export const today = {
   clearSearch: 'Clear search',
   lastDone: 'last done {{date}}',
   start: 'Start {{name}}',
+  noTemplates: 'Build a workout of your own to repeat.',
   empty: 'No workouts yet – build one or start empty.'
 } as const;

@@ -1,14 +1,12 @@
-import { Icon } from '@/components/ui/icon';
 import { Hairline, ListRow } from '@/components/ui/list-row';
+import { Tick } from '@/components/ui/tick';
 import { headlineBest } from '@/features/library/best-format.utils';
 import { equipmentName, muscleName } from '@/features/library/traits.utils';
-import { classes } from '@/lib/classes.utils';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useUnits } from '@/providers/account-context';
 import type { Exercise } from '@ironcue/domain/records/exercise';
 import type { Bests } from '@ironcue/domain/training/bests';
 import { t } from 'i18next';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,19 +16,6 @@ interface Props {
   /** Makes the row a checkbox. */
   checked: boolean | undefined;
   onPress: (id: string) => void;
-}
-
-function Tick({ checked }: { checked: boolean }): ReactNode {
-  return (
-    <View
-      className={classes(
-        'h-6 w-6 items-center justify-center rounded-full border',
-        checked ? 'border-ember bg-ember' : 'border-quiet'
-      )}
-    >
-      {checked && <Icon glyph={Check} tone="on-ember" size={16} />}
-    </View>
-  );
 }
 
 export function LibraryRow({

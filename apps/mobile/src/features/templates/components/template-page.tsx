@@ -12,7 +12,9 @@ import {
   type DraftSource
 } from '@/features/templates/hooks/use-template-draft';
 import { joinDetails } from '@/lib/number-format.utils';
+import { useUser } from '@/providers/account-context';
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -30,7 +32,8 @@ export function TemplatePage({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const open = useTemplateDraft(source);
-  const actions = useTemplateActions(id, open);
+  const actions = useTemplateActions(id, open, source.templateId !== null);
+  const { role } = useUser();
   const { templateId, stored } = source;
   const { draft, unsaved, nameError, edit } = open;
   const deleted = templateId !== null && stored === null;
@@ -40,6 +43,16 @@ export function TemplatePage({
 
   function openMenu(name: string): Promise<void> {
     return showActions(name, [
+      {
+        label: t(
+          role === 'trainer'
+            ? 'assignments.assign.title'
+            : 'assignments.assign.template.own'
+        ),
+        detail: unsaved ? t('assignments.assign.savesFirst') : undefined,
+        icon: CalendarPlus,
+        run: actions.assign
+      },
       {
         label: t('templates.editor.duplicate'),
         detail: unsaved ? t('templates.editor.duplicateUnsaved') : undefined,

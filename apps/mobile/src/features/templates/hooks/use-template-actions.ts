@@ -1,6 +1,7 @@
 import { askToConfirm } from '@/components/ui/question';
 import { attempt, toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
+import { useOfferUpdate } from '@/features/assignments/hooks/use-offer-update';
 import type { OpenDraft } from '@/features/templates/hooks/use-template-draft';
 import {
   eraseTemplate,
@@ -18,18 +19,21 @@ import { t } from 'i18next';
 interface TemplateActions {
   save(): Promise<void>;
   start(): Promise<void>;
+  assign(): Promise<void>;
   duplicate(): Promise<void>;
   remove(name: string): Promise<void>;
 }
 
 export function useTemplateActions(
   id: string,
-  { unsaved, check, forget }: OpenDraft
+  { unsaved, check, forget }: OpenDraft,
+  existing: boolean
 ): TemplateActions {
   const store = useStore();
   const navigation =
     useNavigation<ScreenProps<'TemplateEditor'>['navigation']>();
   const startWorkout = useStartWorkout();
+  const offerUpdate = useOfferUpdate();
   const allowLeaving = useLeaveGuard(unsaved, forget);
 
   function leave(message: string): void {
@@ -59,15 +63,26 @@ export function useTemplateActions(
     await forget();
   }
 
+  async function saveEdit(
+    template: TemplateData,
+    offer: 'now' | 'later'
+  ): Promise<void> {
+    await saveAs(id, template);
+
+    if (existing && unsaved) {
+      void offerUpdate({ templateId: id }, offer);
+    }
+  }
+
   return {
     save: () =>
       ifValid(async template => {
-        await saveAs(id, template);
+        await saveEdit(template, 'now');
         leave(t('templates.editor.saved'));
       }),
     start: () =>
       ifValid(async template => {
-        await saveAs(id, template);
+        await saveEdit(template, 'later');
         allowLeaving();
         await startWorkout({ template: { ...template, id } });
 
@@ -75,6 +90,14 @@ export function useTemplateActions(
         if (navigation.isFocused()) {
           navigation.setParams({ templateId: id });
         }
+      }),
+    assign: () =>
+      ifValid(async template => {
+        if (unsaved) {
+          await saveEdit(template, 'now');
+        }
+
+        navigation.navigate('Assign', { templateId: id });
       }),
     duplicate: () =>
       ifValid(async ({ name, items }) => {

@@ -1,3 +1,4 @@
+import { useOfferUpdate } from '@/features/assignments/hooks/use-offer-update';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { useStoredTemplate } from '@/features/templates/hooks/use-stored-template';
 import { storeTemplate } from '@/features/templates/templates.repository';
@@ -19,6 +20,7 @@ export function useTemplateRevision(
   workout: Workout
 ): OfferedRevision | null | undefined {
   const store = useStore();
+  const offerUpdate = useOfferUpdate();
   const { trackingOf } = useExerciseIndex();
   const template = useStoredTemplate(workout.session.templateId);
 
@@ -32,6 +34,9 @@ export function useTemplateRevision(
   return {
     name,
     changes,
-    apply: () => storeTemplate(store, id, { name, items })
+    async apply() {
+      await storeTemplate(store, id, { name, items });
+      void offerUpdate({ templateId: id });
+    }
   };
 }

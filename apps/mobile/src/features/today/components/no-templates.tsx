@@ -1,3 +1,4 @@
+import { ListRow } from '@/components/ui/list-row';
 import { NothingHere } from '@/components/ui/states';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
@@ -6,16 +7,29 @@ import { useTranslation } from 'react-i18next';
 
 interface Props {
   searching: boolean;
+  scheduled: boolean;
   onClearSearch(): void;
   onNew(): void;
 }
 
 export function NoTemplates({
   searching,
+  scheduled,
   onClearSearch,
   onNew
 }: Props): ReactNode {
   const { t } = useTranslation();
+
+  if (scheduled && !searching) {
+    return (
+      <ListRow
+        aria-label={t('today.newTemplate')}
+        title={t('today.newTemplate')}
+        detail={t('today.noTemplates')}
+        onPress={onNew}
+      />
+    );
+  }
 
   return searching ? (
     <NothingHere

@@ -14,6 +14,8 @@ import { View } from 'react-native';
 
 interface Props {
   today: string;
+  /** Whether assignments are shown above; undefined until that is known. */
+  scheduled: boolean | undefined;
   /** The rest of the page, which scrolls with the list. */
   above: ReactNode;
   below: ReactNode;
@@ -22,13 +24,16 @@ interface Props {
 
 export function TemplateList({
   today,
+  scheduled,
   above,
   below,
   onStart
 }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { rows, searchable, query, setQuery } = useListedTemplates();
+  const { rows: listed, searchable, query, setQuery } = useListedTemplates();
+  // Rows drawn before the assignments would jump down under a thumb.
+  const rows = scheduled === undefined ? undefined : listed;
   const create = {
     label: t('today.new'),
     'aria-label': t('today.newTemplate'),
@@ -81,6 +86,7 @@ export function TemplateList({
         rows ? (
           <NoTemplates
             searching={searchable}
+            scheduled={Boolean(scheduled)}
             onClearSearch={() => setQuery('')}
             onNew={create.onPress}
           />
@@ -88,7 +94,7 @@ export function TemplateList({
           <LoadingRows />
         )
       }
-      ListFooterComponent={rows && <View className="py-4">{below}</View>}
+      ListFooterComponent={rows && <View className="gap-4 py-4">{below}</View>}
     />
   );
 }

@@ -1,7 +1,14 @@
 import { Button, IconButton } from '@/components/ui/button';
 import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
+import { AgendaSection } from '@/features/assignments/components/agenda-section';
+import { DueCard } from '@/features/assignments/components/due-card';
+import { UpdateNotices } from '@/features/assignments/components/update-notices';
+import { useAgenda } from '@/features/assignments/hooks/use-agenda';
+import { useOwnAssignments } from '@/features/assignments/hooks/use-own-assignments';
 import { ConfirmEmailReminder } from '@/features/auth/components/confirm-email-reminder';
+import { InboxButton } from '@/features/inbox/components/inbox-button';
+import { ProgrammesSection } from '@/features/programmes/components/programmes-section';
 import { SyncNotice } from '@/features/settings/components/sync-notice';
 import { TemplateList } from '@/features/today/components/template-list';
 import { WeekStrip } from '@/features/today/components/week-strip';
@@ -21,6 +28,9 @@ export function TodayScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const start = useStartWorkout();
+  const agenda = useAgenda(today);
+  const actions = useOwnAssignments(today);
+  const featured = agenda?.featured;
 
   return (
     <Screen
@@ -30,6 +40,7 @@ export function TodayScreen(): ReactNode {
           title={t('tabs.Today')}
           subtitle={formatDate(today, 'weekdayDayMonth')}
         >
+          <InboxButton />
           <IconButton
             variant="outline"
             icon={Settings}
@@ -41,17 +52,26 @@ export function TodayScreen(): ReactNode {
     >
       <TemplateList
         today={today}
+        scheduled={agenda && (Boolean(featured) || agenda.rows.length > 0)}
         above={
           <>
             <WeekStrip today={today} />
+            {featured && <DueCard assignment={featured} actions={actions} />}
             <Button
+              variant={featured ? 'outline' : 'solid'}
               icon={Plus}
               label={t('today.startEmpty')}
               onPress={() => start()}
             />
+            {agenda && <AgendaSection agenda={agenda} actions={actions} />}
           </>
         }
-        below={<ConfirmEmailReminder />}
+        below={
+          <>
+            <ProgrammesSection />
+            <ConfirmEmailReminder />
+          </>
+        }
         onStart={template => start({ template })}
       />
       {/* These come and go by themselves, so they sit where they push nothing. */}
@@ -59,6 +79,7 @@ export function TodayScreen(): ReactNode {
         <View className="gap-2 px-4">
           <SyncNotice />
           <AutoClosedNotice />
+          <UpdateNotices />
           <View />
         </View>
       </ScrollView>

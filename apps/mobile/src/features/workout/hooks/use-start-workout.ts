@@ -15,9 +15,18 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
-function askAboutActive(
-  active: Workout
+async function askAboutActive(
+  active: Workout,
+  source: WorkoutSource | undefined
 ): Promise<'start' | 'resume' | undefined> {
+  if (
+    source &&
+    'assignment' in source &&
+    source.assignment.id === active.session.assignmentId
+  ) {
+    return 'resume';
+  }
+
   return ask({
     title: t('workout.inProgress.title'),
     message: t('workout.inProgress.message', {
@@ -39,7 +48,7 @@ function askAboutActive(
   });
 }
 
-/** Starts (empty with no source) and opens the workout. Asks to resume or discard if one is active; shows its own failures. */
+/** Starts (empty with no source) and opens the workout. Asks to resume or discard if another is active; shows its own failures. */
 export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
   const store = useStore();
   const { allowLive, units } = useUser();
@@ -55,7 +64,7 @@ export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
         return;
       }
 
-      const choice = active ? await askAboutActive(active) : 'start';
+      const choice = active ? await askAboutActive(active, source) : 'start';
 
       if (choice === 'start') {
         await beginWorkout(store, {
