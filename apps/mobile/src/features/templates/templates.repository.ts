@@ -1,15 +1,11 @@
-import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import type { LocalStore, StoreQuery } from '@/db/store.types';
 import { trackRecordQuery } from '@/features/logging/logging.repository';
 import type {
   Template,
   TemplateData,
   TemplateItem
 } from '@ironcue/domain/records/template';
-import {
-  newItem,
-  templateDraftSchema,
-  type TemplateDraft
-} from '@ironcue/domain/templates/draft';
+import { newItem } from '@ironcue/domain/templates/draft';
 import { sortTemplates } from '@ironcue/domain/templates/listing';
 import type { TrackingOf } from '@ironcue/domain/training/performance';
 
@@ -40,35 +36,6 @@ export function eraseTemplate(
   id: string
 ): Promise<void> {
   return templates.remove(id);
-}
-
-/** One for each template, and one (null) for the template not yet saved. */
-function draftSlot(id: string | null): LocalValue<TemplateDraft | null> {
-  return {
-    key: `template-draft/${id ?? ''}`,
-    schema: templateDraftSchema.nullable(),
-    initial: null
-  };
-}
-
-export function keptDraftQuery(
-  id: string | null
-): StoreQuery<TemplateDraft | null> {
-  const slot = draftSlot(id);
-
-  return {
-    key: ['local', slot.key],
-    topics: [`local:${slot.key}`],
-    read: ({ local }) => local.get(slot)
-  };
-}
-
-export function keepDraft(
-  { local }: LocalStore,
-  id: string | null,
-  draft: TemplateDraft | null
-): Promise<void> {
-  return local.set(draftSlot(id), draft);
 }
 
 export function itemsFromLastTime(

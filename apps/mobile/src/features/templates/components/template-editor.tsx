@@ -25,7 +25,6 @@ export function TemplateEditor({
 
   return (
     <>
-      {' '}
       <Field
         label={t('templates.editor.name')}
         placeholder={t('templates.editor.nameExample')}
