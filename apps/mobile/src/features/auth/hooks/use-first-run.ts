@@ -1,21 +1,25 @@
 import { saveFirstBodyWeight } from '@/features/auth/first-run.repository';
 import { useProfileChanges } from '@/features/auth/hooks/use-profile';
+import { askToLink } from '@/features/trainer/components/link-sheet';
+import { previewInvite } from '@/features/trainer/trainer.repository';
 import { typedNumber } from '@/lib/typed-number';
 import { useCheckedForm, type CheckedForm } from '@/lib/use-checked-form';
 import { useToday } from '@/lib/use-clock';
-import { useStore } from '@/providers/account-context';
+import { useAccount, useUser } from '@/providers/account-context';
 import { profileSchema, type Profile } from '@ironcue/domain/accounts/user';
+import { inviteCodeSchema } from '@ironcue/domain/coaching/invite';
 import { bodyStatSchema } from '@ironcue/domain/records/body-stat';
 import { toKg, type Units } from '@ironcue/domain/units';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useState } from 'react';
+import { z } from 'zod';
 
 type Names = Pick<Profile, 'displayName' | 'username'>;
 
 interface FirstRun {
   form: CheckedForm<
-    Names & { weightKg: string },
-    Names & { weightKg: number | null }
+    Names & { weightKg: string; code: string },
+    Names & { weightKg: number | null; code: string | null }
   >;
   role: Profile['role'];
   setRole(role: Profile['role']): void;
@@ -24,7 +28,8 @@ interface FirstRun {
 }
 
 export function useFirstRun(): FirstRun {
-  const store = useStore();
+  const { api, store } = useAccount();
+  const { trainerId } = useUser();
   const today = useToday();
   const profile = useProfileChanges();
   const [role, setRole] = useState<Profile['role']>('lifter');
@@ -37,20 +42,38 @@ export function useFirstRun(): FirstRun {
     .extend({
       weightKg: typedNumber(value => toKg(value, units)).pipe(
         bodyStatSchema.shape.weightKg.unwrap()
-      )
+      ),
+      code: z
+        .string()
+        .transform(typed => (role === 'lifter' && typed.trim()) || null)
+        .pipe(inviteCodeSchema.nullable())
     });
 
   const form = useCheckedForm(
     schema,
-    { displayName: '', username: '', weightKg: '' },
-    async ({ weightKg, ...names }) => {
+    { displayName: '', username: '', weightKg: '', code: '' },
+    async ({ weightKg, code, ...names }) => {
+      // Already linked if an earlier try stopped at a taken username.
+      const linked =
+        trainerId !== null ||
+        (code !== null && (await askToLink(await previewInvite(api, code))));
+
+      if (code !== null && !linked) {
+        return;
+      }
+
       const timeZone = profileSchema.shape.timeZone.safeParse(
         getCalendars()[0].timeZone
       ).data;
 
       // First, since saving the profile leaves this screen.
       await saveFirstBodyWeight(store, today, weightKg);
-      await profile.update({ ...names, role, units, timeZone });
+      await profile.update({
+        ...names,
+        role: linked ? undefined : role,
+        units,
+        timeZone
+      });
     }
   );
 

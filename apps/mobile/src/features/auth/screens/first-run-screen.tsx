@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { Labelled } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form-field';
 import { TabTitle } from '@/components/ui/headers';
@@ -8,6 +9,9 @@ import { SubmitButton } from '@/components/ui/submit-button';
 import { UnitsChoice } from '@/features/auth/components/units-choice';
 import { useFirstRun } from '@/features/auth/hooks/use-first-run';
 import { useSignOut } from '@/features/auth/hooks/use-sign-out';
+import { InviteCodeField } from '@/features/trainer/components/invite-code-field';
+import { TrainerRow } from '@/features/trainer/components/trainer-row';
+import { useUser } from '@/providers/account-context';
 import { profileSchema } from '@ironcue/domain/accounts/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +20,7 @@ export function FirstRunScreen(): ReactNode {
   const { t } = useTranslation();
   const { form, role, setRole, units, setUnits } = useFirstRun();
   const signOut = useSignOut();
+  const { trainerId } = useUser();
 
   return (
     <Screen
@@ -36,15 +41,23 @@ export function FirstRunScreen(): ReactNode {
       }
       footer={<SubmitButton label={t('auth.firstRun.action')} form={form} />}
     >
-      <Labelled label={t('auth.firstRun.role')}>
-        <Segments
-          label={t('auth.firstRun.role')}
-          options={profileSchema.shape.role.options}
-          labelOf={option => t(`auth.roles.${option}`)}
-          value={role}
-          onChange={setRole}
-        />
-      </Labelled>
+      {trainerId ? (
+        <Labelled label={t('trainer.yours')}>
+          <Card variant="rows">
+            <TrainerRow trainerId={trainerId} />
+          </Card>
+        </Labelled>
+      ) : (
+        <Labelled label={t('auth.firstRun.role')}>
+          <Segments
+            label={t('auth.firstRun.role')}
+            options={profileSchema.shape.role.options}
+            labelOf={option => t(`auth.roles.${option}`)}
+            value={role}
+            onChange={setRole}
+          />
+        </Labelled>
+      )}
       <FormField
         control={form.control}
         name="displayName"
@@ -70,6 +83,14 @@ export function FirstRunScreen(): ReactNode {
         units={units}
         onSubmitEditing={form.submit}
       />
+      {role === 'lifter' && !trainerId && (
+        <InviteCodeField
+          control={form.control}
+          name="code"
+          label={t('trainer.code.optional')}
+          onSubmitEditing={form.submit}
+        />
+      )}
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { useProfileChanges } from '@/features/auth/hooks/use-profile';
 import { useSignOut } from '@/features/auth/hooks/use-sign-out';
 import { RestSettings } from '@/features/rest/components/rest-settings';
 import { SyncSettings } from '@/features/settings/components/sync-settings';
+import { CoachingSettings } from '@/features/trainer/components/coaching-settings';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useUser } from '@/providers/account-context';
 import { THEME_CHOICES, useTheme } from '@/theme/theme';
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactNode {
           </Ruled>
         </Card>
       </Section>
+      <CoachingSettings />
       <Section label={t('settings.sync.title')}>
         <SyncSettings />
       </Section>
