@@ -63,6 +63,14 @@ const belowNavigation = [
   ...app,
   ban('^@/navigation/|/screens/', 'Only navigation imports screens.')
 ];
+const features = [
+  ...belowNavigation,
+  ban(
+    '^@shopify/flash-list$',
+    'Use LongList, which survives a list that shrinks.',
+    TYPES_ALLOWED
+  )
+];
 const shared = [
   ...belowNavigation,
   ban('^@/features/', 'Shared code imports no feature.')
@@ -99,11 +107,11 @@ export const boundaries = [
   ),
 
   within(['apps/mobile/**/*.{ts,tsx}'], app),
-  within([`${APP}/features/**/*.{ts,tsx}`], belowNavigation),
+  within([`${APP}/features/**/*.{ts,tsx}`], features),
   within(
     [`${APP}/features/*/{screens,components}/**/*.{ts,tsx}`],
     [
-      ...belowNavigation,
+      ...features,
       ban(
         '\\.repository$|^@/db/',
         'Screens reach data through a hook.',
@@ -111,7 +119,7 @@ export const boundaries = [
       )
     ]
   ),
-  within([`${APP}/features/**/*.repository.ts`], [...belowNavigation, noReact]),
+  within([`${APP}/features/**/*.repository.ts`], [...features, noReact]),
   within(
     [`${APP}/{components,lib,locales,providers,services,theme}/**/*.{ts,tsx}`],
     shared

@@ -1,10 +1,10 @@
+import { firstWeekday } from '@/lib/first-weekday';
 import { LOCALE } from '@/locales/i18n';
 import { daysBetween } from '@ironcue/domain/dates';
-import { getCalendars } from 'expo-localization';
 import { t } from 'i18next';
 
 /** 0 for Sunday, 1 for Monday. */
-export const FIRST_WEEKDAY = (getCalendars()[0].firstWeekday ?? 2) - 1;
+export const FIRST_WEEKDAY = firstWeekday();
 
 const STYLES = {
   weekdayInitial: { weekday: 'narrow' },

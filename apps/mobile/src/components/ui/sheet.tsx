@@ -120,7 +120,8 @@ export function Sheet({
       </Animated.View>
       <View
         pointerEvents="box-none"
-        className="w-full max-w-[560px] flex-1 self-center"
+        // Merely hidden, the overflow scrolls when a field takes focus mid-slide.
+        className="w-full max-w-[560px] flex-1 self-center web:*:overflow-clip!"
       >
         <BottomSheet
           ref={panel}
