@@ -1,7 +1,8 @@
 import { createTestDatabase } from '@test/support/database';
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 
 /** What `npm start` runs, on a database of its own. `BUILD_ROOT` names a build made elsewhere. */
 export async function startBuiltServer(env = {}) {
@@ -30,6 +31,13 @@ export async function startBuiltServer(env = {}) {
 
   return {
     url,
+    databaseUrl: database.url,
+    /** What `npm run nightly` runs, on the same database. */
+    runNightly: () =>
+      promisify(execFile)(process.execPath, ['apps/server/dist/nightly.js'], {
+        cwd: process.env.BUILD_ROOT,
+        env: { DATABASE_URL: database.url, ...env }
+      }),
     async close() {
       child.kill();
       await exited;

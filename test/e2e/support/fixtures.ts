@@ -13,7 +13,7 @@ export const test = base.extend({
       const mail = await startMailCatcher();
       const server = await startBuiltServer({ SMTP_URL: mail.url });
 
-      await provide({ url: server.url, mail });
+      await provide({ ...server, mail });
       await server.close();
       await mail.close();
     },
