@@ -37,7 +37,6 @@ export const assignments = {
     noRecent: 'Nothing was due in the last {{days}} days.',
     noPast: 'Nothing was due before today.',
     earlier: 'Show earlier',
-    assign: 'Assign a workout',
     plan: 'Plan a workout'
   },
   change: {
@@ -93,8 +92,6 @@ export const assignments = {
       create: 'New programme'
     },
     field: '{{label}}: {{value}}',
-    weeks_one: '1 week',
-    weeks_other: '{{count}} weeks',
     clients: 'Clients',
     chooseClients: 'Choose clients',
     searchClients: 'Search clients',

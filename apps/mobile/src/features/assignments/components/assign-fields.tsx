@@ -24,7 +24,7 @@ interface Props {
 function sizeOf(source: Source): string {
   return 'days' in source
     ? joinDetails(
-        t('assignments.assign.weeks', { count: source.weeks }),
+        t('programmes.weeks', { count: source.weeks }),
         t('counts.workouts', { count: source.days.length })
       )
     : t('counts.exercises', { count: source.items.length });

@@ -15,7 +15,6 @@ import type { Assignment } from '@ironcue/domain/coaching/assignment';
 import type { Client } from '@ironcue/domain/coaching/client';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** Percentages stay as they are: the client's 1RM may come from workouts that aren't shared. */
 function ClientPlan({
@@ -34,7 +33,6 @@ export function ClientSchedule({
 }: {
   client: Client;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const range = useScheduleRange(today);
   const query = useClientSchedule(clientId, range);
@@ -66,10 +64,6 @@ export function ClientSchedule({
         open: assignment => owned(open(assignment)),
         change: assignment => owned(reschedule(assignment)),
         canChange: () => true
-      }}
-      add={{
-        label: t('assignments.schedule.assign'),
-        onPress: () => navigation.navigate('Assign', { clientId })
       }}
     />
   );

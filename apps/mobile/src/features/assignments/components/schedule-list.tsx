@@ -29,8 +29,8 @@ interface Props {
   /** Shown until there are `assignments`. */
   waiting: ReactNode;
   actions: RowActions;
-  /** The way on from an empty schedule. */
-  add: { label: string; onPress(): void };
+  /** The way on from an empty schedule, where no footer has one. */
+  add?: { label: string; onPress(): void };
 }
 
 export function ScheduleList({

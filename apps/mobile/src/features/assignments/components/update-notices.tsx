@@ -3,9 +3,9 @@ import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import {
   useWaitingEdits,
-  useWaitingOffer,
-  type Edit
+  useWaitingOffer
 } from '@/features/assignments/hooks/use-waiting-updates';
+import type { Edit } from '@/features/assignments/updates.repository';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

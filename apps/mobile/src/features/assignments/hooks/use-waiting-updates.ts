@@ -7,12 +7,11 @@ import {
   WAITING_EDITS,
   type Edit
 } from '@/features/assignments/updates.repository';
+import { isWithdrawn } from '@/features/clients/forget-unshared';
 import { useStore, useSyncState } from '@/providers/account-context';
 import { useServerQuery } from '@/providers/server-query';
 import { useLocalValue } from '@/providers/store-query';
 import { useEffect } from 'react';
-
-export type { Edit };
 
 /** None while changes are unsent, since the server would count against an old version. */
 export function useWaitingEdits(): Edit[] {
@@ -32,7 +31,7 @@ export function useWaitingOffer(edit: Edit): Offer | null {
   const answer = useAnswerUpdate();
   const query = useServerQuery(updateQuery(edit.source));
   const update = query.isFetchedAfterMount && query.isSuccess && query.data;
-  const needless = update && update.clients === 0;
+  const needless = update ? update.clients === 0 : isWithdrawn(query.error);
 
   useEffect(() => {
     if (needless) {
