@@ -30,6 +30,7 @@ module.exports = {
         enableBackgroundPlayback: false
       }
     ],
+    'expo-background-task',
     'expo-font',
     'expo-localization',
     ['expo-notifications', { sounds: [asset('rest_over.wav')] }],

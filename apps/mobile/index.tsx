@@ -1,8 +1,10 @@
 import { App } from '@/app';
+import { checkForNews } from '@/features/inbox/background-check.service';
 import { createPlatformServices } from '@/services/platform-services';
 import { serverAddress } from '@/services/server-address';
 import { registerRootComponent } from 'expo';
 
 const services = createPlatformServices(serverAddress());
 
+services.push.onWake(() => checkForNews(services));
 registerRootComponent(() => <App services={services} />);

@@ -14,6 +14,7 @@ import {
   fetchMail,
   type DemoUser
 } from '@dev/mobile/dev-server';
+import type { LocalPush } from '@dev/mobile/local-push';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -27,12 +28,32 @@ const client = new QueryClient({
 
 const CLOSED_HEIGHT = 24 + (initialWindowMetrics?.insets.bottom ?? 0);
 
-function Tools({ onSignIn }: { onSignIn(user: DemoUser): void }): ReactNode {
+function Entry({ title, text }: { title: string; text?: string }): ReactNode {
+  return (
+    <View className="gap-1 py-3">
+      <Text weight="semibold">{title}</Text>
+      {text ? (
+        <Text selectable variant="small" tone="quiet">
+          {text.trim()}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function Tools({
+  push,
+  onSignIn
+}: {
+  push: LocalPush;
+  onSignIn(user: DemoUser): void;
+}): ReactNode {
   const users = useQuery(
     { queryKey: ['users'], queryFn: fetchDemoUsers },
     client
   );
   const mail = useQuery({ queryKey: ['mail'], queryFn: fetchMail }, client);
+  const calls = useQuery({ queryKey: ['push'], queryFn: push.calls }, client);
 
   return (
     <ScrollView contentContainerClassName="px-4 pb-4">
@@ -55,12 +76,15 @@ function Tools({ onSignIn }: { onSignIn(user: DemoUser): void }): ReactNode {
         {mail.data?.length === 0 && <Text tone="quiet">None yet.</Text>}
         <Ruled>
           {mail.data?.map(({ to, subject, text, at }) => (
-            <View key={at + to} className="gap-1 py-3">
-              <Text weight="semibold">{`${subject} · ${to}`}</Text>
-              <Text selectable variant="small" tone="quiet">
-                {text.trim()}
-              </Text>
-            </View>
+            <Entry key={at + to} title={`${subject} · ${to}`} text={text} />
+          ))}
+        </Ruled>
+      </Section>
+      <Section label="Push calls">
+        {calls.data?.length === 0 && <Text tone="quiet">None yet.</Text>}
+        <Ruled>
+          {calls.data?.map(({ number, call, detail }) => (
+            <Entry key={number} title={call} text={detail} />
           ))}
         </Ruled>
       </Section>
@@ -69,7 +93,7 @@ function Tools({ onSignIn }: { onSignIn(user: DemoUser): void }): ReactNode {
 }
 
 interface Props {
-  services: Services;
+  services: Services & { push: LocalPush };
   onRelaunch(): void;
 }
 
@@ -94,7 +118,12 @@ export function DevPanel({ services, onRelaunch }: Props): ReactNode {
           >
             <Text variant="label">Dev panel</Text>
           </Touchable>
-          {open && <Tools onSignIn={user => attempt(() => signInAs(user))} />}
+          {open && (
+            <Tools
+              push={services.push}
+              onSignIn={user => attempt(() => signInAs(user))}
+            />
+          )}
         </ThemeProvider>
       </ServicesContext>
     </View>

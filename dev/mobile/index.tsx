@@ -1,12 +1,15 @@
 import { App } from '@/app';
+import { checkForNews } from '@/features/inbox/background-check.service';
 import { createPlatformServices } from '@/services/platform-services';
 import { DevPanel } from '@dev/mobile/dev-panel';
 import { SERVER } from '@dev/mobile/dev-server';
+import { createLocalPush } from '@dev/mobile/local-push';
 import { registerRootComponent } from 'expo';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-const services = createPlatformServices(SERVER);
+const platform = createPlatformServices(SERVER);
+const services = { ...platform, push: createLocalPush(platform.push) };
 
 function DevApp(): ReactNode {
   const [launches, setLaunches] = useState(0);
@@ -22,4 +25,5 @@ function DevApp(): ReactNode {
   );
 }
 
+services.push.onWake(() => checkForNews(services));
 registerRootComponent(DevApp);

@@ -4,6 +4,7 @@ import { createFakeAlarms } from '@test/fakes/alarms';
 import { createFakeBackend } from '@test/fakes/backend';
 import { createFakeClock } from '@test/fakes/clock';
 import { createFakeNetwork } from '@test/fakes/network';
+import { createFakePush } from '@test/fakes/push';
 import { createFakeRealtime } from '@test/fakes/realtime';
 import { createFakeStorage } from '@test/fakes/storage';
 import { createFakeTokens } from '@test/fakes/tokens';
@@ -26,6 +27,7 @@ export async function openApp({ signedIn = true, ...account } = {}) {
     api: backend.api,
     clock: createFakeClock(),
     network,
+    push: createFakePush(),
     realtime: createFakeRealtime(),
     storage: createFakeStorage(),
     tokens: createFakeTokens()

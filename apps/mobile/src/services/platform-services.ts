@@ -1,6 +1,7 @@
 import { createPlatformAlarms } from '@/services/alarms/platform-alarms';
 import { createHttpApi } from '@/services/api/http-api';
 import { platformNetwork } from '@/services/network/platform-network';
+import { createPlatformPush } from '@/services/push/platform-push';
 import { createSocketRealtime } from '@/services/realtime/socket-realtime';
 import type { Services } from '@/services/services';
 import { createPlatformStorage } from '@/services/storage/platform-storage';
@@ -13,6 +14,7 @@ export function createPlatformServices(serverAddress: string): Services {
     api: createHttpApi(serverAddress),
     clock: systemClock,
     network: platformNetwork,
+    push: createPlatformPush(),
     realtime: createSocketRealtime(serverAddress),
     storage: createPlatformStorage(),
     tokens: platformTokens

@@ -1,6 +1,7 @@
 import type { Alarms } from '@/services/alarms/alarms';
 import type { Api } from '@/services/api/api';
 import type { Network } from '@/services/network/network';
+import type { PushGateway } from '@/services/push/push';
 import type { Realtime } from '@/services/realtime/realtime';
 import type { Storage } from '@/services/storage/storage';
 import type { TokenStorage } from '@/services/tokens/tokens';
@@ -12,6 +13,7 @@ export interface Services {
   api: Api;
   clock: Clock;
   network: Network;
+  push: PushGateway;
   realtime: Realtime;
   storage: Storage;
   tokens: TokenStorage;

@@ -1,12 +1,23 @@
 import { FormScrollView } from '@/components/styled/form-scroll-view';
 import { classes } from '@/lib/classes.utils';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type RefObject
+} from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Keeps content to a readable width on wide screens. */
 export const PAGE_WIDTH = 'w-full max-w-page self-center';
+
+export const ScreenScrollContext = createContext<RefObject<ScrollView | null>>({
+  current: null
+});
 
 interface Props extends PropsWithChildren {
   /** A TabTitle or a PageHeader. */
@@ -15,7 +26,7 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the content is a list that scrolls, and pads, itself. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   className?: string;
 }
 
@@ -28,6 +39,8 @@ export function Screen({
   children
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const ownRef = useRef<ScrollView>(null);
+  const scroller = scrollRef ?? ownRef;
   const bottom =
     use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
 
@@ -44,7 +57,7 @@ export function Screen({
         {header}
         {scroll ? (
           <FormScrollView
-            ref={scrollRef}
+            ref={scroller}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,
@@ -52,7 +65,9 @@ export function Screen({
             }}
           >
             <View className={classes(PAGE_WIDTH, 'grow gap-3 p-4', className)}>
-              {children}
+              <ScreenScrollContext value={scroller}>
+                {children}
+              </ScreenScrollContext>
             </View>
           </FormScrollView>
         ) : (

@@ -38,21 +38,31 @@ function oldestFirst(a: Created, b: Created): number {
 function createNotifications(
   shelved: ShelvedRecords<Notification>
 ): Notifications {
+  async function newest(
+    limit: number,
+    unreadOnly: boolean
+  ): Promise<Notification[]> {
+    const weeks = (await shelved.shelves()).filter(
+      ([, unread]) => !unreadOnly || unread > 0
+    );
+    let found: Notification[] = [];
+
+    for (
+      let week = weeks.pop();
+      week && found.length < limit;
+      week = weeks.pop()
+    ) {
+      const held = await shelved.read([week[0]]);
+
+      found = found.concat(held.filter(({ readAt }) => !unreadOnly || !readAt));
+    }
+
+    return found.sort((a, b) => oldestFirst(b, a)).slice(0, limit);
+  }
+
   return {
-    async latest(limit) {
-      const weeks = [...(await shelved.shelves())];
-      let found: Notification[] = [];
-
-      for (
-        let week = weeks.pop();
-        week && found.length < limit;
-        week = weeks.pop()
-      ) {
-        found = found.concat(await shelved.read([week[0]]));
-      }
-
-      return found.sort((a, b) => oldestFirst(b, a)).slice(0, limit);
-    },
+    latest: limit => newest(limit, false),
+    latestUnread: limit => newest(limit, true),
     unread: async () =>
       (await shelved.shelves()).reduce((sum, [, unread]) => sum + unread, 0)
   };

@@ -33,7 +33,10 @@ function withToken(api: Api, token: string, onUnauthorized: () => void): Api {
   };
 }
 
-/** Opens the user's store and starts syncing it. Null while another browser tab has it. */
+/**
+ * Opens the user's store and starts syncing it. Null while another browser tab
+ * has it. Call it only through account-turns.ts, which lets one be open at a time.
+ */
 export async function openAccount(
   { api, clock, network, realtime, storage }: Services,
   { token, user }: SignedIn,

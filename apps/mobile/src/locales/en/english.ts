@@ -11,6 +11,7 @@ import { logging } from '@/locales/en/logging';
 import { plates } from '@/locales/en/plates';
 import { programmes } from '@/locales/en/programmes';
 import { progress } from '@/locales/en/progress';
+import { reminders } from '@/locales/en/reminders';
 import { rest } from '@/locales/en/rest';
 import { settings } from '@/locales/en/settings';
 import { shared } from '@/locales/en/shared';
@@ -35,6 +36,7 @@ export const english = {
   plates,
   programmes,
   progress,
+  reminders,
   rest,
   settings,
   summary,

@@ -1,1 +1,38 @@
-export const inbox = {} as const;
+export const inbox = {
+  title: 'Inbox',
+  bell: 'Inbox, {{unread}} unread',
+  unreadCount: '{{unread}} unread',
+  capped: '{{most}}+',
+  unread: 'Unread',
+  markRead: 'Mark as read: {{title}}',
+  markAllRead: 'Mark all as read',
+  empty: {
+    trainer:
+      'You’ll hear here when a client finishes or misses a workout, or comments on one.',
+    client: 'New workouts and comments from your trainer will show here.',
+    lifter:
+      'Link to a trainer in Settings to get their workouts and comments here.'
+  },
+  openSettings: 'Open Settings',
+  allow: 'Allow notifications',
+  allowDetail: 'Hear of updates when Ironcue is out of view.',
+  channels: { coaching: 'Coaching updates', reminder: 'Workout reminders' },
+  aClient: 'A client',
+  yourTrainer: 'Your trainer',
+  finished: '{{who}} finished {{workout}}',
+  best: '{{label}} {{value}}',
+  exerciseBests: '{{exercise}}: {{bests}}',
+  newBest: 'New best on {{line}}',
+  moreBests_one: 'and bests on {{count}} more exercise',
+  moreBests_other: 'and bests on {{count}} more exercises',
+  missed_one: '{{who}} missed {{workout}}',
+  missed_other: '{{who}} missed {{count, number}} workouts',
+  missedDue_one: 'It was due on {{date}}',
+  missedDue_other: 'The latest was {{workout}}, due on {{date}}',
+  assigned: '{{who}} assigned you {{workout}}',
+  assignedDue_one: 'Due on {{date}}',
+  assignedDue_other: '{{count, number}} workouts from {{date}}',
+  commented: '{{who}} commented on {{workout}}',
+  several: 'New in your inbox',
+  severalBody: 'You have {{unread}} unread updates.'
+} as const;

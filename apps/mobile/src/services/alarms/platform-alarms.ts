@@ -1,5 +1,12 @@
 import { haptic } from '@/lib/haptics';
 import type { Alarms } from '@/services/alarms/alarms';
+import {
+  isAllowed,
+  openChannel,
+  raise,
+  takeBack,
+  type Channel
+} from '@/services/notifications/phone-notifications';
 import chime from '@assets/rest_over.wav';
 import {
   createAudioPlayer,
@@ -7,16 +14,7 @@ import {
   type AudioPlayer
 } from 'expo-audio';
 import { openSettings, sendIntent } from 'expo-linking';
-import {
-  AndroidImportance,
-  cancelScheduledNotificationAsync,
-  dismissNotificationAsync,
-  getPermissionsAsync,
-  requestPermissionsAsync,
-  SchedulableTriggerInputTypes,
-  scheduleNotificationAsync,
-  setNotificationChannelAsync
-} from 'expo-notifications';
+import { AndroidImportance, requestPermissionsAsync } from 'expo-notifications';
 import { t } from 'i18next';
 import { AppState, Platform, Vibration } from 'react-native';
 
@@ -26,29 +24,20 @@ const SOUND_FILE = 'rest_over.wav';
 const VIBRATION = [0, 400, 200, 400];
 
 /** Android fixes a channel's sound, so each choice has its own. */
-async function openChannel(sound: boolean): Promise<string> {
+function channelOf(sound: boolean): Channel {
   const kind = sound ? 'sounding' : 'silent';
-  const channelId = `rest-${kind}`;
 
-  if (Platform.OS === 'android') {
-    await setNotificationChannelAsync(channelId, {
-      name: t(`rest.channels.${kind}`),
-      importance: AndroidImportance.HIGH,
-      sound: sound ? SOUND_FILE : null,
-      vibrationPattern: VIBRATION
-    });
-  }
-
-  return channelId;
+  return {
+    channelId: `rest-${kind}`,
+    name: t(`rest.channels.${kind}`),
+    importance: AndroidImportance.HIGH,
+    sound: sound ? SOUND_FILE : null,
+    vibrationPattern: VIBRATION
+  };
 }
 
-async function isAllowed(): Promise<boolean> {
-  return (await getPermissionsAsync()).granted;
-}
-
-async function cancel(): Promise<void> {
-  await cancelScheduledNotificationAsync(ID);
-  await dismissNotificationAsync(ID);
+function cancel(): Promise<void> {
+  return takeBack(ID);
 }
 
 export function createPlatformAlarms(): Alarms {
@@ -60,30 +49,25 @@ export function createPlatformAlarms(): Alarms {
     openSettings,
     async askPermission() {
       // Android 13 asks only for an app that has a channel.
-      await openChannel(true);
+      await openChannel(channelOf(true));
 
       return (await requestPermissionsAsync()).granted;
     },
     async schedule({ atMs, title, body, sound }) {
       await cancel();
 
-      // No notification handler is set, so nothing shows while the app is in view.
-      if (await isAllowed()) {
-        await scheduleNotificationAsync({
-          identifier: ID,
-          content: {
-            title,
-            body,
-            sound: sound && SOUND_FILE,
-            vibrate: VIBRATION
-          },
-          trigger: {
-            type: SchedulableTriggerInputTypes.DATE,
-            date: atMs,
-            channelId: await openChannel(sound)
-          }
-        });
-      }
+      // The handler in platform-push.ts keeps it from showing while the app is in view.
+      await raise({
+        identifier: ID,
+        content: {
+          title,
+          body,
+          sound: sound && SOUND_FILE,
+          vibrate: VIBRATION
+        },
+        channel: channelOf(sound),
+        atMs
+      });
     },
     async ring(sound) {
       // iOS runs on for a moment after locking, and the notification covers that.

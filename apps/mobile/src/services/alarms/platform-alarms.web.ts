@@ -1,5 +1,10 @@
 import { haptic } from '@/lib/haptics';
 import type { Alarm, Alarms } from '@/services/alarms/alarms';
+import {
+  askPermission,
+  isAllowed,
+  show
+} from '@/services/notifications/browser-notifications';
 import chime from '@assets/rest_over.wav';
 import { Asset } from 'expo-asset';
 
@@ -7,26 +12,13 @@ import { Asset } from 'expo-asset';
 export function createPlatformAlarms(): Alarms {
   // Loaded now, since the gym may have no network.
   const audio = new Audio(Asset.fromModule(chime).uri);
-  const supported = 'Notification' in window;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let shown: Notification | undefined;
 
-  function isAllowed(): boolean {
-    return supported && Notification.permission === 'granted';
-  }
-
-  function show({ title, body }: Alarm): void {
-    if (document.hidden && isAllowed()) {
-      try {
-        // Silent, because a hidden page still plays the chime.
-        shown = new Notification(title, {
-          body,
-          tag: 'rest-over',
-          silent: true
-        });
-      } catch {
-        // Phone browsers notify only from a service worker.
-      }
+  function showIfHidden({ title, body }: Alarm): void {
+    if (document.hidden) {
+      // Silent, because a hidden page still plays the chime.
+      shown = show(title, { body, tag: 'rest-over', silent: true });
     }
   }
 
@@ -38,11 +30,10 @@ export function createPlatformAlarms(): Alarms {
   return {
     cancel,
     isAllowed: async () => isAllowed(),
-    askPermission: async () =>
-      supported && (await Notification.requestPermission()) === 'granted',
+    askPermission,
     async schedule(alarm) {
       await cancel();
-      timer = setTimeout(show, alarm.atMs - Date.now(), alarm);
+      timer = setTimeout(showIfHidden, alarm.atMs - Date.now(), alarm);
     },
     async ring(sound) {
       // A page that has not been touched since it loaded may do neither.

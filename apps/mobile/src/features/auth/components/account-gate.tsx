@@ -3,6 +3,7 @@ import { useOpenAccount } from '@/features/auth/hooks/use-open-account';
 import { useFreshProfile } from '@/features/auth/hooks/use-profile';
 import { useSavedSignIn } from '@/features/auth/hooks/use-saved-sign-in';
 import { SignInContext } from '@/features/auth/sign-in-context';
+import { useNotificationsOnlyFor } from '@/features/inbox/hooks/use-notifications';
 import { AccountContext, UserContext } from '@/providers/account-context';
 import type { SignedIn } from '@ironcue/domain/accounts/credentials';
 import type { User } from '@ironcue/domain/accounts/user';
@@ -74,6 +75,7 @@ export function AccountGate({ children }: PropsWithChildren): ReactNode {
   const { signedIn, expire, ...control } = useSavedSignIn();
 
   useSplashUntil(signedIn === null);
+  useNotificationsOnlyFor(signedIn && signedIn.user.id);
 
   return (
     <SignInContext value={control}>

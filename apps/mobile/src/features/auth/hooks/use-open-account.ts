@@ -1,4 +1,5 @@
-import { openAccount, type OpenAccount } from '@/features/auth/open-account';
+import { holdAccount } from '@/features/auth/account-turns';
+import type { OpenAccount } from '@/features/auth/open-account';
 import { useServices } from '@/providers/services-context';
 import type { SignedIn } from '@ironcue/domain/accounts/credentials';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -35,7 +36,7 @@ export function useOpenAccount(
       }
     }
 
-    const opened = openAccount(services, signedIn, {
+    const opened = holdAccount(services, signedIn, {
       takeOver: retries > 0,
       onUnauthorized: () => current && unauthorized(),
       onLost() {

@@ -2,6 +2,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { PageHeader } from '@/components/ui/headers';
 import { showActions } from '@/components/ui/menu';
 import { Screen } from '@/components/ui/screen';
+import { SessionComments } from '@/features/comments/components/session-comments';
 import { AbsentSession } from '@/features/history/components/absent-session';
 import { DoneExercises } from '@/features/history/components/done-exercises';
 import { KeptDrafts } from '@/features/history/components/kept-drafts';
@@ -87,6 +88,7 @@ export function SessionDetailScreen({
         workout={workout}
         onOpen={exerciseId => navigation.push('ExerciseDetail', { exerciseId })}
       />
+      <SessionComments sessionId={sessionId} />
     </Screen>
   );
 }

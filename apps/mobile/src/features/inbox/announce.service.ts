@@ -1,0 +1,71 @@
+import type { LocalStore } from '@/db/store.types';
+import { claimUnannounced } from '@/features/inbox/announced.repository';
+import { unreadQuery } from '@/features/inbox/inbox.repository';
+import {
+  formatUnread,
+  targetOf,
+  wordNotice,
+  type Reader
+} from '@/features/inbox/notice-format.utils';
+import type { PushGateway, PushPayload } from '@/services/push/push';
+import type { Notification } from '@ironcue/domain/coaching/notification';
+import { t } from 'i18next';
+
+/** More than this at once become one notification. */
+const MOST_AT_ONCE = 4;
+const SEVERAL = 'several';
+
+function payloadOf(notice: Notification, reader: Reader): PushPayload {
+  const { title, body, bests = [], moreBests } = wordNotice(notice, reader);
+  const bestLines = bests.map(line => t('inbox.newBest', { line }));
+
+  return {
+    id: notice.id,
+    kind: 'coaching',
+    title,
+    body: [body, ...bestLines, moreBests].filter(Boolean).join('\n'),
+    target: targetOf(notice, reader.id)
+  };
+}
+
+function summaryOf(unread: number): PushPayload {
+  return {
+    id: SEVERAL,
+    kind: 'coaching',
+    title: t('inbox.several'),
+    body: t('inbox.severalBody', { unread: formatUnread(unread) }),
+    target: { screen: 'Inbox' }
+  };
+}
+
+/** Raises what is new in the inbox, and takes back what was read or has left it. */
+export async function announce(
+  push: PushGateway,
+  store: LocalStore,
+  reader: Reader
+): Promise<void> {
+  const unread = await unreadQuery.read(store);
+  const standing = new Set(unread.map(({ id }) => id));
+
+  if (standing.size > 0) {
+    standing.add(SEVERAL);
+  }
+
+  for (const delivery of await push.outstanding()) {
+    const { kind, id } = delivery.payload;
+
+    if (kind === 'coaching' && !standing.has(id)) {
+      await push.withdraw(delivery);
+    }
+  }
+
+  const fresh = await claimUnannounced(store, unread);
+  const payloads =
+    fresh.length > MOST_AT_ONCE
+      ? [summaryOf(unread.length)]
+      : fresh.map(notice => payloadOf(notice, reader)).reverse();
+
+  for (const payload of payloads) {
+    await push.send(reader.id, payload);
+  }
+}

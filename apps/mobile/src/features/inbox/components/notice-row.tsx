@@ -1,0 +1,112 @@
+import { Icon, type Glyph } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import type { Notice } from '@/features/inbox/inbox.repository';
+import { formatSentAt, wordNotice } from '@/features/inbox/notice-format.utils';
+import { classes } from '@/lib/classes.utils';
+import { useUser } from '@/providers/account-context';
+import type { Tone } from '@/theme/theme';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Check from 'lucide-react-native/icons/check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+const SIGNS: Record<
+  Notice['event']['kind'],
+  { glyph: Glyph; tone: Tone; ground: string }
+> = {
+  workoutFinished: { glyph: Check, tone: 'done', ground: 'bg-done-tint' },
+  workoutMissed: { glyph: CalendarX, tone: 'alert', ground: 'bg-alert-tint' },
+  assigned: { glyph: CalendarPlus, tone: 'ink', ground: 'bg-surface' },
+  comment: { glyph: MessageCircle, tone: 'ink', ground: 'bg-surface' }
+};
+
+interface Props {
+  notice: Notice;
+  today: string;
+  onOpen(notice: Notice): void;
+  onMarkRead(notice: Notice): void;
+}
+
+export function NoticeRow({
+  notice,
+  today,
+  onOpen,
+  onMarkRead
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { title, body, bests = [], moreBests } = wordNotice(notice, useUser());
+  const { ground, ...sign } = SIGNS[notice.event.kind];
+  const sentAt = formatSentAt(notice.createdAt, today);
+  const spoken = [
+    title,
+    notice.unread && t('inbox.unread'),
+    body,
+    ...bests.map(line => t('inbox.newBest', { line })),
+    moreBests,
+    sentAt
+  ];
+
+  return (
+    <View>
+      <Touchable
+        aria-label={spoken.filter(Boolean).join(', ')}
+        className="flex-row gap-3 py-3"
+        onPress={() => onOpen(notice)}
+      >
+        <View
+          className={classes(
+            'h-10 w-10 items-center justify-center rounded-full border border-line',
+            ground
+          )}
+        >
+          <Icon {...sign} size={18} />
+        </View>
+        <View className="flex-1 gap-0.5 pr-7">
+          <Text
+            weight={notice.unread ? 'semibold' : 'regular'}
+            numberOfLines={3}
+          >
+            {title}
+          </Text>
+          <Text variant="small" tone="quiet" numberOfLines={3}>
+            {body}
+          </Text>
+          {bests.map(line => (
+            <View key={line} className="flex-row gap-1.5">
+              <View className="pt-0.5">
+                <Icon glyph={Trophy} tone="ember-ink" size={14} />
+              </View>
+              <Text variant="small" className="flex-1">
+                {line}
+              </Text>
+            </View>
+          ))}
+          {moreBests ? (
+            <Text variant="small" tone="quiet">
+              {moreBests}
+            </Text>
+          ) : null}
+          <Text variant="caption" tone="quiet">
+            {sentAt}
+          </Text>
+        </View>
+      </Touchable>
+      {notice.unread && (
+        <View className="absolute top-0 right-0">
+          <Touchable
+            aria-label={t('inbox.markRead', { title })}
+            className="h-11 w-11 items-end justify-center pr-1"
+            onPress={() => onMarkRead(notice)}
+          >
+            <View className="h-2.5 w-2.5 rounded-full bg-ember" />
+          </Touchable>
+        </View>
+      )}
+    </View>
+  );
+}
