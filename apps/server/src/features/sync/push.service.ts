@@ -41,9 +41,15 @@ const FEW = 25;
 
 function readEnvelope(change: unknown, now: Date): Envelope {
   const envelope = envelopeSchema.parse(change);
+  const stamps = {
+    updatedAt: envelope.updatedAt,
+    privacyAt: envelope.data?.privacyAt
+  };
 
-  if (Date.parse(envelope.updatedAt) > now.getTime() + LIMITS.clockAheadMs) {
-    throw new Refusal('clock_ahead', 'updatedAt');
+  for (const [field, stamp] of Object.entries(stamps)) {
+    if (Date.parse(String(stamp)) > now.getTime() + LIMITS.clockAheadMs) {
+      throw new Refusal('clock_ahead', field);
+    }
   }
 
   return envelope;
