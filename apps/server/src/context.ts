@@ -19,6 +19,8 @@ export interface ServerEvents {
   /** `signInId` is the writer, which needs no telling. */
   recordsChanged: [{ userId: string; signInId?: string }];
   signInsEnded: [{ signInIds: string[] }];
+  /** The user may now be signed in nowhere. */
+  signedOut: [{ userId: string }];
 }
 
 export interface Context extends Services {

@@ -30,6 +30,8 @@ export const LIMITS = {
   waistCm: { min: 30, max: 300 },
   requestBytes: 1024 * 1024,
   socketMessageBytes: 16 * 1024,
+  socketMessages: { count: 200, seconds: 10 },
+  sessionCues: 500,
   pushChanges: 500,
   pageSize: 1000,
   clockAheadMs: 60_000

@@ -94,6 +94,12 @@ export const PROBLEMS = {
   shift_range: `A programme can move by up to ${LIMITS.shiftDays} days.`,
   one_source: 'Name either a template or a programme.',
 
+  nothing_to_adjust: 'Suggest a weight, a number of reps or both.',
+  proposal_expired: 'That set is done, or the suggestion no longer applies.',
+  workout_ended: 'This workout has ended.',
+  session_cues: `A workout holds at most ${LIMITS.sessionCues} messages and suggestions.`,
+  message_too_large: `A socket message can be at most ${LIMITS.socketMessageBytes / 1024} KB.`,
+
   malformed: 'The request could not be read.',
   bad_cursor: 'Use a cursor from an earlier reply, or leave it out.',
   unauthorized: 'Sign in to continue.',

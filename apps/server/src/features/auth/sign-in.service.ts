@@ -100,8 +100,9 @@ export function signIn(
 
 export async function signOut(
   { db, events }: Context,
-  { signInId }: Caller
+  { userId, signInId }: Caller
 ): Promise<void> {
   await deleteSignIn(db, signInId);
   events.emit('signInsEnded', { signInIds: [signInId] });
+  events.emit('signedOut', { userId });
 }

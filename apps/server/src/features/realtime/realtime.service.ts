@@ -1,8 +1,14 @@
 import { LIMITS } from '@ironcue/domain/limits';
+import type { DeviceEvents } from '@ironcue/domain/live/protocol';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context, ServerEvents } from '@server/context';
 import { openSocketAdapter } from '@server/db/socket-adapter';
+import { createHub } from '@server/features/live/hub.service';
+import { serveLive } from '@server/features/live/live.service';
+import type { Signal } from '@server/features/live/live.types';
 import { createAnnouncer } from '@server/features/realtime/announcer.utils';
+import type { PeerEvents } from '@server/features/realtime/realtime.types';
+import { createThrottle } from '@server/features/realtime/requests.service';
 import { describeError } from '@server/lib/errors';
 import type { Authenticate, Caller } from '@server/lib/route';
 import type { Server as HttpServer } from 'node:http';
@@ -14,9 +20,8 @@ interface Realtime {
   close(): Promise<void>;
 }
 
-interface DeviceEvents {
-  changed(): void;
-}
+/** Up to here an oversized message is read, so that it can be refused by name. */
+const LARGEST_FRAME_BYTES = 16 * LIMITS.socketMessageBytes;
 
 const userRoom = (id: string): string => `user:${id}`;
 const signInRoom = (id: string): string => `sign-in:${id}`;
@@ -29,19 +34,48 @@ function tokenOf({ handshake }: Pick<Socket, 'handshake'>): string | undefined {
 
 export async function attachRealtime(
   http: HttpServer,
-  { events, logger, settings }: Context,
+  context: Context,
   authenticate: Authenticate
 ): Promise<Realtime> {
+  const { events, logger, settings } = context;
   const { adapter, close: closeAdapter } = await openSocketAdapter(
     settings.DATABASE_URL,
     logger
   );
-  const io = new Server<object, DeviceEvents, object, Caller>(http, {
+  const io = new Server<object, DeviceEvents, PeerEvents, Caller>(http, {
     adapter,
     transports: ['websocket'],
-    maxHttpBufferSize: LIMITS.socketMessageBytes,
+    maxHttpBufferSize: LARGEST_FRAME_BYTES,
     serveClient: false
   });
+  const throttle = createThrottle();
+  let closed = false;
+
+  const hub = createHub(context, signals => {
+    if (!closed) {
+      io.serverSideEmit('signals', signals);
+      hearSignals(signals);
+    }
+  });
+  // Live rooms ride on the notice that every write sends anyway.
+  const announcer = createAnnouncer((userIds, signInIds) => {
+    io.serverSideEmit('changed', userIds, signInIds);
+    hearChanged(userIds, signInIds);
+  });
+
+  function hearSignals(signals: Signal[]): void {
+    signals.forEach(({ userId, beat }) => hub.signals.emit(userId, beat));
+  }
+
+  function hearChanged(userIds: string[], signInIds: string[]): void {
+    io.local
+      .to(userIds.map(userRoom))
+      .except(signInIds.map(signInRoom))
+      .emit('changed');
+    userIds.forEach(userId => hub.signals.emit(userId));
+  }
+
+  io.on('signals', hearSignals).on('changed', hearChanged);
 
   io.use(async (socket, next) => {
     try {
@@ -59,6 +93,7 @@ export async function attachRealtime(
   });
 
   io.on('connection', async socket => {
+    serveLive(hub, socket, throttle);
     await socket.join([
       userRoom(socket.data.userId),
       signInRoom(socket.data.signInId)
@@ -67,13 +102,6 @@ export async function attachRealtime(
     await authenticate(tokenOf(socket)).catch(() => socket.disconnect(true));
   });
 
-  const announcer = createAnnouncer((userIds, signInIds) =>
-    io
-      .to(userIds.map(userRoom))
-      .except(signInIds.map(signInRoom))
-      .emit('changed')
-  );
-
   function disconnect(...[{ signInIds }]: ServerEvents['signInsEnded']): void {
     // To Socket.IO, no rooms means everyone.
     if (signInIds.length > 0) {
@@ -81,15 +109,20 @@ export async function attachRealtime(
     }
   }
 
-  events.on('recordsChanged', announcer.add).on('signInsEnded', disconnect);
+  events
+    .on('recordsChanged', announcer.add)
+    .on('signInsEnded', disconnect)
+    .on('signedOut', hub.signal);
 
   return {
     dropSockets: () => io.engine.close(),
     async close() {
       events
         .off('recordsChanged', announcer.add)
-        .off('signInsEnded', disconnect);
+        .off('signInsEnded', disconnect)
+        .off('signedOut', hub.signal);
       announcer.flush();
+      closed = true;
       await io.close();
       await closeAdapter();
     }

@@ -1,0 +1,158 @@
+import type { RoomKey } from '@ironcue/domain/live/events';
+import { prepared, type Executor } from '@server/db/prepared';
+import { exercises } from '@server/db/schema/exercises';
+import { liveCues, liveRooms } from '@server/db/schema/live';
+import { sessions } from '@server/db/schema/sessions';
+import { sets } from '@server/db/schema/sets';
+import { syncCounters, tombstones } from '@server/db/schema/sync';
+import { users } from '@server/db/schema/users';
+import { admittedLive } from '@server/features/access/live-access.repository';
+import type { Contents, Glance, Visit } from '@server/features/live/live.types';
+import {
+  dataOf,
+  valueOf,
+  type RecordTable
+} from '@server/features/records/tables.repository';
+import type { Caller } from '@server/lib/route';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+
+const { placeholder } = sql;
+
+const visits = sql`rows from (json_to_recordset(${placeholder('visits')}) as (
+  "userId" uuid, "sessionId" text, "viewerId" uuid, "signInId" uuid, revision bigint, "cueMark" int
+)) with ordinality visit`;
+
+function inSession(table: { userId: Column; sessionId: Column }): SQL {
+  return sql`${table.userId} = ${sessions.userId} and ${table.sessionId} = ${sessions.id}`;
+}
+
+function msOf(column: Column): SQL {
+  return sql`coalesce(extract(epoch from ${column}) * 1000, 0)`;
+}
+
+function recordOf(table: RecordTable): SQL {
+  return sql`(${dataOf(table)}::jsonb
+    || jsonb_build_object('id', ${table.id}, 'updatedAt', ${valueOf(table.updatedAt)}))`;
+}
+
+function deletionOf(table: typeof sets | typeof tombstones): SQL {
+  return sql`jsonb_build_object('id', ${table.id}, 'deleted', true, 'updatedAt', ${valueOf(table.updatedAt)})`;
+}
+
+const active = sql`${sessions.state} = 'active'`;
+const cues = sql`${liveCues} where ${inSession(liveCues)} and ${liveCues.trainerId} = ${users.trainerId}`;
+const cueMark = sql`(select coalesce(sum(coalesce(${liveCues.accepted}::int + 2, 1)), 0) from ${cues})`;
+
+const glance = sql`'active', ${active}, 'revision', ${syncCounters.revision}, 'cueMark', ${cueMark},
+  'restEndMs', ${msOf(liveRooms.restEndsAt)}, 'watchedUntilMs', ${msOf(liveRooms.watchedUntil)}`;
+
+// Adding 0 keeps the planner off the index of all the owner's sets by revision.
+const contents = sql`${glance}, 'clientName', coalesce(${users.displayName}, ''),
+  'session', ${recordOf(sessions)} || jsonb_build_object('userId', ${users.id}),
+  'sets', array(
+    (select case when ${sets.completed} or ${active} then ${recordOf(sets)} else ${deletionOf(sets)} end
+    from ${sets} where ${inSession(sets)} and ${sets.revision} + 0 > coalesce(visit.revision, 0)
+    order by ${sets.revision} + 0)
+    union all
+    select ${deletionOf(tombstones)} from ${tombstones}
+    where ${tombstones.userId} = ${users.id} and ${tombstones.revision} > visit.revision
+      and ${tombstones.resource} = 'sets' and ${tombstones.parentId} = ${sessions.id}),
+  'exercises', array(
+    select ${recordOf(exercises)} || jsonb_build_object('ownerId', ${users.id}) from ${exercises}
+    where ${exercises.userId} = ${users.id} and ${exercises.id} in (
+      select block ->> 'exerciseId' from jsonb_array_elements(${sessions.blocks}) block
+      union select ${sets.exerciseId} from ${sets} where ${inSession(sets)})
+    order by ${exercises.id}),
+  'cues', array(
+    select ${liveCues.event} || jsonb_build_object('accepted', ${liveCues.accepted})
+    from ${cues} and ${cueMark} is distinct from visit."cueMark" order by ${liveCues.position})`;
+
+/** Admission and contents come from one statement, so nothing is read after consent has ended. */
+async function visitRooms<Found>(
+  db: Executor,
+  name: string,
+  fields: SQL,
+  wanted: Visit[]
+): Promise<(Found | null)[]> {
+  const rows = await prepared(db, name, () => {
+    const room = sql`select json_build_object(${fields}) from ${sessions}
+      join ${users} on ${users.id} = ${sessions.userId}
+      join ${syncCounters} on ${syncCounters.userId} = ${sessions.userId}
+      left join ${liveRooms} on ${inSession(liveRooms)}
+      where ${sessions.userId} = visit."userId" and ${sessions.id} = visit."sessionId"
+        and ${admittedLive(sql`visit."viewerId"`, sql`visit."signInId"`)}`;
+
+    return db
+      .select({ found: sql<Found | null>`(${room})` })
+      .from(visits)
+      .orderBy(sql`visit.ordinality`);
+  }).execute({ visits: JSON.stringify(wanted) });
+
+  return rows.map(({ found }) => found);
+}
+
+export function glanceAtRooms(
+  db: Executor,
+  wanted: Visit[]
+): Promise<(Glance | null)[]> {
+  return visitRooms(db, 'glance at rooms', glance, wanted);
+}
+
+/** Null for anyone who is not admitted. */
+export async function readRoom(
+  db: Executor,
+  visit: Visit,
+  since?: Glance
+): Promise<Contents | null> {
+  const wanted = {
+    ...visit,
+    revision: since?.revision,
+    cueMark: since?.cueMark
+  };
+  const [found] = await visitRooms<Contents>(db, 'read room', contents, [
+    wanted
+  ]);
+
+  return found ?? null;
+}
+
+/** The clients who allow live coaching, each with the session that can be watched now. */
+export function findWatchable(
+  db: Executor,
+  { userId, signInId }: Caller
+): Promise<{ userId: string; sessionId: string | null; revision: number }[]> {
+  return prepared(db, 'watchable clients', () =>
+    db
+      .select({
+        userId: users.id,
+        revision: syncCounters.revision,
+        sessionId: sql<string | null>`(select ${sessions.id} from ${sessions}
+          where ${sessions.userId} = ${users.id} and ${active}
+            and ${admittedLive(placeholder('userId'), placeholder('signInId'))} limit 1)`
+      })
+      .from(users)
+      .innerJoin(syncCounters, eq(syncCounters.userId, users.id))
+      .where(and(eq(users.trainerId, placeholder('userId')), users.allowLive))
+      .orderBy(users.id)
+  ).execute({ userId, signInId });
+}
+
+/** Does nothing for a session that has been deleted. */
+export async function markRoom(
+  db: Executor,
+  { userId, sessionId }: RoomKey,
+  mark: { restEndsAt?: Date; watchedUntil?: Date | null }
+): Promise<void> {
+  const { restEndsAt = null, watchedUntil = null } = mark;
+
+  await db
+    .insert(liveRooms)
+    .select(
+      sql`select ${sessions.userId}, ${sessions.id}, ${restEndsAt}::timestamptz, ${watchedUntil}::timestamptz
+        from ${sessions} where ${sessions.userId} = ${userId} and ${sessions.id} = ${sessionId}`
+    )
+    .onConflictDoUpdate({
+      target: [liveRooms.userId, liveRooms.sessionId],
+      set: mark
+    });
+}

@@ -1,0 +1,56 @@
+import { nextSet } from '@ironcue/domain/logging/next-set';
+import { blockOfSet } from '@ironcue/domain/logging/set-edits';
+import type { SetEntry } from '@ironcue/domain/records/set-entry';
+import {
+  blocksOf,
+  lastActivityAt,
+  type BlockWithSets,
+  type Workout
+} from '@ironcue/domain/training/workout';
+
+/** "Set 2 of 3". Warm-ups and working sets are counted apart. */
+export interface Place {
+  block: BlockWithSets;
+  set: SetEntry;
+  warmup: boolean;
+  number: number;
+  of: number;
+}
+
+export function placeIn(block: BlockWithSets, set: SetEntry): Place {
+  const warmup = set.kind === 'warmup';
+  const peers = block.sets.filter(({ kind }) => (kind === 'warmup') === warmup);
+
+  return {
+    block,
+    set,
+    warmup,
+    number: peers.indexOf(set) + 1,
+    of: peers.length
+  };
+}
+
+export function placeOf(workout: Workout, setId: string): Place | undefined {
+  const block = blockOfSet(workout, setId);
+
+  return (
+    block &&
+    placeIn(
+      block,
+      block.sets.find(({ id }) => id === setId)!
+    )
+  );
+}
+
+/** Where the lifter is: the set to do now, or with all of them done, the latest. */
+export function currentPlace(workout: Workout): Place | undefined {
+  const latest = lastActivityAt(workout);
+  const set =
+    nextSet(workout) ??
+    workout.sets.find(({ completedAt }) => completedAt === latest) ??
+    blocksOf(workout)
+      .flatMap(({ sets }) => sets)
+      .at(-1);
+
+  return set && placeOf(workout, set.id);
+}
