@@ -14,12 +14,13 @@ const OFFSET_KEY = 'sync/clock-offset';
 const TOLERANCE_MS = 250;
 
 export interface Stamps {
-  /** Stores the user's change, unless it changes nothing. Null deletes. */
+  /** Stores the user's change, unless it changes nothing. Null deletes. For `proposedAt`, see `Workouts.update`. */
   write(
     draft: Draft,
     resource: Resource,
     id: string,
-    input: object | null
+    input: object | null,
+    proposedAt?: string
   ): void;
   /** For a change that the server found to be dated in the future. */
   restamp(entry: Entry): Entry;
@@ -57,23 +58,25 @@ export async function openStamps(
 ): Promise<Stamps> {
   let offsetMs = (await values.read<number>(OFFSET_KEY)) ?? 0;
 
-  function stampAfter(last: string | null): string {
-    const now = clock.now().getTime() + offsetMs;
-
+  function stampAfter(
+    last: string | null,
+    now = clock.now().getTime() + offsetMs
+  ): string {
     return new Date(
       last ? Math.max(now, Date.parse(last) + 1) : now
     ).toISOString();
   }
 
   return {
-    write(draft, resource, id, input) {
+    write(draft, resource, id, input, proposedAt) {
       const held = draft.get(resource, id);
       const last = held ? lastStampOf(held) : null;
+      const earliest = proposedAt ? Date.parse(last ?? proposedAt) : undefined;
       const entry = withPrivacyStamp(
         {
           resource,
           id: idSchema.parse(id),
-          updatedAt: stampAfter(last),
+          updatedAt: stampAfter(last, earliest),
           data: input && RESOURCE_SCHEMAS[resource].parse(input),
           unsent: { acceptedAt: held?.unsent ? held.unsent.acceptedAt : last }
         },

@@ -31,8 +31,15 @@ export interface Workouts {
   /**
    * Runs `edit` on the latest state, one edit at a time, and stamps only the
    * records that it changed. A set that it leaves out is deleted.
+   *
+   * `proposedAt` is for a change that another device may have made already and
+   * built on. It gets the earliest stamps it can, so that it undoes no tick.
    */
-  update(id: string, edit: (workout: Workout) => Workout): Promise<Workout>;
+  update(
+    id: string,
+    edit: (workout: Workout) => Workout,
+    proposedAt?: string
+  ): Promise<Workout>;
   remove(id: string): Promise<void>;
 }
 
@@ -59,6 +66,7 @@ export interface Assignments {
 export interface Notifications {
   /** Newest first. */
   latest(limit: number): Promise<Notification[]>;
+  latestUnread(limit: number): Promise<Notification[]>;
   unread(): Promise<number>;
 }
 

@@ -53,16 +53,21 @@ export function createWorkouts(
   stamps: Stamps,
   active: ActiveSessions
 ): Workouts {
-  function write(draft: Draft, id: string, { session, sets }: Workout): void {
+  function write(
+    draft: Draft,
+    id: string,
+    { session, sets }: Workout,
+    proposedAt?: string
+  ): void {
     checkSets(draft.before, id, sets);
 
     if (session !== recordOf(draft.get('sessions', id))) {
-      stamps.write(draft, 'sessions', id, session);
+      stamps.write(draft, 'sessions', id, session, proposedAt);
     }
 
     for (const set of sets) {
       if (set !== recordOf(draft.get('sets', set.id))) {
-        stamps.write(draft, 'sets', set.id, set);
+        stamps.write(draft, 'sets', set.id, set, proposedAt);
       }
     }
 
@@ -83,9 +88,9 @@ export function createWorkouts(
         })
       );
     },
-    async update(id, edit) {
+    async update(id, edit, proposedAt) {
       const [bundle] = await records.edit([workoutKey(id)], draft =>
-        write(draft, id, edit(existingWorkout(draft.before)))
+        write(draft, id, edit(existingWorkout(draft.before)), proposedAt)
       );
 
       return existingWorkout(bundle);

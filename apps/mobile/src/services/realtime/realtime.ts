@@ -1,8 +1,9 @@
-export interface RealtimeEvents {
+import type { DeviceEvents, Requests } from '@ironcue/domain/live/protocol';
+
+export interface RealtimeEvents extends DeviceEvents {
   /** Also after each reconnection, when events may have been missed. */
   connect(): void;
-  /** Another device wrote: time to pull. */
-  changed(): void;
+  disconnect(): void;
 }
 
 export interface RealtimeConnection {
@@ -10,6 +11,13 @@ export interface RealtimeConnection {
     event: Name,
     listener: RealtimeEvents[Name]
   ): () => void;
+  /** Never queued: rejects with Unreachable while disconnected, or with the server's Refusal. */
+  request<Name extends keyof Requests>(
+    name: Name,
+    body: Requests[Name][0]
+  ): Promise<Requests[Name][1]>;
+  /** What the device says of its network, so that neither a loss nor a return waits for a timer. */
+  setOnline(online: boolean): void;
   close(): void;
 }
 

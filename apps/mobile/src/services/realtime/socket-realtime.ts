@@ -1,7 +1,10 @@
+import { Unreachable } from '@/services/api/api';
 import type { Realtime } from '@/services/realtime/realtime';
+import { isProblem, Refusal } from '@ironcue/domain/problems';
 import { io } from 'socket.io-client';
 
 const LONGEST_WAIT_MS = 15_000;
+const REPLY_WITHIN_MS = 10_000;
 
 export function createSocketRealtime(baseUrl: string): Realtime {
   return {
@@ -12,6 +15,7 @@ export function createSocketRealtime(baseUrl: string): Realtime {
         forceNew: true,
         reconnectionDelayMax: LONGEST_WAIT_MS
       });
+      let online = true;
       let retry: ReturnType<typeof setTimeout> | undefined;
 
       // Socket.IO gives up when the server turns it away, which the server
@@ -24,14 +28,54 @@ export function createSocketRealtime(baseUrl: string): Realtime {
         }
       }
 
+      /** A dead link looks open until a ping is missed. Closing it starts the backoff. */
+      function dropLink(): void {
+        socket.io.engine.close();
+      }
+
       socket.on('connect_error', retryIfGivenUp);
       socket.on('disconnect', retryIfGivenUp);
 
       return {
-        on(event: string, listener: () => void) {
-          socket.on(event, listener);
+        on(event: string, listener: (...payload: never[]) => void) {
+          const hear = listener as (...payload: unknown[]) => void;
 
-          return () => socket.off(event, listener);
+          socket.on(event, hear);
+
+          return () => socket.off(event, hear);
+        },
+        async request(name, body) {
+          if (!socket.connected) {
+            throw new Unreachable('The socket is not connected.');
+          }
+
+          const reply = await socket
+            .timeout(REPLY_WITHIN_MS)
+            .emitWithAck(name, body)
+            .catch((cause: unknown) => {
+              if (socket.connected) {
+                dropLink();
+              }
+
+              throw new Unreachable('The socket gave no reply.', { cause });
+            });
+
+          if (!reply.ok) {
+            const { code } = reply.error;
+
+            throw new Refusal(isProblem(code) ? code : 'invalid');
+          }
+
+          return reply;
+        },
+        setOnline(now) {
+          if (online && !now) {
+            dropLink();
+          } else if (!online && now && socket.active && !socket.connected) {
+            socket.disconnect().connect();
+          }
+
+          online = now;
         },
         close() {
           socket.close();

@@ -2,6 +2,7 @@ import { Icon } from '@/components/ui/icon';
 import { PAGE_WIDTH } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { TrainerBanner } from '@/features/live/components/trainer-banner';
 import { RestDigits } from '@/features/rest/components/rest-bar';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
 import { useMinimisedWorkout } from '@/features/workout/hooks/use-workout';
@@ -50,5 +51,12 @@ function MinimisedWorkout(): ReactNode {
 
 /** Every tab has one; only the one in view reads the workout and ticks. */
 export function WorkoutBar(): ReactNode {
-  return useIsFocused() && <MinimisedWorkout />;
+  return (
+    useIsFocused() && (
+      <>
+        <TrainerBanner className="p-2" />
+        <MinimisedWorkout />
+      </>
+    )
+  );
 }

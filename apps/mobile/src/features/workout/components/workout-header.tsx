@@ -4,6 +4,8 @@ import { showActions } from '@/components/ui/menu';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
+import { SharingSign } from '@/features/live/components/sharing-sign';
+import { useSharing } from '@/features/live/hooks/use-sharing';
 import { useBehindOnSync } from '@/features/settings/hooks/use-behind-on-sync';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
 import { editSessionText } from '@/features/workout/components/session-text-sheet';
@@ -15,6 +17,8 @@ import type { Workout } from '@ironcue/domain/training/workout';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
@@ -49,6 +53,7 @@ export function WorkoutHeader({
   const units = useUnits();
   const { trackingOf } = useExerciseIndex();
   const { session } = workout;
+  const sharing = useSharing(session);
   const { sets, volumeKg } = summarise(workout, trackingOf);
   const totals = joinDetails(
     t('counts.sets', { count: sets }),
@@ -66,6 +71,13 @@ export function WorkoutHeader({
         label: t(session.note ? 'workout.note.edit' : 'workout.note.add'),
         icon: StickyNote,
         run: () => editSessionText(session, 'note')
+      },
+      sharing !== null && {
+        label: t(
+          session.liveEnabled ? 'live.sharing.stop' : 'live.sharing.resume'
+        ),
+        icon: session.liveEnabled ? EyeOff : Eye,
+        run: () => sharing.share(!session.liveEnabled)
       },
       {
         label: t('workout.discard.action'),
@@ -86,7 +98,8 @@ export function WorkoutHeader({
       }
       back={{ label: t('workout.minimise'), icon: ChevronDown }}
     >
-      <NotSyncedSign />
+      <SharingSign session={session} />
+      {sharing?.state !== 'offline' && <NotSyncedSign />}
       <IconButton
         icon={Ellipsis}
         label={t('workout.menu')}

@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/screen';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { TrainerBanner } from '@/features/live/components/trainer-banner';
 import { WorkoutEditor } from '@/features/logging/components/workout-editor';
 import { useAddExercises } from '@/features/logging/hooks/use-add-exercises';
 import { RestBar } from '@/features/rest/components/rest-bar';
@@ -38,7 +39,12 @@ export function WorkoutInProgress({
 
   return (
     <Screen
-      header={<WorkoutHeader workout={workout} onDiscard={discard} />}
+      header={
+        <>
+          <WorkoutHeader workout={workout} onDiscard={discard} />
+          <TrainerBanner className="px-4 pt-3 pb-1" />
+        </>
+      }
       footer={
         <>
           <RestBar />

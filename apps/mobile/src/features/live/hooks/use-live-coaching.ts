@@ -1,0 +1,43 @@
+import { followTrainer } from '@/features/live/coached.service';
+import { liveStore } from '@/features/live/live.store';
+import { followClients } from '@/features/live/training.service';
+import { useAccount, useUser } from '@/providers/account-context';
+import { useServices } from '@/providers/services-context';
+import { useEffect } from 'react';
+
+/** Whether the user lets a trainer watch their workouts. */
+export function useCoachedLive(): boolean {
+  const { role, allowLive } = useUser();
+
+  return role === 'client' && allowLive;
+}
+
+/** Call once while signed in. */
+export function useLiveCoaching(): void {
+  const { connection, store, sync } = useAccount();
+  const { clock, network } = useServices();
+  const { id: userId, role } = useUser();
+  const coached = useCoachedLive();
+
+  useEffect(
+    () => network.subscribe(connection.setOnline),
+    [network, connection]
+  );
+
+  useEffect(() => {
+    if (coached) {
+      return followTrainer({
+        userId,
+        store,
+        sync,
+        connection,
+        clock,
+        onSharing: sharing => liveStore.setState({ sharing })
+      });
+    }
+
+    return role === 'trainer'
+      ? followClients(connection, training => liveStore.setState({ training }))
+      : undefined;
+  }, [coached, role, userId, store, sync, connection, clock]);
+}

@@ -1,0 +1,33 @@
+import { visitRoom, type RoomState } from '@/features/live/room.service';
+import { useAccount } from '@/providers/account-context';
+import { useServices } from '@/providers/services-context';
+import { isSameRoom } from '@ironcue/domain/live/events';
+import { useEffect, useState } from 'react';
+
+/** Watches a client's workout for as long as the caller is mounted. */
+export function useRoom(
+  userId: string,
+  sessionId: string
+): RoomState & { retry(): void } {
+  const { connection } = useAccount();
+  const { clock } = useServices();
+  const [state, setState] = useState<RoomState>({ phase: 'joining' });
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    const key = { userId, sessionId };
+    const visit = visitRoom(connection, clock, key, setState);
+    const stopListening = connection.on('training', ({ items }) => {
+      if (items.some(item => isSameRoom(item, key))) {
+        visit.knock();
+      }
+    });
+
+    return () => {
+      stopListening();
+      visit.leave();
+    };
+  }, [connection, clock, userId, sessionId, tries]);
+
+  return { ...state, retry: () => setTries(tries + 1) };
+}
