@@ -77,7 +77,8 @@ const shared = [
 ];
 const noReact = ban(
   '^(react$|react-native$|@/components/|@/providers/)|/hooks/',
-  'This layer runs without React.'
+  'This layer runs without React.',
+  TYPES_ALLOWED
 );
 
 const APP = 'apps/mobile/src';

@@ -1,5 +1,6 @@
 import colors from '@/theme/colors.json';
-import { openApp, press, type } from '@test/screens/support/open-app';
+import { press, type } from '@test/screens/support/controls';
+import { openApp } from '@test/screens/support/open-app';
 import { screen, waitFor } from '@testing-library/react-native';
 
 test('a new user signs up and first run saves their profile and weight', async () => {

@@ -9,6 +9,10 @@ module.exports = (request, options) => {
 
   return workletsResolver(styled ? 'react-native-css/components' : request, {
     ...options,
+    // Its worklets are only recognised in the source, which is what Metro bundles.
+    ...(request.startsWith('react-native-gesture-handler') && {
+      packageFilter: pkg => ({ ...pkg, main: pkg['react-native'] })
+    }),
     defaultResolver: (path, adjusted) =>
       reactNativeResolver(path, {
         ...adjusted,
