@@ -231,6 +231,31 @@ test('the open screen follows a Finish or a Discard on another device', async ({
   await expect(text(second, '1,000 kg').first()).toBeVisible();
 });
 
+test('sets logged offline outlive a Discard by a device that never saw them', async ({
+  account,
+  openDevice
+}) => {
+  const { page, workout } = await openInProgress(openDevice, account, [
+    { completed: false }
+  ]);
+
+  await page.context().setOffline(true);
+  await logSet(page, 'Squat', 1, 120, 5);
+  await button(page, 'Minimise workout').click();
+  await pushAll(account, [
+    changeOf('sessions', { ...workout.session, state: 'discarded' })
+  ]);
+  await page.context().setOffline(false);
+  await expect(button(page, 'Keep its set')).toBeVisible();
+  await page.reload();
+  await button(page, 'Keep its set').click();
+  await expect(button(page, 'Keep its set')).toBeHidden();
+  await expect
+    .poll(async () => (await account.get('/sets')).body.items)
+    .toMatchObject([{ weight: 120, completed: true }]);
+  await onServer(account, 'sessions').toMatchObject([{ state: 'finished' }]);
+});
+
 test('of two offline starts the later stays active, and the other keeps its sets', async ({
   app,
   account,

@@ -2,7 +2,7 @@ import type { InTurn } from '@/db/records';
 import type { LocalValues, Topic } from '@/db/store.types';
 import type { Values } from '@/db/values';
 
-const LOCAL_KEYS = 'local/';
+export const LOCAL_KEYS = 'local/';
 
 export function createLocalValues(
   values: Values,

@@ -1,6 +1,7 @@
 import { createActiveSessions } from '@/db/active-sessions';
 import { createCollection } from '@/db/collection';
 import { openCustomExercises } from '@/db/custom-exercises';
+import { noteDiscardsFromElsewhere } from '@/db/discarded-elsewhere';
 import { createHistoryIndex } from '@/db/history/history-index';
 import { createLocalValues } from '@/db/local-values';
 import { createOutbox } from '@/db/outbox';
@@ -73,7 +74,13 @@ export async function openStore({
   const outbox = createOutbox(values, inTurn);
   const index = createHistoryIndex(values, exercises);
   // The index scores sets by the exercises' tracking, so it follows them.
-  const followers = [outbox, active, exercises, index];
+  const followers = [
+    outbox,
+    active,
+    exercises,
+    index,
+    noteDiscardsFromElsewhere(values)
+  ];
   const records = createRecords({ values, inTurn, followers, notify });
   const { receive, ...received } = createReceived({
     values,

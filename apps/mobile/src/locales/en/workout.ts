@@ -55,6 +55,10 @@ export const workout = {
     keep_other: 'Keep its {{count, number}} sets',
     home: 'Go to Today'
   },
+  discardedElsewhere: {
+    title: '“{{name}}” was discarded on another device',
+    message: 'That device may not have had every set. They are still here.'
+  },
   autoClosed: {
     title: '“{{name}}” was closed for you',
     message:
