@@ -1,0 +1,170 @@
+import { connect, openRoom, refusal, soon } from '@test/server/live/support';
+import { link } from '@test/support/coaching';
+import { it } from '@test/support/sync';
+import { expect } from 'vitest';
+
+const ENDINGS = {
+  'allowLive goes off': ({ client }) =>
+    client.patch('/users/me', { allowLive: false }),
+  'liveEnabled goes off': ({ writeSession }) =>
+    writeSession({ liveEnabled: false }),
+  'the client unlinks': ({ client }) => client.delete('/users/me/trainer'),
+  'the trainer unlinks': ({ trainer, key }) =>
+    trainer.delete(`/clients/${key.userId}`),
+  'the client signs out': ({ client }) => client.post('/auth/logout'),
+  'the workout is discarded': ({ writeSession }) =>
+    writeSession({ state: 'discarded' }),
+  'the workout is deleted': ({ client, key, stamp }) =>
+    client.delete(`/sessions/${key.sessionId}?updatedAt=${stamp()}`)
+};
+
+it.for(Object.keys(ENDINGS))(
+  'ends an open view when %s',
+  async (ending, { server }) => {
+    const room = await openRoom(server.url);
+    const { watcher, key } = room;
+
+    await ENDINGS[ending](room);
+    await soon(() => watcher.heard('closed')).toEqual([
+      { ...key, ended: false }
+    ]);
+    expect(watcher.heard('session')).toEqual([]);
+    expect(await watcher.ask('join', key)).toMatchObject(refusal('not_found'));
+    expect(
+      await watcher.send(key, 'message', { text: 'Hi' }, key)
+    ).toMatchObject(refusal('not_found'));
+    expect((await watcher.ask('training')).items).toEqual([]);
+  }
+);
+
+it.for([
+  ['update users set allow_live = false where id = $1', 'client'],
+  ['delete from sign_ins where user_id = $1', 'trainer'],
+  ['delete from users where id = $1', 'trainer']
+])(
+  'lets nothing through on a server that was not told of: %s (%s)',
+  async ([statement, who], { server }) => {
+    const room = await openRoom(server.url);
+    const { phone, watcher, key, writeSet } = room;
+
+    await server.context.db.$client.query(statement, [room[who].user.id]);
+    await phone.send(key, 'hr', { bpm: 120 });
+    await writeSet(0);
+    await soon(() => watcher.heard('closed')).toHaveLength(1);
+    expect(watcher.heard('live')).toEqual([]);
+  }
+);
+
+it('ends the view of a deleted account without any signal', async ({
+  server
+}) => {
+  const { watcher, key } = await openRoom(server.url);
+
+  await watcher.send(key, 'message', { text: 'Hi' });
+  await server.context.db.$client.query('delete from users where id = $1', [
+    key.userId
+  ]);
+  await soon(() => watcher.heard('closed')).toEqual([{ ...key, ended: false }]);
+});
+
+it('admits no other trainer, fellow client or lifter', async ({ server }) => {
+  const { trainer, watcher, key, writeSet } = await openRoom(server.url);
+  const accounts = await Promise.all(
+    [{}, {}, { role: 'trainer' }].map(server.createAccount)
+  );
+  const others = await Promise.all(
+    accounts.map(account => connect(server.url, account))
+  );
+
+  await link(trainer, accounts[0], { allowLive: true });
+  await watcher.send(key, 'message', { text: 'Hi' }, { id: 'm' });
+
+  for (const other of others) {
+    const replies = await Promise.all([
+      other.ask('join', key),
+      other.ask('join', { ...key, userId: 'nobody' }),
+      other.send(key, 'message', { text: 'Hi' }, key),
+      other.send(key, 'hr', { bpm: 100 }, key),
+      other.ask('answer', { ...key, eventId: 'm', accepted: true }),
+      other.ask('rest', { ...key, msLeft: 1000 })
+    ]);
+
+    expect(replies).toMatchObject(replies.map(() => refusal('not_found')));
+  }
+
+  await writeSet(0);
+  await soon(() => watcher.heard('set')).toHaveLength(1);
+  expect(others.flatMap(other => other.heard('live'))).toEqual([]);
+});
+
+it('keeps each side to its own events', async ({ server }) => {
+  const { phone, watcher, key, workout } = await openRoom(server.url);
+  const [set] = workout.sets;
+  const replies = await Promise.all([
+    phone.send(key, 'message', { text: 'Hi' }),
+    phone.send(key, 'adjust', { setId: set.id, reps: 1 }),
+    phone.send(key, 'addExercise', {
+      exerciseId: 'squat',
+      targetSets: 1,
+      targetReps: 1
+    }),
+    phone.ask('training'),
+    watcher.send(key, 'hr', { bpm: 100 })
+  ]);
+
+  expect(replies).toMatchObject(replies.map(() => refusal('forbidden')));
+  expect(await phone.send(key, 'set', set)).toMatchObject(refusal('invalid'));
+
+  await watcher.send(key, 'adjust', { setId: set.id, reps: 1 }, { id: 'a' });
+  expect(
+    await watcher.ask('answer', { eventId: 'a', accepted: true })
+  ).toMatchObject(refusal('not_found'));
+});
+
+it('refuses malformed and oversized messages, and carries on', async ({
+  server
+}) => {
+  const { phone, watcher, key, workout } = await openRoom(server.url);
+  const setId = workout.sets[0].id;
+  const replies = await Promise.all([
+    ...['join', 'leave', 'live', 'answer', 'rest'].flatMap(name =>
+      [undefined, 'text', [], {}].map(body => watcher.ask(name, body))
+    ),
+    ...[29, 241, 80.5, '90'].map(bpm => phone.send(key, 'hr', { bpm })),
+    ...[' ', 'x'.repeat(2001), '\0'].map(text =>
+      watcher.send(key, 'message', { text })
+    ),
+    ...[{}, { weight: 1001 }, { reps: -1 }].map(change =>
+      watcher.send(key, 'adjust', { setId, ...change })
+    )
+  ]);
+
+  expect(replies).toMatchObject(replies.map(() => refusal('invalid')));
+  watcher.socket.emit('live');
+  expect(await watcher.ask('constructor')).toMatchObject(refusal('malformed'));
+  expect(
+    await watcher.send(key, 'message', { text: 'x'.repeat(17_000) })
+  ).toMatchObject(refusal('message_too_large'));
+
+  await watcher.send(key, 'message', { text: 'Still here' });
+  await soon(() => phone.heard('live')).toMatchObject([
+    { payload: { text: 'Still here' } }
+  ]);
+  expect(watcher.heard('hr')).toEqual([]);
+});
+
+it('refuses a flood, and serves everyone else meanwhile', async ({
+  server
+}) => {
+  const { phone, watcher, key, writeSet } = await openRoom(server.url);
+  const flood = Promise.all(
+    Array.from({ length: 600 }, () => phone.send(key, 'hr', { bpm: 100 }))
+  );
+
+  await writeSet(0);
+  expect(await watcher.send(key, 'message', { text: 'Hi' })).toMatchObject({
+    ok: true
+  });
+  await soon(() => watcher.heard('set')).toHaveLength(1);
+  expect((await flood).at(-1)).toMatchObject(refusal('rate_limited'));
+});
