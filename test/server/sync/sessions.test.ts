@@ -79,6 +79,16 @@ describe('a stale device', () => {
     });
   });
 
+  it('cannot lock sharing on by dating that choice in the future', async ({
+    lifter
+  }) => {
+    const privacyAt = '2099-01-01T00:00:00.000Z';
+
+    expect(
+      await lifter.push(first('finished', 70, { ...PUBLIC, privacyAt }))
+    ).toMatchObject([{ status: 'rejected', error: { code: 'clock_ahead' } }]);
+  });
+
   it('still switches sharing off after another’s rename', async ({
     lifter
   }) => {

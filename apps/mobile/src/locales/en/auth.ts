@@ -16,7 +16,7 @@ export const auth = {
   otherTab: 'Ironcue is open in another tab.',
   useHere: 'Use it here',
   storeFailed:
-    'Your log on this device couldn’t be opened. Nothing was deleted. Check that the app is up to date and the device has free space.',
+    'Your log on this device couldn’t be opened. Nothing was deleted. Check that the app is up to date and the device has free space. In a browser, the address must start with https.',
   roles: { lifter: 'Lifter', client: 'Client', trainer: 'Trainer' },
   signUp: {
     title: 'New account',
