@@ -12,7 +12,7 @@ import { ProgrammesSection } from '@/features/programmes/components/programmes-s
 import { SyncNotice } from '@/features/settings/components/sync-notice';
 import { TemplateList } from '@/features/today/components/template-list';
 import { WeekStrip } from '@/features/today/components/week-strip';
-import { AutoClosedNotice } from '@/features/workout/components/auto-closed-notice';
+import { EndedNotices } from '@/features/workout/components/ended-notices';
 import { useStartWorkout } from '@/features/workout/hooks/use-start-workout';
 import { formatDate } from '@/lib/date-format.utils';
 import { useToday } from '@/lib/use-clock';
@@ -78,7 +78,7 @@ export function TodayScreen(): ReactNode {
       <ScrollView style={{ flexGrow: 0, maxHeight: '40%' }}>
         <View className="gap-2 px-4">
           <SyncNotice />
-          <AutoClosedNotice />
+          <EndedNotices />
           <UpdateNotices />
           <View />
         </View>

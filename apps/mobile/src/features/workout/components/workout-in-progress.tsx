@@ -9,7 +9,7 @@ import { WorkoutEditor } from '@/features/logging/components/workout-editor';
 import { useAddExercises } from '@/features/logging/hooks/use-add-exercises';
 import { RestBar } from '@/features/rest/components/rest-bar';
 import { useRestControls } from '@/features/rest/hooks/use-rest';
-import { AutoClosedNotice } from '@/features/workout/components/auto-closed-notice';
+import { EndedNotices } from '@/features/workout/components/ended-notices';
 import { editSessionText } from '@/features/workout/components/session-text-sheet';
 import { WorkoutHeader } from '@/features/workout/components/workout-header';
 import { useEndWorkout } from '@/features/workout/hooks/use-end-workout';
@@ -65,7 +65,7 @@ export function WorkoutInProgress({
         </>
       }
     >
-      <AutoClosedNotice />
+      <EndedNotices />
       {session.note ? (
         <Touchable
           className="min-h-11 flex-row items-center gap-2"

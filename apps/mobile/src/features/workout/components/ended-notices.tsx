@@ -61,7 +61,7 @@ function DiscardedWorkout({
 }
 
 /** Tells of each workout that another device ended, by a later start or by a Discard. */
-export function AutoClosedNotice(): ReactNode {
+export function EndedNotices(): ReactNode {
   const closed = useAutoClosed();
   const discarded = useDiscardedElsewhere();
 
