@@ -1,23 +1,15 @@
-import { Button, IconButton } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { PageHeader } from '@/components/ui/headers';
+import { Button } from '@/components/ui/button';
 import { showActions } from '@/components/ui/menu';
-import { Screen } from '@/components/ui/screen';
-import { NothingHere } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
+import { DraftPage } from '@/features/drafts/components/draft-page';
 import { TemplateEditor } from '@/features/templates/components/template-editor';
 import { useTemplateActions } from '@/features/templates/hooks/use-template-actions';
 import {
   useTemplateDraft,
   type DraftSource
 } from '@/features/templates/hooks/use-template-draft';
-import { joinDetails } from '@/lib/number-format.utils';
 import { useUser } from '@/providers/account-context';
-import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileX from 'lucide-react-native/icons/file-x';
 import Play from 'lucide-react-native/icons/play';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -30,16 +22,11 @@ export function TemplatePage({
   ...source
 }: DraftSource & { id: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const open = useTemplateDraft(source);
   const actions = useTemplateActions(id, open, source.templateId !== null);
   const { role } = useUser();
   const { templateId, stored } = source;
   const { draft, unsaved, nameError, edit } = open;
-  const deleted = templateId !== null && stored === null;
-  const title = t(
-    templateId ? 'templates.editor.title' : 'templates.editor.newTitle'
-  );
 
   function openMenu(name: string): Promise<void> {
     return showActions(name, [
@@ -68,42 +55,13 @@ export function TemplatePage({
     ]);
   }
 
-  if (deleted && !unsaved) {
-    return (
-      <Screen header={<PageHeader title={title} />}>
-        <NothingHere
-          className="grow"
-          icon={FileX}
-          message={t('templates.editor.gone')}
-          action={{
-            label: t('templates.editor.toToday'),
-            onPress: () => navigation.goBack()
-          }}
-        />
-      </Screen>
-    );
-  }
-
   return (
-    <Screen
-      scroll={false}
-      header={
-        <PageHeader
-          title={title}
-          subtitle={joinDetails(
-            t('counts.exercises', { count: draft.items.length }),
-            unsaved && t('templates.editor.unsaved')
-          )}
-        >
-          {stored && (
-            <IconButton
-              icon={Ellipsis}
-              label={t('common.more')}
-              onPress={() => openMenu(stored.name)}
-            />
-          )}
-        </PageHeader>
-      }
+    <DraftPage
+      kind="templates"
+      isNew={templateId === null}
+      {...{ stored, unsaved }}
+      size={t('counts.exercises', { count: draft.items.length })}
+      onMenu={openMenu}
       footer={
         <View className="flex-row gap-2">
           <Button
@@ -122,12 +80,7 @@ export function TemplatePage({
         </View>
       }
     >
-      {deleted && (
-        <Card variant="caution" role="alert" className="mx-4 mt-4">
-          <Text variant="small">{t('templates.editor.goneUnsaved')}</Text>
-        </Card>
-      )}
       <TemplateEditor {...{ draft, nameError, edit }} />
-    </Screen>
+    </DraftPage>
   );
 }
