@@ -56,6 +56,16 @@ it('counts no external session, warm-up or failed attempt', () => {
   expect(state(history, 'squat_2_plates')).toEqual([50, undefined]);
 });
 
+it('takes a lift that was only failed for neither a workout nor a weight to beat', () => {
+  const history = [
+    on('2026-03-02', [{ weight: 200, reps: 0 }]),
+    on('2026-03-03')
+  ];
+
+  expect(state(history, 'workouts_1')).toEqual([1, '2026-03-03']);
+  expect(state(history, 'bests_1')).toEqual([0, undefined]);
+});
+
 it('admits a total of exactly 1,000 lb, and not 995', () => {
   const total = (deadlift: number) =>
     on(

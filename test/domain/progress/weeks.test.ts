@@ -41,6 +41,15 @@ it('counts seven days of working sets, and half for a helping muscle', () => {
   expect(sets).toContainEqual({ muscle: 'abs', sets: 0 });
 });
 
+it('counts a hold for its muscle, but not a failed attempt', () => {
+  const plank = { exerciseId: 'plank', weight: 0, reps: 0, seconds: 60 };
+  const day = on('2026-03-10', [{}, { weight: 200, reps: 0 }, plank]);
+  const sets = recentMuscleSets([day], '2026-03-10', exercises.get);
+
+  expect(sets).toContainEqual({ muscle: 'quads', sets: 1 });
+  expect(sets).toContainEqual({ muscle: 'abs', sets: 1 });
+});
+
 it('finds the exercise done most often, or else the heaviest', () => {
   const curl = { exerciseId: 'barbell-curl', weight: 30 };
   const both = on('2026-03-02', [curl, {}]);

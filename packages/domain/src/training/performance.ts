@@ -7,6 +7,7 @@ import {
   isWorkingSet,
   scoreOf,
   volumeOf,
+  wasAchieved,
   type BestKind,
   type Lift
 } from '@ironcue/domain/training/scores';
@@ -24,6 +25,7 @@ export interface Performance {
   sessionId: string;
   startedAt: string;
   localDate: string;
+  /** Without failed attempts. */
   workingSets: number;
   reps: number;
   volumeKg: number;
@@ -78,7 +80,7 @@ export function performancesOf(
         sessionId,
         startedAt,
         localDate,
-        workingSets: working.length,
+        workingSets: working.filter(wasAchieved).length,
         reps: working.reduce((sum, set) => sum + set.reps, 0),
         volumeKg: working.reduce(
           (sum, set) => sum + volumeOf(set, tracking),

@@ -19,6 +19,15 @@ export function isWorkingSet({ completed, kind }: SetEntry): boolean {
   return completed && kind !== 'warmup';
 }
 
+/** False for a load alone, as in a failed attempt. */
+export function wasAchieved({
+  reps,
+  seconds,
+  metres
+}: Pick<SetEntry, 'reps' | 'seconds' | 'metres'>): boolean {
+  return Boolean(reps || seconds || metres);
+}
+
 /** What a set scores towards one kind of best, or null if it does not count. */
 export function scoreOf(
   set: SetEntry,
