@@ -185,6 +185,20 @@ test('each exercise has its own views, ranges and bests', async ({
   await expect(heading(page, 'Squat')).toBeHidden();
 });
 
+test('the chart opens on recent sets when the last estimate is an old one', async ({
+  account,
+  openDevice
+}) => {
+  await pushAll(account, [
+    ...daysAgo(500, [{ weight: 40, reps: 12 }]),
+    ...daysAgo(2, [{ weight: 50, reps: 20 }])
+  ]);
+
+  await expect(
+    chart(await openProgress(openDevice, account))
+  ).toHaveAccessibleName(/Heaviest weight\. 2 entries/);
+});
+
 test('a first workout logged offline gets its achievements and its chart', async ({
   app
 }) => {

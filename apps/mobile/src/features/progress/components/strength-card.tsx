@@ -28,7 +28,8 @@ export function StrengthCard({
   const units = useUnits();
   const today = useToday();
   const [chosen, setChosen] = useState<TrendView>();
-  const [range, setRange] = useState<Range>('all');
+  // Opens on a view with recent data: sets of over 12 reps give no estimate.
+  const [range, setRange] = useState<Range>('quarter');
   const trends = trendsOf(performances, exercise.tracking);
   const trend =
     trends.find(({ view }) => view === chosen) ??
