@@ -279,15 +279,18 @@ test('a forgotten workout is logged on a past day, but not empty or in the futur
   await button(app, 'Save').click();
   await expect(text(app, /^Enter the reps/)).toBeVisible();
   await field(app, 'Squat set 1 weight').fill('80');
-  await field(app, 'Squat set 1 reps').fill('8');
   await button(app, 'Add set').click();
-  await expect(checkbox(app, 'Squat set 2 done')).toBeChecked();
+  await expect(checkbox(app, 'Squat set 2 done')).not.toBeChecked();
+  await field(app, 'Squat set 1 reps').fill('8');
+  await checkbox(app, 'Squat set 2 done').click();
+  await button(app, 'Add set').click();
+  await expect(checkbox(app, 'Squat set 3 done')).toBeChecked();
   await app.reload();
   await button(app, 'Save').click();
 
   await expect(heading(app, 'Forgotten')).toBeVisible();
-  await expect(text(app, 'Sets 1–2')).toBeVisible();
-  await expect(text(app, '1,280 kg')).toBeVisible();
+  await expect(text(app, 'Sets 1–3')).toBeVisible();
+  await expect(text(app, '1,920 kg')).toBeVisible();
   await expect
     .poll(async () => (await account.get('/sessions')).body.items)
     .toMatchObject([
@@ -297,4 +300,63 @@ test('a forgotten workout is logged on a past day, but not empty or in the futur
         localDate: expect.stringMatching(/-12$/)
       }
     ]);
+});
+
+test('a moved workout takes its hints from its new date, and a swap corrects its sets without adding any', async ({
+  account,
+  openDevice
+}) => {
+  const deadlifts = (weight: number, startedAt: string) =>
+    aWorkout([{ exerciseId: 'deadlift', weight }], { startedAt });
+
+  await seed(
+    account,
+    deadlifts(140, '2026-03-02T17:00:00Z'),
+    deadlifts(160, '2026-03-16T17:00:00Z'),
+    aWorkout([{}, {}], { id: 'past', startedAt: '2026-03-23T17:00:00Z' })
+  );
+
+  const page = await openDevice(account);
+
+  await page.goto('/app/sessions/past');
+  await button(page, 'Edit').click();
+  await button(page, 'Squat options').click();
+  await button(sheet(page), /^Swap/).click();
+  await field(page, 'Search exercises').fill('Deadlift');
+  await button(sheet(page), 'Deadlift').click();
+  await expect(text(page, 'last: 160 kg × 5')).toBeVisible();
+  await button(page, /^Date:/).click();
+  await day(page, '9 March 2026').click();
+  await expect(text(page, 'last: 140 kg × 5')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(text(page, '1,000 kg')).toBeVisible();
+
+  await button(page, 'More actions').click();
+  await button(sheet(page), 'Save as a template').click();
+  await field(page, 'Template name').fill('Pulls');
+  await button(sheet(page), 'Save').click();
+  await expect
+    .poll(async () => (await account.get('/templates')).body.items)
+    .toMatchObject([
+      {
+        name: 'Pulls',
+        items: [{ exerciseId: 'deadlift', targetSets: 2, targetWeight: 100 }]
+      }
+    ]);
+});
+
+test('an American week starts on Sunday, and the editor offers no future day', async ({
+  account,
+  openDevice
+}) => {
+  const page = await openDevice(account, { locale: 'en-US' });
+  const columnOf = async (weekday: RegExp) =>
+    (await button(page, weekday).first().boundingBox()).x;
+
+  await tab(page, 'History').click();
+  expect(await columnOf(/^Sunday/)).toBeLessThan(await columnOf(/^Monday/));
+
+  await button(page, 'Log a past workout').click();
+  await button(page, /^Date:/).click();
+  await expect(button(sheet(page), 'Next month')).toBeDisabled();
 });

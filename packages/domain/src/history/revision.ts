@@ -71,6 +71,14 @@ function spanOf(workout: Workout): Span {
   };
 }
 
+function spanFields({ localDate, start, end }: Span): Partial<Session> {
+  return {
+    localDate,
+    startedAt: start.toISOString(),
+    endedAt: end.toISOString()
+  };
+}
+
 export function beginRevision(
   original: Workout,
   twelveHour: boolean
@@ -85,6 +93,29 @@ export function beginRevision(
     openedDetails: details,
     details
   };
+}
+
+/** A new date moves the draft at once, since "last time" is the session before it. */
+export function withDetails(
+  revision: Revision,
+  typed: Partial<Details>
+): Revision {
+  const { original, workout, openedDetails } = revision;
+  const details = { ...revision.details, ...typed };
+  const span =
+    typed.date &&
+    retime(spanOf(original), openedDetails, {
+      ...openedDetails,
+      date: typed.date
+    });
+
+  if (!span || 'problem' in span) {
+    return { ...revision, details };
+  }
+
+  const session = { ...workout.session, ...spanFields(span) };
+
+  return { ...revision, details, workout: { ...workout, session } };
 }
 
 export function hasChanges({
@@ -149,12 +180,7 @@ function timingChanges(revision: Revision): Partial<Session> {
 
   // The sets keep their own times: stamping each would overwrite an edit that
   // another device has yet to send. So the end no longer follows the last one.
-  return {
-    localDate: span.localDate,
-    startedAt: span.start.toISOString(),
-    endedAt: span.end.toISOString(),
-    autoClosed: false
-  };
+  return { ...spanFields(span), autoClosed: false };
 }
 
 /** Applies what the user changed, and only that, to the workout as it is stored by now. */

@@ -1,5 +1,6 @@
 import {
   hasChanges,
+  withDetails,
   type Details,
   type Revision
 } from '@ironcue/domain/history/revision';
@@ -47,11 +48,7 @@ export function createDraftStore(
         }
       }),
     type(details) {
-      const { revision } = get();
-
-      set({
-        revision: { ...revision, details: { ...revision.details, ...details } }
-      });
+      set({ revision: withDetails(get().revision, details) });
 
       return inTurn(() => keepIfChanged(get().revision));
     },

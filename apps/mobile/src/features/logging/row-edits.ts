@@ -16,6 +16,7 @@ import {
 } from '@ironcue/domain/logging/set-edits';
 import type { Tracking } from '@ironcue/domain/records/exercise';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
+import { wasAchieved } from '@ironcue/domain/training/scores';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
@@ -23,7 +24,10 @@ function fresh(
   { mode }: Editor,
   row: Row
 ): Row & Pick<SetEntry, 'id' | 'completed'> {
-  return { ...row, id: randomUUID(), completed: mode === 'past' };
+  // Ticked, a load that has no reps yet would be saved as a failed attempt.
+  const loadOnly = row.weight > 0 && !wasAchieved(row);
+
+  return { ...row, id: randomUUID(), completed: mode === 'past' && !loadOnly };
 }
 
 export async function appendRow(

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { TimeField } from '@/features/history/components/time-field';
 import { problemText } from '@/lib/failure.utils';
 import { formatDuration } from '@/lib/number-format.utils';
+import { useToday } from '@/lib/use-clock';
 import {
   revisedSpan,
   type DetailProblems,
@@ -32,6 +33,7 @@ export function DetailsFields({
 }: Props): ReactNode {
   const { details } = revision;
   const { t } = useTranslation();
+  const today = useToday();
   // Half a time is no mistake yet.
   const [typingTime, setTypingTime] = useState(false);
   const [hadNote] = useState(details.note !== '');
@@ -57,6 +59,7 @@ export function DetailsFields({
       <DateField
         label={t('history.editor.date')}
         value={details.date}
+        max={today}
         error={errorAt('date')}
         onChange={date => onChange({ date })}
       />

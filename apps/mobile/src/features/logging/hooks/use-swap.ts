@@ -1,7 +1,11 @@
 import { ask } from '@/components/ui/question';
 import { pickOneExercise } from '@/features/library/components/pick-exercises';
 import { currentExercises } from '@/features/library/library.repository';
-import { cutoffOf, useEditor } from '@/features/logging/editor-context';
+import {
+  cutoffOf,
+  useEditor,
+  type EditorMode
+} from '@/features/logging/editor-context';
 import { prepareBlocks } from '@/features/logging/logging.repository';
 import { useStore } from '@/providers/account-context';
 import { existingBlock } from '@ironcue/domain/logging/block-edits';
@@ -12,15 +16,27 @@ import {
   swappedSlot
 } from '@ironcue/domain/logging/swap';
 import type { Exercise } from '@ironcue/domain/records/exercise';
-import { blocksOf } from '@ironcue/domain/training/workout';
+import { blocksOf, type BlockWithSets } from '@ironcue/domain/training/workout';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
-function askAboutDoneSets(
-  count: number,
+async function fateOfDoneSets(
+  { sets }: BlockWithSets,
   from: Exercise,
-  to: Exercise
+  to: Exercise,
+  mode: EditorMode
 ): Promise<'keep' | 'relabel' | undefined> {
+  const count = sets.filter(set => set.completed).length;
+
+  if (count === 0) {
+    return 'keep';
+  }
+
+  // A finished workout has nothing left to do, so a swap there is a correction.
+  if (mode === 'past' && canRelabel(from, to)) {
+    return 'relabel';
+  }
+
   const names = { from: from.name, to: to.name };
   const relabel = {
     label: t('logging.swap.relabel', names),
@@ -57,8 +73,7 @@ export function useSwap(blockId: string, from: Exercise): () => Promise<void> {
 
     const workout = await editor.change();
     const block = existingBlock(workout, blockId);
-    const done = block.sets.filter(set => set.completed).length;
-    const answer = done > 0 ? await askAboutDoneSets(done, from, to) : 'keep';
+    const answer = await fateOfDoneSets(block, from, to, editor.mode);
 
     if (answer === 'relabel') {
       await editor.change(latest =>
