@@ -1,8 +1,8 @@
 import type { ExerciseStanding } from '@ironcue/domain/coaching/client-training';
 import { compareText, groupBy } from '@ironcue/domain/collections';
+import { listOfBests } from '@ironcue/domain/progress/highlights';
 import type { PersonalBest } from '@ironcue/domain/training/bests';
 import { countedPerformances } from '@ironcue/domain/training/performance';
-import { BEST_KINDS } from '@ironcue/domain/training/scores';
 import { standingOf } from '@ironcue/domain/training/standing';
 import type { Context } from '@server/context';
 import type { Scope } from '@server/features/access/access.types';
@@ -37,6 +37,6 @@ export async function listBests(
   exerciseId?: string
 ): Promise<(PersonalBest & { userId: string })[]> {
   return (await listStandings(context, scope, exerciseId))
-    .flatMap(({ bests }) => BEST_KINDS.flatMap(kind => bests[kind] ?? []))
+    .flatMap(({ bests }) => listOfBests(bests))
     .map(best => ({ ...best, userId: scope.userId }));
 }
