@@ -30,7 +30,9 @@ function sharingOf(state: RoomState | undefined): Sharing {
     return 'offline';
   }
 
-  return state?.room?.presence.watched ? 'watched' : 'unwatched';
+  return state?.phase === 'live' && state.room?.presence.watched
+    ? 'watched'
+    : 'unwatched';
 }
 
 /** The client's side of live coaching, on any screen. It only follows the store, so logging never waits for it. */

@@ -21,12 +21,12 @@ export interface RoomState {
 
 export interface RoomVisit {
   state(): RoomState;
-  /** Skips the backoff, if the room is shut or joining it failed. */
+  /** Tries a room that is not open again now. Another device can bring even a discarded workout back. */
   knock(): void;
   leave(): void;
 }
 
-/** Stays in a room across reconnections, until its workout ends. */
+/** Stays in a room across reconnections. */
 export function visitRoom(
   connection: RealtimeConnection,
   clock: Clock,
@@ -40,6 +40,12 @@ export function visitRoom(
   function show(next: RoomState): void {
     state = next;
     onChange(next);
+  }
+
+  function showUnlessEnded(next: RoomState): void {
+    if (state.phase !== 'ended') {
+      show(next);
+    }
   }
 
   function here<Event extends RoomKey>(
@@ -85,7 +91,7 @@ export function visitRoom(
     },
     onFailure(error) {
       early = undefined;
-      show(
+      showUnlessEnded(
         error instanceof Refusal && error.problem === 'not_found'
           ? { phase: 'shut' }
           : {
@@ -116,22 +122,24 @@ export function visitRoom(
     connection.on(
       'closed',
       here(({ ended }, room) => {
-        (ended ? join.stop : join.sendLater)();
+        if (ended) {
+          return { phase: 'ended', room };
+        }
 
-        return ended ? { phase: 'ended', room } : { phase: 'shut' };
+        join.sendLater();
+
+        return { phase: 'shut' };
       })
     ),
-    connection.on('disconnect', () => {
-      if (state.phase !== 'ended') {
-        show({ ...state, phase: 'offline' });
-      }
-    })
+    connection.on('disconnect', () =>
+      showUnlessEnded({ ...state, phase: 'offline' })
+    )
   ];
 
   return {
     state: () => state,
     knock() {
-      if (!early && ['shut', 'failed'].includes(state.phase)) {
+      if (!early && ['shut', 'failed', 'ended'].includes(state.phase)) {
         join.sendNow();
       }
     },
