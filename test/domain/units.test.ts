@@ -53,7 +53,7 @@ test.each([
   expect(readNumber(typed)).toBe(value);
 });
 
-test.each(['6o', '1.2.3', '1e3', '0x10', '6 0', '.', '1,000.5'])(
+test.each(['6o', '1.2.3', '1e3', '0x10', '6 0', '.', '1,000.5', '1,500'])(
   '"%s" is refused, not cut to a number',
   typed => {
     expect(

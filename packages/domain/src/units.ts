@@ -22,6 +22,9 @@ export function fromKg(kg: number, units: Units, decimals = 2): number {
   return roundTo(units === 'kg' ? kg : kg * LB_PER_KG, decimals);
 }
 
+// "1,500" may mean 1500. Someone who means 1.5 can type "1,5".
+const MAYBE_THOUSANDS = /^[1-9]\d{0,2},\d\d0$/;
+
 /**
  * Reads a typed number, with a decimal point or comma. Blank is null. Anything
  * else is NaN, which the schemas refuse, so "6o" is never cut to 6.
@@ -33,7 +36,8 @@ export function readNumber(typed: string): number | null {
     return null;
   }
 
-  return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed)
+  return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) &&
+    !MAYBE_THOUSANDS.test(trimmed)
     ? Number(trimmed.replace(',', '.'))
     : NaN;
 }
