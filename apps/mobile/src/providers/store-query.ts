@@ -62,10 +62,20 @@ export function refreshQueriesOnWrite(
       ) ?? false;
 
     // A screen that opens later must not start from what is now out of date.
-    client.removeQueries({ predicate, type: 'inactive', fetchStatus: 'idle' });
+    const dropUnwatched = (): void =>
+      client.removeQueries({
+        predicate,
+        type: 'inactive',
+        fetchStatus: 'idle'
+      });
+
+    dropUnwatched();
     // Invalidating alone would let a first read from before the write stand.
-    void client
-      .cancelQueries({ predicate })
-      .then(() => client.invalidateQueries({ predicate }));
+    void client.cancelQueries({ predicate }).then(() => {
+      // The screen that wrote may have closed meanwhile.
+      dropUnwatched();
+
+      return client.invalidateQueries({ predicate });
+    });
   });
 }
