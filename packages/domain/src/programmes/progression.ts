@@ -4,7 +4,7 @@ import { putDay, workoutOn, type Week } from '@ironcue/domain/programmes/weeks';
 import { roundTo } from '@ironcue/domain/units';
 
 /** A deload week's share of its full load. */
-export const DELOAD_PERCENT = 60;
+const DELOAD_PERCENT = 60;
 
 export interface Progression {
   times: number;

@@ -12,6 +12,7 @@ export const programmes = {
   percent: '{{load}}%',
   percentRange: '{{min}}–{{max}}%',
   editor: {
+    newTitle: 'New programme',
     title: 'Programme',
     name: 'Programme name',
     nameExample: 'Such as Strength block',
@@ -24,7 +25,6 @@ export const programmes = {
     deleteMessage:
       'Its templates stay, and so do the workouts already scheduled from it.',
     gone: 'This programme was deleted. Workouts already scheduled from it stay.',
-    goBack: 'Go back',
     goneUnsaved:
       'This programme was deleted on another device. Save to bring it back with your changes.'
   },
@@ -35,9 +35,9 @@ export const programmes = {
     add: 'Add week',
     deload: 'Deload',
     mark: 'Mark as deload',
-    markDetail: 'Lowers its loads to {{percent}}% of what they are.',
+    markDetail: 'Lowers its load to {{load}}.',
     unmark: 'Unmark deload',
-    unmarkDetail: 'Brings its full loads back.',
+    unmarkDetail: 'Raises its load to {{load}}.',
     copy: 'Copy week',
     copyTitle: 'Copy week {{week}} to',
     copyAfter: 'A new week after it',

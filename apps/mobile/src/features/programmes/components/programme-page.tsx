@@ -1,11 +1,6 @@
-import { IconButton } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { Field } from '@/components/ui/field';
-import { PageHeader } from '@/components/ui/headers';
 import { showActions } from '@/components/ui/menu';
-import { Screen } from '@/components/ui/screen';
-import { NothingHere } from '@/components/ui/states';
-import { Text } from '@/components/ui/text';
+import { DraftPage } from '@/features/drafts/components/draft-page';
 import { ProgrammeFooter } from '@/features/programmes/components/programme-footer';
 import { WeekList } from '@/features/programmes/components/week-list';
 import { editsThrough } from '@/features/programmes/draft-edits.utils';
@@ -14,26 +9,19 @@ import {
   useProgrammeDraft,
   type ProgrammeSource
 } from '@/features/programmes/hooks/use-programme-draft';
-import { joinDetails } from '@/lib/number-format.utils';
 import { templatesById } from '@ironcue/domain/programmes/draft';
-import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import FileX from 'lucide-react-native/icons/file-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function ProgrammePage(source: ProgrammeSource): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { programmeId, stored, storedTemplates } = source;
   const open = useProgrammeDraft(source);
   const { draft, unsaved, nameError, edit } = open;
   const templates = templatesById(storedTemplates, draft.templates);
   const actions = useProgrammeActions(source, open, templates);
-  const deleted = programmeId !== null && stored === null;
-  const title = t(programmeId ? 'programmes.editor.title' : 'programmes.new');
 
   function openMenu(name: string): Promise<void> {
     return showActions(name, [
@@ -52,42 +40,13 @@ export function ProgrammePage(source: ProgrammeSource): ReactNode {
     ]);
   }
 
-  if (deleted && !unsaved) {
-    return (
-      <Screen header={<PageHeader title={title} />}>
-        <NothingHere
-          className="grow"
-          icon={FileX}
-          message={t('programmes.editor.gone')}
-          action={{
-            label: t('programmes.editor.goBack'),
-            onPress: () => navigation.goBack()
-          }}
-        />
-      </Screen>
-    );
-  }
-
   return (
-    <Screen
-      scroll={false}
-      header={
-        <PageHeader
-          title={title}
-          subtitle={joinDetails(
-            t('programmes.weeks', { count: draft.weeks.length }),
-            unsaved && t('templates.editor.unsaved')
-          )}
-        >
-          {stored && (
-            <IconButton
-              icon={Ellipsis}
-              label={t('common.more')}
-              onPress={() => openMenu(stored.name)}
-            />
-          )}
-        </PageHeader>
-      }
+    <DraftPage
+      kind="programmes"
+      isNew={programmeId === null}
+      {...{ stored, unsaved }}
+      size={t('programmes.weeks', { count: draft.weeks.length })}
+      onMenu={openMenu}
       footer={
         <ProgrammeFooter
           saved={stored !== null && !unsaved}
@@ -95,11 +54,6 @@ export function ProgrammePage(source: ProgrammeSource): ReactNode {
         />
       }
     >
-      {deleted && (
-        <Card variant="caution" role="alert" className="mx-4 mt-4">
-          <Text variant="small">{t('programmes.editor.goneUnsaved')}</Text>
-        </Card>
-      )}
       <Field
         label={t('programmes.editor.name')}
         placeholder={t('programmes.editor.nameExample')}
@@ -114,6 +68,6 @@ export function ProgrammePage(source: ProgrammeSource): ReactNode {
         templates={templates}
         edits={editsThrough(edit)}
       />
-    </Screen>
+    </DraftPage>
   );
 }

@@ -18,7 +18,7 @@ function TemplateSheet({
 
   return (
     <>
-      <View className="flex-1">
+      <View className="flex-1 border-t border-line bg-page">
         <TemplateEditor {...inner} />
       </View>
       <View className="gap-2 border-t border-line px-4 py-3">

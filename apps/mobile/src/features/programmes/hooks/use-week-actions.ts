@@ -2,11 +2,9 @@ import { chooseOne, showActions } from '@/components/ui/menu';
 import { toast } from '@/components/ui/toast';
 import { askForRepeats } from '@/features/programmes/components/repeat-sheet';
 import type { DraftEdits } from '@/features/programmes/draft-edits.utils';
+import { formatLoads } from '@/features/programmes/programme-format.utils';
 import { LIMITS } from '@ironcue/domain/limits';
-import {
-  DELOAD_PERCENT,
-  markDeload
-} from '@ironcue/domain/programmes/progression';
+import { markDeload } from '@ironcue/domain/programmes/progression';
 import {
   insertWeeks,
   removeWeek,
@@ -96,6 +94,7 @@ export function useWeekActions(weeks: Week[], edits: DraftEdits): WeekActions {
 
   function openMenu(week: Week, index: number): Promise<void> {
     const marking = week.deload ? 'unmark' : 'mark';
+    const load = formatLoads(markDeload(week, !week.deload).days);
 
     return showActions(t('programmes.week.title', { week: index + 1 }), [
       hasRoom &&
@@ -112,9 +111,7 @@ export function useWeekActions(weeks: Week[], edits: DraftEdits): WeekActions {
       },
       {
         label: t(`programmes.week.${marking}`),
-        detail: t(`programmes.week.${marking}Detail`, {
-          percent: DELOAD_PERCENT
-        }),
+        detail: load && t(`programmes.week.${marking}Detail`, { load }),
         icon: week.deload ? TrendingUp : TrendingDown,
         run: () => edits.week(index, now => markDeload(now, !week.deload))
       },
