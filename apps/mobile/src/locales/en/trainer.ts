@@ -13,7 +13,7 @@ export const trainer = {
   link: {
     title: 'Link with this trainer?',
     always:
-      'They can assign you workouts, and see and comment on every workout you finish from now on. The rest is up to you, here or later in Settings.',
+      'They can assign you workouts, and see and comment on the workouts you do from now on. The rest is up to you, here or later in Settings.',
     action: 'Link'
   },
   linked: 'You’re linked with your trainer',

@@ -10,7 +10,7 @@ import { profileSchema, type Profile } from '@ironcue/domain/accounts/user';
 import { inviteCodeSchema } from '@ironcue/domain/coaching/invite';
 import { bodyStatSchema } from '@ironcue/domain/records/body-stat';
 import { toKg, type Units } from '@ironcue/domain/units';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -62,17 +62,12 @@ export function useFirstRun(): FirstRun {
         return;
       }
 
-      const timeZone = profileSchema.shape.timeZone.safeParse(
-        getCalendars()[0].timeZone
-      ).data;
-
       // First, since saving the profile leaves this screen.
       await saveFirstBodyWeight(store, today, weightKg);
       await profile.update({
         ...names,
         role: linked ? undefined : role,
-        units,
-        timeZone
+        units
       });
     }
   );

@@ -58,6 +58,13 @@ export function FirstRunScreen(): ReactNode {
           />
         </Labelled>
       )}
+      {role === 'lifter' && !trainerId && (
+        <InviteCodeField
+          control={form.control}
+          name="code"
+          label={t('trainer.code.optional')}
+        />
+      )}
       <FormField
         control={form.control}
         name="displayName"
@@ -83,14 +90,6 @@ export function FirstRunScreen(): ReactNode {
         units={units}
         onSubmitEditing={form.submit}
       />
-      {role === 'lifter' && !trainerId && (
-        <InviteCodeField
-          control={form.control}
-          name="code"
-          label={t('trainer.code.optional')}
-          onSubmitEditing={form.submit}
-        />
-      )}
     </Screen>
   );
 }
