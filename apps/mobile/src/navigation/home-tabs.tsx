@@ -3,7 +3,9 @@ import { CrashGuard } from '@/components/ui/crash-guard';
 import { SharingWatch } from '@/features/clients/components/sharing-watch';
 import { ClientsScreen } from '@/features/clients/screens/clients-screen';
 import { HistoryScreen } from '@/features/history/screens/history-screen';
+import { useNotifications } from '@/features/inbox/hooks/use-notifications';
 import { LibraryScreen } from '@/features/library/screens/library-screen';
+import { useLiveCoaching } from '@/features/live/hooks/use-live-coaching';
 import { ProgressScreen } from '@/features/progress/screens/progress-screen';
 import { useRestAlarm } from '@/features/rest/hooks/use-rest-alarm';
 import { TodayScreen } from '@/features/today/screens/today-screen';
@@ -23,6 +25,8 @@ export function HomeTabs(): ReactNode {
 
   usePlotPrefetch();
   useRestAlarm();
+  useLiveCoaching();
+  useNotifications();
 
   return (
     <>

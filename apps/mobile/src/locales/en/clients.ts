@@ -6,7 +6,7 @@ export const clients = {
   noPercent: '–',
   adherence: '{{value}}% adherence',
   noAdherence: 'No adherence yet',
-  tally: '{{done}} of {{due}} in {{days}} days',
+  tally: '{{done}} of {{due}} done',
   offline: {
     waiting: 'Offline. This loads when you’re back online.',
     stale: 'Offline. This may be out of date.',
@@ -21,7 +21,6 @@ export const clients = {
     clearSearch: 'Clear search',
     empty:
       'No clients yet. Give someone an invite code to start coaching them.',
-    choose: 'Choose a client to see their training.',
     trained: 'Trained {{date}}',
     lastTrained: 'trained {{date}}',
     neverTrained: 'No sessions yet',

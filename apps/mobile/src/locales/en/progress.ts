@@ -78,7 +78,7 @@ export const progress = {
     seeAllBests: 'See all bests',
     empty: 'Finish a workout with weights or reps to set your first bests.',
     search: 'Search bests',
-    noMatch: 'You have no best for an exercise of that name.',
+    noMatch: 'No best for an exercise of that name.',
     clearSearch: 'Clear search'
   },
   achievements: {

@@ -20,7 +20,6 @@ import { isWithdrawn } from '@/features/clients/forget-unshared';
 import { useClient, useClients } from '@/features/clients/hooks/use-clients';
 import { LiveBadge } from '@/features/live/components/live-badge';
 import { joinDetails } from '@/lib/number-format.utils';
-import { ADHERENCE_DAYS } from '@ironcue/domain/coaching/adherence';
 import type { Client } from '@ironcue/domain/coaching/client';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -112,8 +111,7 @@ export function ClientPage({ clientId, beside, onLeave }: Props): ReactNode {
             adherencePct !== null &&
               t('clients.tally', {
                 done,
-                due: done + missed,
-                days: ADHERENCE_DAYS
+                due: done + missed
               })
           )}
         >
@@ -130,7 +128,6 @@ export function ClientPage({ clientId, beside, onLeave }: Props): ReactNode {
       }
     >
       {!beside && <StaleNote failed={detail.isRefetchError} />}
-      <Reasons client={client} />
       <Segments<Panel>
         label={t('clients.detail.panel')}
         options={PANELS}
@@ -139,6 +136,7 @@ export function ClientPage({ clientId, beside, onLeave }: Props): ReactNode {
         className="mx-4 mb-3"
         onChange={setPanel}
       />
+      {panel === 'schedule' && <Reasons client={client} />}
       {panel === 'schedule' ? <ClientSchedule client={client} /> : training}
     </Screen>
   );
