@@ -8,13 +8,7 @@ import { createFakePush } from '@test/fakes/push';
 import { createFakeRealtime } from '@test/fakes/realtime';
 import { createFakeStorage } from '@test/fakes/storage';
 import { createFakeTokens } from '@test/fakes/tokens';
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen
-} from '@testing-library/react-native';
+import { configure, render, screen } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -44,25 +38,12 @@ export async function openApp({ signedIn = true, ...account } = {}) {
     ...services,
     backend,
     /** As if the app had been killed and opened again. */
-    async relaunch() {
+    async relaunch(whileClosed = () => {}) {
       services.storage.restart();
       screen.unmount();
+      whileClosed();
       render(<App services={services} />);
       await screen.findAllByRole('heading');
     }
   };
-}
-
-export async function press(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-
-  await act(async () => fireEvent.press(control));
-}
-
-export async function type(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-
-  await act(async () => fireEvent(field, 'focus', { nativeEvent: {} }));
-  await act(async () => fireEvent.changeText(field, text));
-  await act(async () => fireEvent(field, 'blur', { nativeEvent: {} }));
 }

@@ -2,6 +2,7 @@ import type { LocalStore } from '@/db/store.types';
 import { claimUnannounced } from '@/features/inbox/announced.repository';
 import { unreadQuery } from '@/features/inbox/inbox.repository';
 import {
+  bestSentence,
   formatUnread,
   targetOf,
   wordNotice,
@@ -17,7 +18,7 @@ const SEVERAL = 'several';
 
 function payloadOf(notice: Notification, reader: Reader): PushPayload {
   const { title, body, bests = [], moreBests } = wordNotice(notice, reader);
-  const bestLines = bests.map(line => t('inbox.newBest', { line }));
+  const bestLines = bests.map(bestSentence);
 
   return {
     id: notice.id,

@@ -24,11 +24,15 @@ const MOST_BEST_LINES = 3;
 
 export type Reader = Pick<User, 'id' | 'role' | 'units'>;
 
+interface ExerciseBests {
+  exercise: string;
+  values: string[];
+}
+
 export interface NoticeWords {
   title: string;
   body: string;
-  /** A line for each exercise. */
-  bests?: string[];
+  bests?: ExerciseBests[];
   moreBests?: string;
 }
 
@@ -60,21 +64,21 @@ function wordBests(
   const count = exercises.length - MOST_BEST_LINES;
 
   return {
-    bests: exercises.slice(0, MOST_BEST_LINES).map(([exercise, own]) =>
-      t('inbox.exerciseBests', {
-        exercise,
-        bests: joinDetails(
-          ...own.map(best =>
-            t('inbox.best', {
-              label: bestLabel(best.kind, best.tracking),
-              value: formatBest(best, best.tracking, units)
-            })
-          )
-        )
-      })
-    ),
+    bests: exercises.slice(0, MOST_BEST_LINES).map(([exercise, own]) => ({
+      exercise,
+      values: own.map(best =>
+        t('inbox.best', {
+          label: bestLabel(best.kind, best.tracking),
+          value: formatBest(best, best.tracking, units)
+        })
+      )
+    })),
     moreBests: count > 0 ? t('inbox.moreBests', { count }) : undefined
   };
+}
+
+export function bestSentence({ exercise, values }: ExerciseBests): string {
+  return t('inbox.newBest', { exercise, values: joinDetails(...values) });
 }
 
 export function wordNotice(

@@ -40,6 +40,8 @@ function WithAccount({
   const [opening, retry] = useOpenAccount(signedIn, onUnauthorized);
 
   useSplashUntil(opening.status !== 'opening');
+  // This tab could no longer keep its reminders up to date.
+  useNotificationsOnlyFor(opening.status === 'elsewhere' ? null : undefined);
 
   switch (opening.status) {
     case 'opening':

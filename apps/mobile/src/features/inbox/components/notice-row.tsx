@@ -2,7 +2,11 @@ import { Icon, type Glyph } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Notice } from '@/features/inbox/inbox.repository';
-import { formatSentAt, wordNotice } from '@/features/inbox/notice-format.utils';
+import {
+  bestSentence,
+  formatSentAt,
+  wordNotice
+} from '@/features/inbox/notice-format.utils';
 import { classes } from '@/lib/classes.utils';
 import { useUser } from '@/providers/account-context';
 import type { Tone } from '@/theme/theme';
@@ -46,7 +50,7 @@ export function NoticeRow({
     title,
     notice.unread && t('inbox.unread'),
     body,
-    ...bests.map(line => t('inbox.newBest', { line })),
+    ...bests.map(bestSentence),
     moreBests,
     sentAt
   ];
@@ -66,8 +70,9 @@ export function NoticeRow({
         >
           <Icon {...sign} size={18} />
         </View>
-        <View className="flex-1 gap-0.5 pr-7">
+        <View className="flex-1 gap-0.5">
           <Text
+            className="pr-7"
             weight={notice.unread ? 'semibold' : 'regular'}
             numberOfLines={3}
           >
@@ -76,14 +81,23 @@ export function NoticeRow({
           <Text variant="small" tone="quiet" numberOfLines={3}>
             {body}
           </Text>
-          {bests.map(line => (
-            <View key={line} className="flex-row gap-1.5">
+          {bests.map(({ exercise, values }) => (
+            <View key={exercise} className="flex-row gap-1.5 py-0.5">
               <View className="pt-0.5">
                 <Icon glyph={Trophy} tone="ember-ink" size={14} />
               </View>
-              <Text variant="small" className="flex-1">
-                {line}
-              </Text>
+              <View className="flex-1">
+                <Text variant="small" weight="semibold" numberOfLines={1}>
+                  {exercise}
+                </Text>
+                <View className="flex-row flex-wrap gap-x-3">
+                  {values.map(value => (
+                    <Text key={value} variant="small" tone="quiet">
+                      {value}
+                    </Text>
+                  ))}
+                </View>
+              </View>
             </View>
           ))}
           {moreBests ? (
