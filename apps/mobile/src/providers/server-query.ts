@@ -36,10 +36,22 @@ export function refreshQueriesOnNews(
   connection: RealtimeConnection,
   client: QueryClient
 ): void {
+  async function refresh(): Promise<void> {
+    const queryKey = serverKey();
+    // Invalidating lets a first read stand, though it began before the news.
+    const early = client.getQueryCache().findAll({
+      queryKey,
+      fetchStatus: 'fetching',
+      predicate: ({ state }) => state.data === undefined
+    });
+
+    await client.invalidateQueries({ queryKey });
+    await client.invalidateQueries({
+      predicate: query => early.includes(query)
+    });
+  }
+
   for (const event of ['connect', 'changed'] as const) {
-    connection.on(
-      event,
-      () => void client.invalidateQueries({ queryKey: serverKey() })
-    );
+    connection.on(event, () => void refresh());
   }
 }
