@@ -54,7 +54,7 @@ export function WorkoutBar(): ReactNode {
   return (
     useIsFocused() && (
       <>
-        <TrainerBanner className="p-2" />
+        <TrainerBanner className="flex-col-reverse p-2" />
         <MinimisedWorkout />
       </>
     )
