@@ -30,9 +30,9 @@ describe('targetsFrom', () => {
       [3, 6, 100]
     ],
     [
-      'takes no load from drop sets',
+      'takes neither a load nor extra sets from drop sets',
       lifts([100, 8], [60, 9, 'drop'], [60, 9, 'drop']),
-      [3, 8, 100]
+      [1, 8, 100]
     ],
     [
       'takes no load from a failed attempt',
@@ -128,6 +128,18 @@ describe('revisedTargets', () => {
       { targetPercent: 75 },
       lifts([60, 15]),
       { targetPercent: null, targetWeight: 60, targetReps: 15 }
+    ],
+    [
+      'adds no set for a drop set after the plan',
+      { targetSets: 2 },
+      lifts([100, 5], [100, 5], [60, 9, 'drop']),
+      { targetSets: 2 }
+    ],
+    [
+      'keeps a planned set that was done as a drop set',
+      { targetSets: 3 },
+      lifts([100, 5], [100, 5], [60, 9, 'drop']),
+      { targetSets: 3 }
     ],
     ['leaves an open weight open', {}, lifts([90, 5]), { targetWeight: null }]
   ])('%s', (_, plan, sets, expected) => {

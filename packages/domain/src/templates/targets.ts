@@ -66,6 +66,11 @@ function typicalSet(
   )[0];
 }
 
+/** A drop set is part of the set before it: planned apart, it would come back at the full load. */
+function setCount(working: SetEntry[]): number {
+  return working.filter(({ kind }) => kind !== 'drop').length || working.length;
+}
+
 /** Targets that repeat the working sets, or a starting point if there are none. */
 export function targetsFrom(sets: SetEntry[], tracking: Tracking): Targets {
   const working = sets.filter(isWorkingSet);
@@ -77,7 +82,7 @@ export function targetsFrom(sets: SetEntry[], tracking: Tracking): Targets {
 
   return {
     ...OPEN,
-    targetSets: Math.min(working.length, LIMITS.targetSets),
+    targetSets: Math.min(setCount(working), LIMITS.targetSets),
     targetWeight: typical.weight || null,
     ...(countsReps(tracking)
       ? { targetReps: typical.reps }
@@ -89,7 +94,7 @@ export function targetsFrom(sets: SetEntry[], tracking: Tracking): Targets {
 /**
  * A plan brought up to what was done. What it left open stays open. Its reps
  * stand if the typical set met them, or any set fell in its range, and a
- * percentage stands with them.
+ * percentage stands with them. A planned set may have been done as a drop set.
  */
 export function revisedTargets(
   plan: Targets,
@@ -113,6 +118,10 @@ export function revisedTargets(
 
   return {
     ...done,
+    targetSets: Math.max(
+      done.targetSets,
+      Math.min(plan.targetSets, sets.filter(isWorkingSet).length)
+    ),
     ...(repsStand && { targetReps, targetRepsMax }),
     targetWeight: loadStands ? plan.targetWeight : (done.targetWeight ?? 0),
     ...(plan.targetSeconds === null && { targetSeconds: null }),
