@@ -6,27 +6,73 @@ import { blocksOf, type Workout } from '@ironcue/domain/training/workout';
 /** Sets done back to back: one of each exercise of a superset, with their drop sets. */
 type Round = SetEntry[];
 
+/** One exercise's part in each round. */
+function turnsOf(sets: SetEntry[]): Round[] {
+  const turns: Round[] = [];
+
+  for (const set of sets.filter(({ kind }) => kind !== 'warmup')) {
+    const turn = turns.at(-1);
+
+    if (turn && set.kind === 'drop') {
+      turn.push(set);
+    } else {
+      turns.push([set]);
+    }
+  }
+
+  return turns;
+}
+
+function endedBefore(first: Round[], second: Round[]): boolean {
+  const begun = second.flat().filter(set => set.completed);
+
+  return first
+    .flat()
+    .every(
+      ({ completed, completedAt }) =>
+        completed &&
+        begun.every(set => (set.completedAt ?? '') > (completedAt ?? ''))
+    );
+}
+
+/** An exercise swapped in part-way takes the rounds that the one above it left. */
+function interleave(members: Round[][]): Round[] {
+  const count = Math.max(...members.map(turns => turns.length));
+  const rounds = Array.from({ length: count }, (): Round => []);
+  let taken = 0;
+
+  members.forEach((turns, index) => {
+    const carriesOn =
+      taken + turns.length <= count &&
+      endedBefore(members[index - 1] ?? [], turns);
+    const from = carriesOn ? taken : 0;
+
+    turns.forEach((turn, at) => rounds[from + at]!.push(...turn));
+    taken = from + turns.length;
+  });
+
+  return rounds;
+}
+
 function roundsOf(workout: Workout): Round[] {
   const blocks = blocksOf(workout);
   const rounds: Round[] = [];
-  let working: Round[] = [];
+  let members: Round[][] = [];
 
   blocks.forEach(({ sets }, index) => {
     const warmedUp = sets.some(isWorkingSet);
-    let turn = -1;
 
     for (const set of sets) {
-      if (set.kind !== 'warmup') {
-        turn = set.kind === 'drop' ? Math.max(turn, 0) : turn + 1;
-        (working[turn] ??= []).push(set);
-      } else if (set.completed || !warmedUp) {
+      if (set.kind === 'warmup' && (set.completed || !warmedUp)) {
         rounds.push([set]);
       }
     }
 
+    members.push(turnsOf(sets));
+
     if (!isLinkedToNext(blocks, index)) {
-      rounds.push(...working);
-      working = [];
+      rounds.push(...interleave(members));
+      members = [];
     }
   });
 
