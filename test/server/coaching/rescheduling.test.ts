@@ -1,6 +1,7 @@
 import { runNightly } from '@server/jobs';
 import {
   assignIn,
+  eventsOf,
   it,
   itemsOf,
   refusalOf
@@ -8,6 +9,7 @@ import {
 import {
   assign,
   inDays,
+  link,
   logWorkout,
   saveProgramme,
   saveTemplate
@@ -155,4 +157,54 @@ it('follows a programme’s added and removed days, keeping shifts and cancellat
   );
   await editTo({ weeks: 4 });
   expect(await datesOf(client)).toEqual([4, 15, 18].map(inDays));
+});
+
+it('updates a missed workout that Today still offers, and cancels none that was missed', async ({
+  server,
+  trainer,
+  client
+}) => {
+  const schedule = async () =>
+    (await itemsOf(client, '/assignments')).map(
+      ({ workout, status }) => `${workout.name} ${status}`
+    );
+
+  // Due 34, 31, 27 and 24 days ago.
+  await startProgramme(trainer, client, -34);
+  await runNightly(server.context);
+  await saveTemplate(trainer, { id: 't', name: 'New' });
+  await trainer.post('/assignment-updates', { templateId: 't' });
+  await saveProgramme(trainer, 't', { id: 'p', onDays: [1] });
+  await trainer.post('/assignment-updates', { programmeId: 'p' });
+
+  expect(await schedule()).toEqual([
+    'Legs missed',
+    'Legs missed',
+    'New missed',
+    'New missed'
+  ]);
+});
+
+it('extends a programme until its last day is over, and tells the client of the new workouts', async ({
+  server,
+  trainer,
+  client,
+  lifter
+}) => {
+  const last = (await startProgramme(trainer, client, -10)).at(-1);
+
+  await link(trainer, lifter);
+  await assign(trainer, lifter, { programmeId: 'p', startDate: inDays(-12) });
+  await logWorkout(client, [{}], { assignmentId: last.id });
+  await runNightly(server.context);
+  await saveProgramme(trainer, 't', { id: 'p', weeks: 3 });
+  await trainer.post('/assignment-updates', { programmeId: 'p' });
+  await trainer.post('/assignment-updates', { programmeId: 'p' });
+
+  expect(await datesOf(client)).toEqual([-10, -7, -3, 0, 4, 7].map(inDays));
+  expect(await datesOf(lifter)).toEqual([-12, -9, -5, -2].map(inDays));
+  expect(await eventsOf(client)).toMatchObject([
+    { kind: 'assigned', dueDate: inDays(4), count: 2 },
+    { kind: 'assigned', count: 4 }
+  ]);
 });

@@ -1,5 +1,4 @@
 import type {
-  Assignment,
   AssignmentReply,
   AssignRequest
 } from '@ironcue/domain/coaching/assignment';
@@ -14,6 +13,7 @@ import {
   findPeople,
   readPerson
 } from '@server/features/access/people.repository';
+import { tellOfAssigned } from '@server/features/assignments/assigned-notice.service';
 import { findAssigned } from '@server/features/assignments/assignments.repository';
 import { listOf } from '@server/features/assignments/assignments.utils';
 import { giveExercises } from '@server/features/assignments/given-exercises.service';
@@ -25,9 +25,7 @@ import {
   loadSource,
   type Source
 } from '@server/features/assignments/sources.service';
-import { notify } from '@server/features/notifications/notifications.service';
 import { writeAsServer } from '@server/features/sync/server-write.service';
-import type { ServerWrite } from '@server/features/sync/sync.types';
 
 async function recipientsOf(
   db: Executor,
@@ -78,31 +76,6 @@ function checkSize(
   }
 }
 
-function announce(
-  context: Context,
-  write: ServerWrite,
-  from: Person,
-  to: string,
-  made: Assignment[]
-): void {
-  const [first] = made;
-
-  if (first && to !== from.userId) {
-    notify(context, write, {
-      to,
-      from,
-      event: {
-        kind: 'assigned',
-        source: first.programme ? 'programme' : 'template',
-        name: (first.programme ?? first.workout).name,
-        assignmentId: first.id,
-        dueDate: first.dueDate,
-        count: made.length
-      }
-    });
-  }
-}
-
 /** All or nothing. The reply also holds what the same request made before. */
 export async function assign(
   context: Context,
@@ -145,7 +118,7 @@ export async function assign(
         held.push({ userId, updatedAt, record });
       }
 
-      announce(context, write, author, userId, made);
+      tellOfAssigned(context, write, author, userId, made);
     }
 
     return listOf(held);

@@ -12,14 +12,25 @@ import {
   findOwned,
   type Held
 } from '@server/features/records/server-records.repository';
-import { and, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  ne,
+  or,
+  sql,
+  type SQL
+} from 'drizzle-orm';
 
 export type HeldAssignment = Held<'assignments'>;
 
 // A parameter in place of a literal would not match the partial indexes.
 export const isPending = sql`${assignments.status} = 'pending'`;
 
-export const notStarted = sql`${isPending} and not exists (select from ${sessions}
+export const notInProgress = sql`not exists (select from ${sessions}
   where ${sessions.userId} = ${assignments.userId} and ${sessions.state} = 'active'
     and ${sessions.assignmentId} = ${assignments.id})`;
 
@@ -92,39 +103,49 @@ export function findNotYetDue(
   );
 }
 
+/** Pending or missed, due on or after `since`, and not in progress. */
 export function findNotStarted(
   db: Executor,
   userId: string,
   authorId: string,
-  source: EditedSource
+  source: EditedSource,
+  since: string
 ): Promise<Assignment[]> {
   return findOwned(
     db,
     'assignments',
     userId,
-    and(madeFrom(authorId, source), notStarted)
+    and(
+      madeFrom(authorId, source),
+      gte(assignments.dueDate, since),
+      ne(assignments.status, 'done'),
+      notInProgress
+    )
   );
 }
 
-/** Those of `userIds` who have something pending from a source. */
-export async function findFollowers(
+/** Who of `userIds` has something from a source due on or after `since`: a row for each run. */
+export function findFollowers(
   db: Executor,
   userIds: string[],
   authorId: string,
-  source: EditedSource
-): Promise<Set<string>> {
-  const rows = await db
-    .selectDistinct({ userId: assignments.userId })
+  source: EditedSource,
+  since: string
+): Promise<({ userId: string } & Pick<Assignment, 'runId' | 'startDate'>)[]> {
+  return db
+    .selectDistinct({
+      userId: assignments.userId,
+      runId: assignments.runId,
+      startDate: assignments.startDate
+    })
     .from(assignments)
     .where(
       and(
         inArray(assignments.userId, userIds),
         madeFrom(authorId, source),
-        isPending
+        gte(assignments.dueDate, since)
       )
     );
-
-  return new Set(rows.map(({ userId }) => userId));
 }
 
 /** The assignments with one of `ids`, or completed by one of `sessionIds`. */

@@ -4,7 +4,7 @@ import { syncCounters } from '@server/db/schema/sync';
 import { users } from '@server/db/schema/users';
 import {
   isPending,
-  notStarted
+  notInProgress
 } from '@server/features/assignments/assignments.repository';
 import { and, eq, lte, sql } from 'drizzle-orm';
 
@@ -49,7 +49,7 @@ export async function markMissed(
       cross join lateral (
         select ${assignments.id} as late_id, row_number() over () - 1 as from_last
         from ${assignments}
-        where ${assignments.userId} = day."userId" and ${assignments.dueDate} < day.today and ${notStarted}
+        where ${assignments.userId} = day."userId" and ${assignments.dueDate} < day.today and ${isPending} and ${notInProgress}
       ) late
     ), counters as (
       update ${syncCounters} set revision = revision + taken.count

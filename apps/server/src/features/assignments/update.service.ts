@@ -1,8 +1,10 @@
+import { OVERDUE_DAYS } from '@ironcue/domain/coaching/agenda';
 import type {
   Assignment,
   AssignmentUpdate,
   EditedSource
 } from '@ironcue/domain/coaching/assignment';
+import { shiftDate } from '@ironcue/domain/dates';
 import { offsetOf } from '@ironcue/domain/programmes/schedule';
 import type { Context } from '@server/context';
 import type { Executor } from '@server/db/prepared';
@@ -12,6 +14,7 @@ import {
   findSelfAndClients,
   readPerson
 } from '@server/features/access/people.repository';
+import { tellOfAssigned } from '@server/features/assignments/assigned-notice.service';
 import {
   findFollowers,
   findNotStarted
@@ -33,7 +36,7 @@ import { dateIn } from '@server/lib/local-date';
 import { isDeepStrictEqual } from 'node:util';
 
 interface Edit {
-  authorId: string;
+  author: Person;
   edited: EditedSource;
   source: Source;
   now: Date;
@@ -73,16 +76,26 @@ async function planFor(
   edit: Edit,
   person: Person
 ): Promise<Plan> {
-  const { authorId, edited, source, now } = edit;
-  const waiting = await findNotStarted(db, person.userId, authorId, edited);
+  const { author, edited, source, now } = edit;
+  const authorId = author.userId;
+  const { userId, timeZone } = person;
+  const today = dateIn(timeZone, now);
+  const waiting = await findNotStarted(
+    db,
+    userId,
+    authorId,
+    edited,
+    shiftDate(today, -OVERDUE_DAYS)
+  );
   const plan: Plan = { changed: [], added: [], removed: [], runs: [] };
 
   for (const assignment of waiting) {
     const next = revised(source, person, assignment);
 
-    if (!next) {
+    // Cancelling a missed one would change adherence after the fact.
+    if (!next && assignment.status === 'pending') {
       plan.removed.push(assignment);
-    } else if (!isDeepStrictEqual(next, assignment)) {
+    } else if (next && !isDeepStrictEqual(next, assignment)) {
       plan.changed.push(next);
     }
   }
@@ -91,15 +104,20 @@ async function planFor(
     return plan;
   }
 
-  const today = dateIn(person.timeZone, now);
-  const samples = new Map(waiting.map(each => [each.runId!, each]));
+  const underWay = await findFollowers(db, [userId], authorId, edited, today);
+  const starts = new Map(
+    underWay.map(({ runId, startDate }) => [runId!, startDate!])
+  );
 
-  for (const run of await findRuns(db, [person.userId], [...samples.keys()])) {
-    const { programmeId, startDate } = samples.get(run.id)!;
+  for (const run of await findRuns(db, [userId], [...starts.keys()])) {
     const added = daysOfRun(
-      edit,
+      { authorId, source },
       person,
-      { ...run, programmeId: programmeId!, startDate: startDate! },
+      {
+        ...run,
+        programmeId: edited.programmeId!,
+        startDate: starts.get(run.id)!
+      },
       offset =>
         !run.offsets.includes(offset) &&
         offset < (run.cancelledFrom ?? Infinity)
@@ -129,13 +147,13 @@ function applyFor(
   return writeAsServer(context, [userId], async write => {
     const person = await readPerson(write.tx, userId);
 
-    if (!mayAssignTo(edit.authorId, person)) {
+    if (!mayAssignTo(edit.author.userId, person)) {
       return null;
     }
 
     const plan = await planFor(write.tx, edit, person);
 
-    if (userId !== edit.authorId) {
+    if (userId !== edit.author.userId) {
       await giveExercises(write, [userId], edit.source.exercises);
     }
 
@@ -144,6 +162,7 @@ function applyFor(
       write.put('assignments', userId, record)
     );
     plan.removed.forEach(({ id }) => write.remove('assignments', userId, id));
+    tellOfAssigned(context, write, edit.author, userId, plan.added);
 
     return plan;
   });
@@ -165,22 +184,25 @@ export async function updateAssignments(
     db,
     people.map(({ userId }) => userId),
     authorId,
-    edited
+    edited,
+    // A client's date can be a day behind UTC's.
+    shiftDate(dateIn('UTC', clock.now()), -OVERDUE_DAYS - 1)
   );
+  const followerIds = new Set(followers.map(({ userId }) => userId));
   const total = { changed: 0, added: 0, removed: 0, clients: 0 };
 
-  if (followers.size === 0) {
+  if (followerIds.size === 0) {
     return total;
   }
 
   const edit = {
-    authorId,
+    author: await readPerson(db, authorId),
     edited,
     source: await loadSource(db, authorId, edited),
     now: clock.now()
   };
 
-  for (const person of people.filter(({ userId }) => followers.has(userId))) {
+  for (const person of people.filter(({ userId }) => followerIds.has(userId))) {
     const plan = await (mode === 'apply'
       ? applyFor(context, edit, person)
       : planFor(db, edit, person));

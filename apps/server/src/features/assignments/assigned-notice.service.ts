@@ -1,0 +1,31 @@
+import type { Assignment } from '@ironcue/domain/coaching/assignment';
+import type { Context } from '@server/context';
+import type { Person } from '@server/features/access/access.types';
+import { notify } from '@server/features/notifications/notifications.service';
+import type { ServerWrite } from '@server/features/sync/sync.types';
+
+/** One notice for all of `made`, which is earliest first. Nobody is told of their own. */
+export function tellOfAssigned(
+  context: Context,
+  write: ServerWrite,
+  from: Person,
+  to: string,
+  made: Assignment[]
+): void {
+  const [first] = made;
+
+  if (first && to !== from.userId) {
+    notify(context, write, {
+      to,
+      from,
+      event: {
+        kind: 'assigned',
+        source: first.programme ? 'programme' : 'template',
+        name: (first.programme ?? first.workout).name,
+        assignmentId: first.id,
+        dueDate: first.dueDate,
+        count: made.length
+      }
+    });
+  }
+}
