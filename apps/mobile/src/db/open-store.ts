@@ -38,6 +38,7 @@ export async function openStore({
   const listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   const mutex = new Mutex();
   let opened = false;
+  let closed = false;
   let closing: Promise<void> | undefined;
 
   const inTurn: InTurn = task =>
@@ -60,6 +61,11 @@ export async function openStore({
   }
 
   const values = createValues(storage, async (key, text) => {
+    // Reads take no turn, and a phone's storage would still take this write.
+    if (closed) {
+      throw new StorageFailure('The store is closed.');
+    }
+
     await keepUnreadable(values, key, text, clock.now());
 
     if (opened) {
@@ -115,6 +121,11 @@ export async function openStore({
 
       return () => listeners.delete(listener);
     },
-    close: () => (closing ??= mutex.runExclusive(() => storage.close()))
+    close: () =>
+      (closing ??= mutex.runExclusive(() => {
+        closed = true;
+
+        return storage.close();
+      }))
   };
 }
