@@ -118,6 +118,27 @@ it('words assignments, missed workouts and comments, each with its screen', asyn
   ]);
 });
 
+it('raises a workout again if it is moved and then missed again', async () => {
+  const { server, trainer, client, trainerPhone } = await linkedPair();
+  const app = await trainerPhone.launch();
+  const [{ id }] = await assign(trainer, client, {
+    templateId: await saveTemplate(trainer),
+    dueDate: inDays(-2)
+  });
+
+  await runNightly(server.context);
+  await app.settle();
+  await trainer.patch(`/assignments/${id}`, { dueDate: inDays(1) });
+  await trainer.patch(`/assignments/${id}`, { dueDate: inDays(-1) });
+  await runNightly(server.context);
+  await app.settle();
+
+  expect(titles(trainerPhone.push.sent)).toEqual([
+    'Maya missed Legs',
+    'Maya missed Legs'
+  ]);
+});
+
 it('raises one notification for many that arrive together', async () => {
   const { client, trainerPhone } = await linkedPair();
   const app = await trainerPhone.launch();

@@ -27,10 +27,11 @@ export async function claimUnannounced(
 ): Promise<Notification[]> {
   const stored = await local.get(ANNOUNCED);
   const before = stored ?? [];
-  const known = new Set(before.map(({ id }) => id));
+  // A workout that is moved and missed again is sent under the same id, with a new time.
+  const known = new Map(before.map(({ id, atMs }) => [id, atMs]));
   const since = horizonOf(before);
   const fresh = unread.filter(
-    ({ id, createdAt }) => !known.has(id) && Date.parse(createdAt) > since
+    ({ id, createdAt }) => Date.parse(createdAt) > (known.get(id) ?? since)
   );
 
   if (!stored || fresh.length > 0) {
