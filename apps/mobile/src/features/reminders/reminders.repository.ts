@@ -1,4 +1,5 @@
 import type { LocalStore } from '@/db/store.types';
+import { inProgressQuery } from '@/features/assignments/agenda.repository';
 import {
   REMINDER_DAYS,
   remindersFor,
@@ -6,19 +7,13 @@ import {
 } from '@ironcue/domain/coaching/reminders';
 import { shiftDate } from '@ironcue/domain/dates';
 
-async function assignmentInProgress({
-  workouts
-}: LocalStore): Promise<string | null> {
-  return (await workouts.active())?.session.assignmentId ?? null;
-}
-
 export async function readReminders(
   store: LocalStore,
   today: string
 ): Promise<Reminder[]> {
   const [due, started] = await Promise.all([
     store.assignments.between(today, shiftDate(today, REMINDER_DAYS - 1)),
-    assignmentInProgress(store)
+    inProgressQuery.read(store)
   ]);
 
   return remindersFor(due.filter(({ id }) => id !== started));
@@ -37,7 +32,7 @@ export function onRemindersChange(
     }
 
     if (written.has('active')) {
-      assignmentInProgress(store).then(id => {
+      inProgressQuery.read(store).then(id => {
         if (id !== started) {
           started = id;
           listener();
