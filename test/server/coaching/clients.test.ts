@@ -53,6 +53,26 @@ it('gives adherence over 30 days, and puts those who need attention first', asyn
   ]);
 });
 
+it('flags what is missed after a far later workout was done early', async ({
+  server,
+  trainer,
+  client
+}) => {
+  const early = (await assignIn(trainer, client, -1, 1, 2, 60)).at(-1);
+
+  await logWorkout(client, [{}], {
+    assignmentId: early.id,
+    localDate: inDays(0)
+  });
+  setClock(server, `${inDays(4)}T12:00:00Z`);
+  await runNightly(server.context);
+
+  expect((await clientsOf(trainer))[0].attention).toContainEqual({
+    reason: 'missed',
+    count: 2
+  });
+});
+
 it('flags a programme that is ending until something follows it', async ({
   trainer,
   client

@@ -24,24 +24,28 @@ export const attentionSchema = z.discriminatedUnion('reason', [
 
 export type Attention = z.output<typeof attentionSchema>;
 
+/** `doneOn` is the date of the session that completed it. */
+export type DatedOutcome = Outcome & { doneOn?: string | null };
+
 /** Dates are the client's own. */
 interface Situation {
   today: string;
   lastSyncDate: string;
-  assignments: Outcome[];
+  assignments: DatedOutcome[];
   /** The last workout on the client's schedule. */
   last: { dueDate: string; programme: { name: string } | null } | null;
 }
 
 function missedInARow({ assignments, today }: Situation): Outcome[] {
-  const recent = recentOutcomes(assignments, today);
-  const lastDone = recent.reduce(
-    (latest, { status, dueDate }) =>
-      status === 'done' && dueDate > latest ? dueDate : latest,
-    ''
+  // One that was done early must not hide what is missed before its due date.
+  const doneDates = assignments.flatMap(({ status, dueDate, doneOn }) =>
+    status === 'done' ? [doneOn && doneOn < dueDate ? doneOn : dueDate] : []
   );
 
-  return recent.filter(({ dueDate }) => dueDate > lastDone);
+  return recentOutcomes(assignments, today).filter(
+    ({ status, dueDate }) =>
+      status === 'missed' && doneDates.every(done => done < dueDate)
+  );
 }
 
 /** Why a trainer should look at a client, the reason to show first. */

@@ -1,4 +1,4 @@
-import type { Outcome } from '@ironcue/domain/coaching/adherence';
+import type { DatedOutcome } from '@ironcue/domain/coaching/attention';
 import type { Client, Scheduled } from '@ironcue/domain/coaching/client';
 import type { Database } from '@server/db/client';
 import { assignments } from '@server/db/schema/assignments';
@@ -21,7 +21,7 @@ type WorkedOut =
 
 export interface ClientRow extends Omit<Client, WorkedOut> {
   lastSession: [startedAt: string, localDate: string] | null;
-  outcomes: Outcome[];
+  outcomes: DatedOutcome[];
   last: Scheduled | null;
 }
 
@@ -36,6 +36,9 @@ const lastSession = sql<ClientRow['lastSession']>`(
   from ${theirSessions} and ${sessions.state} = 'finished'
     and ${sessions.localDate} >= case when ${users.shareHistory} then '-infinity' else ${users.linkedAt}::date - 2 end
   order by ${sessions.localDate} desc, ${sessions.startedAt} desc limit 1)`;
+
+const doneOn = sql`(select ${sessions.localDate} from ${sessions}
+  where ${sessions.userId} = ${users.id} and ${sessions.id} = ${assignments.sessionId})`;
 
 function firstScheduled(where: SQL, order: SQL): SQL<Scheduled | null> {
   return sql`(
@@ -68,8 +71,8 @@ export function findClients(
       liveSessionId: sql<
         string | null
       >`(select ${sessions.id} from ${theirSessions} and ${sessions.state} = 'active' limit 1)`,
-      outcomes: sql<Outcome[]>`(
-        select coalesce(json_agg(json_build_object('dueDate', ${assignments.dueDate}, 'status', ${assignments.status})), '[]')
+      outcomes: sql<DatedOutcome[]>`(
+        select coalesce(json_agg(json_build_object('dueDate', ${assignments.dueDate}, 'status', ${assignments.status}, 'doneOn', ${doneOn})), '[]')
         from ${theirAssignments} and ${recent} and not ${isPending})`,
       next: firstScheduled(isPending, asc(assignments.dueDate)),
       last: firstScheduled(recent, desc(assignments.dueDate))
