@@ -152,7 +152,7 @@ test('targets start from last time, fit the exercise and leave untouched values 
 
   await button(app, 'New template').click();
   await field(app, 'Template name').fill('Mixed');
-  await pick(app, 'Squat', 'Plank', 'Deadlift');
+  await pick(app, 'Squat', 'Plank', 'Running', 'Deadlift');
   await row(app, 'Squat').click();
   await fill(app, { 'Up to reps': '3', RPE: '8o' });
   await button(app, 'Next exercise').click();
@@ -164,6 +164,9 @@ test('targets start from last time, fit the exercise and leave untouched values 
   await button(app, 'Next exercise').click();
   await fill(app, { Time: '1:30' });
   await expect(field(app, 'Reps')).toBeHidden();
+  await button(app, 'Next exercise').click();
+  await fill(app, { Distance: '2,5' });
+  await expect(field(app, 'Weight')).toBeHidden();
   await button(app, 'Next exercise').click();
   await radio(app, '% of 1RM').click();
   await fill(app, { '% of 1RM': '75', Note: 'Hook grip' });
@@ -181,6 +184,7 @@ test('targets start from last time, fit the exercise and leave untouched values 
       items: [
         { targetSets: 2, targetReps: 5, targetWeight: weight, targetRpe: 8 },
         { targetSeconds: 90 },
+        { targetMetres: 2500 },
         {
           exerciseId: 'bench-press',
           targetPercent: 75,
@@ -265,7 +269,7 @@ test('a bad name and a 41st exercise are refused, and the draft outlives a reloa
   await expect(text(app, '39 exercises')).toBeVisible();
 });
 
-test('duplicating and deleting leave history as it was', async ({
+test('editing, duplicating and deleting leave history as it was', async ({
   account,
   openDevice
 }) => {
@@ -288,6 +292,12 @@ test('duplicating and deleting leave history as it was', async ({
   await act(app, 'More actions', 'Duplicate');
   await expect(field(app, 'Template name')).toHaveValue('Lower copy');
   await button(app, 'Back').click();
+  await row(app, 'Lower').click();
+  await row(app, 'Squat').click();
+  await fill(app, { Weight: '120' });
+  await button(app, 'Done').click();
+  await button(app, 'Save').click();
+  await expect(text(app, 'Template saved')).toBeVisible();
   await row(app, 'Lower').click();
   await act(app, 'More actions', 'Delete');
   await expect(heading(app, 'Delete “Lower”?')).toBeVisible();

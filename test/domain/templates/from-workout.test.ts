@@ -78,6 +78,13 @@ describe('reviseTemplate', () => {
     });
   });
 
+  it('keeps a set that was only skipped, and drops a deleted one', () => {
+    expect(
+      revise([squat, [{}, {}, { completed: false }]], [deadlift, [{}, {}]])
+        .items
+    ).toMatchObject([{ targetSets: 3 }, { targetSets: 2 }]);
+  });
+
   it('names each change of exercises, rest, order and supersets', () => {
     const { items, changes } = revise(
       [{ ...deadlift, restSeconds: 60 }, THREE],

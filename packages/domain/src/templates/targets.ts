@@ -94,7 +94,7 @@ export function targetsFrom(sets: SetEntry[], tracking: Tracking): Targets {
 /**
  * A plan brought up to what was done. What it left open stays open. Its reps
  * stand if the typical set met them, or any set fell in its range, and a
- * percentage stands with them. A planned set may have been done as a drop set.
+ * percentage stands with them. A planned set goes only if its row was deleted.
  */
 export function revisedTargets(
   plan: Targets,
@@ -102,6 +102,7 @@ export function revisedTargets(
   tracking: Tracking
 ): Targets {
   const done = targetsFrom(sets, tracking);
+  const rows = sets.filter(({ kind }) => kind !== 'warmup');
   const { targetReps, targetRepsMax } = plan;
   const repsStand =
     targetRepsMax === null
@@ -120,7 +121,7 @@ export function revisedTargets(
     ...done,
     targetSets: Math.max(
       done.targetSets,
-      Math.min(plan.targetSets, sets.filter(isWorkingSet).length)
+      Math.min(plan.targetSets, rows.length)
     ),
     ...(repsStand && { targetReps, targetRepsMax }),
     targetWeight: loadStands ? plan.targetWeight : (done.targetWeight ?? 0),

@@ -117,14 +117,15 @@ export function TargetFields({
         />
       )}
       <View className={PAIR}>
-        {entries.load === 'percent' ? (
+        {entries.load === 'percent' && (
           <FormField
             {...number}
             name="targetPercent"
             label={t('templates.targets.loads.percent')}
             unit={t('templates.targets.percentSign')}
           />
-        ) : (
+        )}
+        {entries.load === 'weight' && measures.includes('weight') && (
           <MeasuredTargetField
             {...number}
             name="targetWeight"
