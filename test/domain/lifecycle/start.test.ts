@@ -57,7 +57,7 @@ it('repeats only what was done, unticked and under new ids', () => {
   const done = aWorkout(
     [
       { kind: 'warmup', weight: 60 },
-      { rpe: 9, completedAt: '2026-03-02T17:10:00.000Z' },
+      { kind: 'failure', rpe: 9, completedAt: '2026-03-02T17:10:00.000Z' },
       { completed: false },
       { exerciseId: 'deadlift', completed: false }
     ],
@@ -82,7 +82,7 @@ it('repeats only what was done, unticked and under new ids', () => {
       exerciseId: 'squat',
       sets: [
         { ...fresh, kind: 'warmup', weight: 60 },
-        { ...fresh, weight: 100 }
+        { ...fresh, kind: 'normal', weight: 100 }
       ]
     }
   ]);

@@ -1,4 +1,6 @@
 import { localDateOf } from '@ironcue/domain/dates';
+import { repeated } from '@ironcue/domain/logging/prefill';
+import { newSet } from '@ironcue/domain/logging/set-edits';
 import {
   slotSchema,
   targetsSchema,
@@ -57,18 +59,14 @@ export function repeatOf(
       blocks: copies.map(({ block }) => block)
     },
     sets: copies.flatMap(({ block, sets }) =>
-      sets.map((set, order) => ({
-        ...set,
-        id: newId(),
-        sessionId: session.id,
-        blockId: block.id,
-        order,
-        completed: false,
-        // How hard it felt belongs to the day on which it was lifted.
-        rpe: null,
-        completedAt: null,
-        editedAt: null
-      }))
+      sets.map((set, order) =>
+        newSet(repeated(set), block, {
+          id: newId(),
+          sessionId: session.id,
+          order,
+          completed: false
+        })
+      )
     )
   };
 }

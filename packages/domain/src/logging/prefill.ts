@@ -69,7 +69,7 @@ export function withOwnWeight(
 }
 
 /** Failure is how a set ended, so it is not planned again. */
-function repeated(set: Row): Row {
+export function repeated(set: Row): Row {
   return {
     ...effortOf(set),
     kind: set.kind === 'failure' ? 'normal' : set.kind
