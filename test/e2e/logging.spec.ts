@@ -105,6 +105,61 @@ test('acceptance 4: the first row shows last time, and repeats it in one tap', a
   await expect(text(page, 'last: 100 kg × 5')).toHaveCount(1);
 });
 
+test('last time is what was done, not what was planned or left unticked', async ({
+  account,
+  resume
+}) => {
+  const plan = { targetSets: 2, targetReps: 5, targetWeight: 100 };
+  const done = aWorkout([{ weight: 90, reps: 4 }, { completed: false }], {
+    blocks: [{ id: 'block-squat', exerciseId: 'squat', plan }]
+  });
+
+  await pushAll(account, changesOf(done));
+
+  const { page } = await resume([{}, {}]);
+
+  await expect(text(page, /^last: /)).toHaveText(['last: 90 kg × 4']);
+});
+
+test('225 lb, 233 lb and 1.25 kg read back as typed through unit switches and on another device', async ({
+  account,
+  resume,
+  openDevice
+}) => {
+  const { page, workout } = await resume([{}, {}, {}]);
+  const weight = (number, on = page) => field(on, `Squat set ${number} weight`);
+
+  async function switchTo(units) {
+    await account.patch('/users/me', { units });
+    await page.reload();
+    await expect(text(page, units)).toBeVisible();
+  }
+
+  await weight(3).fill('1.25');
+  await onServer(account, workout.sets[2]).toMatchObject({ weight: 1.25 });
+  await switchTo('lb');
+  await weight(1).fill('225');
+  await weight(2).fill('233');
+  await weight(3).focus();
+  await tick(page, 'Squat set 3');
+  await switchTo('kg');
+  await expect(weight(3)).toHaveValue('1.25');
+
+  for (const number of [1, 2]) {
+    await weight(number).focus();
+    await tick(page, `Squat set ${number}`);
+  }
+
+  await onServer(account, workout.sets[1]).toMatchObject({ completed: true });
+  await switchTo('lb');
+
+  const second = await openDevice(account);
+
+  await button(second, /^Return to /).click();
+  await expect(weight(1, second)).toHaveValue('225');
+  await expect(weight(2, second)).toHaveValue('233');
+});
+
 test('typed text is stored at once, outlasts a pulled change and is never cut to a number', async ({
   account,
   resume
@@ -268,8 +323,10 @@ test('a time is typed on a number pad, or taken by a stopwatch that outlasts a r
   const start = Date.now();
 
   await page.clock.setFixedTime(start);
+  await expect(button(page, /^Rest, /)).toBeVisible();
   await button(page, 'Start stopwatch').click();
   await expect(button(page, 'Stop and log')).toBeVisible();
+  await expect(button(page, /^Rest, /)).toBeHidden();
   await page.clock.setFixedTime(start + 45_000);
   await page.reload();
   await button(page, 'Stop and log').click();

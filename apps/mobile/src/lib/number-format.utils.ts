@@ -17,7 +17,11 @@ export function formatNumber(value: number): string {
 }
 
 /** "102.5 kg". Volumes take 0 decimals and estimates 1. */
-export function formatWeight(kg: number, units: Units, decimals = 2): string {
+export function formatWeight(
+  kg: number,
+  units: Units,
+  decimals?: number
+): string {
   return t('format.measure', {
     value: formatNumber(fromKg(kg, units, decimals)),
     unit: t(`units.${units}`)

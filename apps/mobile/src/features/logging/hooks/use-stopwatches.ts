@@ -1,4 +1,5 @@
 import { STOPWATCHES } from '@/features/logging/stopwatch.repository';
+import { useRestControls } from '@/features/rest/hooks/use-rest';
 import { useServices } from '@/providers/services-context';
 import { useLocalValue } from '@/providers/store-query';
 import { LIMITS } from '@ironcue/domain/limits';
@@ -14,6 +15,7 @@ export interface Stopwatches {
 export function useStopwatches(): Stopwatches {
   const { clock } = useServices();
   const [running, keep] = useLocalValue(STOPWATCHES);
+  const rest = useRestControls();
 
   return {
     isRunning: id => running.some(({ setId }) => setId === id),
@@ -29,6 +31,9 @@ export function useStopwatches(): Stopwatches {
         ({ setId, startedAtMs }) =>
           setId !== id && now - startedAtMs < LIMITS.seconds * 1000
       );
+
+      // Or its alarm would ring in the middle of the set.
+      rest.skip();
 
       return keep([...others, { setId: id, startedAtMs: now }]);
     },
