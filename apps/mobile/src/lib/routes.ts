@@ -6,6 +6,7 @@ export type TabRoutes = {
   Library: undefined;
   History: undefined;
   Progress: undefined;
+  Clients: undefined;
 };
 
 export type Routes = {
@@ -17,11 +18,21 @@ export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Workout: undefined;
   Summary: { sessionId: string };
-  SessionDetail: { sessionId: string };
+  SessionDetail: { sessionId: string; comments?: true };
   SessionEditor: { sessionId: string };
   PastWorkout: { date: string };
   ExerciseDetail: { exerciseId: string };
   TemplateEditor: { templateId?: string } | undefined;
+  Programmes: undefined;
+  ProgrammeEditor: { programmeId?: string } | undefined;
+  Assign:
+    | { clientId?: string; templateId?: string; programmeId?: string }
+    | undefined;
+  Schedule: undefined;
+  Client: { clientId: string };
+  ClientSession: { clientId: string; sessionId: string; comments?: true };
+  LiveMonitor: { clientId: string; sessionId: string };
+  Inbox: undefined;
   Settings: undefined;
 };
 

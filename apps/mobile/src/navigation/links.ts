@@ -20,7 +20,8 @@ export function linksFrom(first: keyof Routes): LinkingOptions<Routes> {
             Today: 'today',
             Library: 'library',
             History: 'history',
-            Progress: 'progress'
+            Progress: 'progress',
+            Clients: 'clients'
           }
         },
         Workout: 'workout',
@@ -30,6 +31,14 @@ export function linksFrom(first: keyof Routes): LinkingOptions<Routes> {
         PastWorkout: 'past-workout/:date',
         ExerciseDetail: 'exercises/:exerciseId',
         TemplateEditor: 'template/:templateId?',
+        Programmes: 'programmes',
+        ProgrammeEditor: 'programme/:programmeId?',
+        Assign: 'assign',
+        Schedule: 'schedule',
+        Client: 'clients/:clientId',
+        ClientSession: 'clients/:clientId/sessions/:sessionId',
+        LiveMonitor: 'clients/:clientId/live/:sessionId',
+        Inbox: 'inbox',
         Settings: 'settings'
       }
     }

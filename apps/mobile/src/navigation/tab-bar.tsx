@@ -6,6 +6,7 @@ import { haptic } from '@/lib/haptics';
 import type { TabRoutes } from '@/lib/routes';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import Calendar from 'lucide-react-native/icons/calendar';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import List from 'lucide-react-native/icons/list';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -17,7 +18,8 @@ const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Today: Dumbbell,
   Library: List,
   History: Calendar,
-  Progress: TrendingUp
+  Progress: TrendingUp,
+  Clients: ClipboardList
 };
 
 export function TabBar({
