@@ -16,7 +16,9 @@ function throughJson(value) {
 test.each([
   [225, 'lb'],
   [233, 'lb'],
-  [1.25, 'kg']
+  [1.25, 'kg'],
+  [61.125, 'kg'],
+  [20.625, 'lb']
 ])('%d %s reads back as typed', (typed, units) => {
   expect(fromKg(throughJson(toKg(typed, units)), units)).toBe(typed);
 });

@@ -18,8 +18,12 @@ export function toKg(value: number, units: Units): number {
 }
 
 /** For showing only: never store the result. */
-export function fromKg(kg: number, units: Units, decimals = 2): number {
-  return roundTo(units === 'kg' ? kg : kg * LB_PER_KG, decimals);
+export function fromKg(kg: number, units: Units, decimals?: number): number {
+  const value = units === 'kg' ? kg : kg * LB_PER_KG;
+  // The smallest plates make eighths, which need a third decimal.
+  const inEighths = Number.isInteger(roundTo(value * 8, 6));
+
+  return roundTo(value, decimals ?? (inEighths ? 3 : 2));
 }
 
 // "1,500" may mean 1500. Someone who means 1.5 can type "1,5".
