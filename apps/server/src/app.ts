@@ -14,9 +14,10 @@ import express, { json, type Express } from 'express';
 import helmet from 'helmet';
 
 const CONTENT_POLICY = {
-  // CanvasKit, which draws the charts, is WebAssembly.
+  // CanvasKit, which draws the charts, is WebAssembly loaded from a blob.
+  'connect-src': ["'self'", 'blob:'],
   'script-src': ["'self'", "'wasm-unsafe-eval'"],
-  // TLS is the proxy's job; upgrading would break a plain-HTTP home network.
+  // TLS is the proxy's job, and upgrading would break plain HTTP on localhost.
   'upgrade-insecure-requests': null
 };
 

@@ -17,9 +17,12 @@ async function fetchPlot(): Promise<PlotState> {
     await import('@shopify/react-native-skia/lib/module/web');
 
   // LoadSkiaWeb remembers a failure for good, so the long download is done
-  // first, where it can be tried again, and reaches it through the HTTP cache.
-  await axios.get(CANVASKIT, { responseType: 'blob' });
-  await LoadSkiaWeb({ locateFile: () => CANVASKIT });
+  // first, where it can be tried again.
+  const { data } = await axios.get<Blob>(CANVASKIT, { responseType: 'blob' });
+  const address = URL.createObjectURL(data);
+
+  await LoadSkiaWeb({ locateFile: () => address });
+  URL.revokeObjectURL(address);
 
   // Skia's modules read CanvasKit as they load, so they come after it.
   return { Plot: (await import('@/components/chart/skia-plot')).SkiaPlot };
