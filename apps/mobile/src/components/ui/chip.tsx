@@ -1,8 +1,11 @@
 import { Icon, type Glyph } from '@/components/ui/icon';
+import type { ChoiceProps } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
+import { classes } from '@/lib/classes.utils';
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 const styleOf = cva(
   'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4',
@@ -45,5 +48,33 @@ export function Chip({
       </Text>
       {icon && <Icon glyph={icon} tone={tone} size={14} />}
     </Touchable>
+  );
+}
+
+/** A lighter choice than Segments, for use beneath them. */
+export function ChipChoice<Value extends string>({
+  label,
+  options,
+  labelOf,
+  value,
+  onChange,
+  className
+}: ChoiceProps<Value>): ReactNode {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={classes('flex-row flex-wrap gap-2', className)}
+    >
+      {options.map(option => (
+        <Chip
+          key={option}
+          role="radio"
+          label={labelOf(option)}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
   );
 }

@@ -5,13 +5,13 @@ import { haptic } from '@/lib/haptics';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-interface Props<Value> {
+export interface ChoiceProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Value[];
   labelOf(option: Value): string;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   className?: string;
 }
 
@@ -22,7 +22,7 @@ export function Segments<Value extends string>({
   value,
   onChange,
   className
-}: Props<Value>): ReactNode {
+}: ChoiceProps<Value>): ReactNode {
   return (
     <View
       role="radiogroup"

@@ -1,6 +1,5 @@
-import { toast } from '@/components/ui/toast';
+import { offerUndo } from '@/components/ui/offer-undo';
 import type { Editor } from '@/features/logging/editor-context';
-import { haptic } from '@/lib/haptics';
 import { existingBlock } from '@ironcue/domain/logging/block-edits';
 import {
   extraRow,
@@ -83,11 +82,6 @@ export async function copyRow(editor: Editor, setId: string): Promise<void> {
         )
       : workout;
   });
-}
-
-export function offerUndo(message: string, undo: () => Promise<unknown>): void {
-  haptic('warning');
-  toast(message, { action: { label: t('common.undo'), run: undo } });
 }
 
 export async function deleteRow(

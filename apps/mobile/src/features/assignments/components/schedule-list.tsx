@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
+import { ChipChoice } from '@/components/ui/chip';
 import { LongList } from '@/components/ui/long-list';
 import { Section } from '@/components/ui/section';
 import { NothingHere } from '@/components/ui/states';
@@ -60,21 +60,14 @@ export function ScheduleList({
       getItemType={row => typeof row}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <View
-          role="radiogroup"
-          aria-label={t('assignments.schedule.show')}
-          className="flex-row gap-2 px-4"
-        >
-          {VIEWS.map(each => (
-            <Chip
-              key={each}
-              role="radio"
-              label={t(`assignments.schedule.views.${each}`)}
-              selected={each === view}
-              onPress={() => setView(each)}
-            />
-          ))}
-        </View>
+        <ChipChoice
+          label={t('assignments.schedule.show')}
+          options={VIEWS}
+          labelOf={each => t(`assignments.schedule.views.${each}`)}
+          value={view}
+          onChange={setView}
+          className="px-4"
+        />
       }
       renderItem={({ item }) =>
         typeof item === 'string' ? (

@@ -1,3 +1,4 @@
+import { offerUndo } from '@/components/ui/offer-undo';
 import { attempt } from '@/components/ui/toast';
 import {
   bodyFormSchema,
@@ -8,7 +9,6 @@ import {
   putBodyStat,
   removeBodyStat
 } from '@/features/body-stats/body-stats.repository';
-import { offerUndo } from '@/features/logging/row-edits';
 import { useCheckedForm, type CheckedForm } from '@/lib/use-checked-form';
 import { useToday } from '@/lib/use-clock';
 import { useStore, useUnits } from '@/providers/account-context';

@@ -1,5 +1,5 @@
 import { AwaitingServer } from '@/components/ui/awaiting-server';
-import { Chip } from '@/components/ui/chip';
+import { ChipChoice } from '@/components/ui/chip';
 import { NothingHere } from '@/components/ui/states';
 import { BodyStatsLog } from '@/features/body-stats/components/body-stats-log';
 import { clientName } from '@/features/clients/client-format.utils';
@@ -22,7 +22,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 const VIEWS = ['strength', 'bests', 'body'] as const;
 
@@ -102,21 +101,14 @@ export function ClientProgress({ client }: Props): ReactNode {
 
   return (
     <>
-      <View
-        role="radiogroup"
-        aria-label={t('progress.panel')}
-        className="flex-row flex-wrap gap-2 px-4 pb-3"
-      >
-        {VIEWS.map(each => (
-          <Chip
-            key={each}
-            role="radio"
-            label={t(`progress.panels.${each}`)}
-            selected={each === view}
-            onPress={() => setView(each)}
-          />
-        ))}
-      </View>
+      <ChipChoice
+        label={t('progress.panel')}
+        options={VIEWS}
+        labelOf={each => t(`progress.panels.${each}`)}
+        value={view}
+        onChange={setView}
+        className="px-4 pb-3"
+      />
       {view === 'body' ? (
         body
       ) : (

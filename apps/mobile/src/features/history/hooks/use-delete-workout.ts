@@ -1,5 +1,5 @@
+import { offerUndo } from '@/components/ui/offer-undo';
 import { removeWorkout } from '@/features/history/history.repository';
-import { offerUndo } from '@/features/logging/row-edits';
 import { useStore } from '@/providers/account-context';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';

@@ -1,3 +1,4 @@
+import { attemptOnce } from '@/components/ui/attempt-once';
 import { askToConfirm } from '@/components/ui/question';
 import { attempt, toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
@@ -11,7 +12,6 @@ import {
 } from '@/features/history/drafts.repository';
 import { saveRevision } from '@/features/history/history.repository';
 import { settleEntries } from '@/features/logging/unsaved-entries.store';
-import { attemptOnce } from '@/features/workout/one-at-a-time.utils';
 import { useClock } from '@/lib/use-clock';
 import { useStore } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';

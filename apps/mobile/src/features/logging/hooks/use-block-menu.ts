@@ -1,10 +1,11 @@
+import { offerUndo } from '@/components/ui/offer-undo';
 import { showActions } from '@/components/ui/menu';
 import { attempt } from '@/components/ui/toast';
 import { openBlockNote } from '@/features/logging/components/block-note-sheet';
 import { useEditor, type Editor } from '@/features/logging/editor-context';
 import { useSwap } from '@/features/logging/hooks/use-swap';
 import { orderActions } from '@/features/logging/order-actions';
-import { addWarmup, offerUndo } from '@/features/logging/row-edits';
+import { addWarmup } from '@/features/logging/row-edits';
 import { chooseRest, formatRest } from '@/features/rest/components/choose-rest';
 import {
   existingBlock,

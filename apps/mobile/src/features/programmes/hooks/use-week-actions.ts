@@ -1,5 +1,5 @@
+import { offerUndo } from '@/components/ui/offer-undo';
 import { chooseOne, showActions } from '@/components/ui/menu';
-import { toast } from '@/components/ui/toast';
 import { askForRepeats } from '@/features/programmes/components/repeat-sheet';
 import type { DraftEdits } from '@/features/programmes/draft-edits.utils';
 import { formatLoads } from '@/features/programmes/programme-format.utils';
@@ -27,10 +27,6 @@ interface WeekActions {
   add(): void;
   repeat(week: Week, index: number): Promise<void>;
   openMenu(week: Week, index: number): Promise<void>;
-}
-
-function offerUndo(message: string, run: () => void): void {
-  toast(message, { action: { label: t('common.undo'), run } });
 }
 
 export function useWeekActions(weeks: Week[], edits: DraftEdits): WeekActions {

@@ -1,10 +1,10 @@
+import { attemptOnce } from '@/components/ui/attempt-once';
 import { settleEntries } from '@/features/logging/unsaved-entries.store';
 import {
   askHowToEnd,
   askToDiscard
 } from '@/features/workout/components/finish-questions';
 import { useEditWorkout } from '@/features/workout/hooks/use-workout';
-import { attemptOnce } from '@/features/workout/one-at-a-time.utils';
 import { workoutQuery } from '@/features/workout/workout.repository';
 import { haptic } from '@/lib/haptics';
 import type { ScreenProps } from '@/lib/routes';

@@ -1,5 +1,5 @@
+import { attemptOnce } from '@/components/ui/attempt-once';
 import { ask } from '@/components/ui/question';
-import { attemptOnce } from '@/features/workout/one-at-a-time.utils';
 import {
   activeWorkoutQuery,
   beginWorkout,
