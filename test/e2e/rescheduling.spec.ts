@@ -158,3 +158,39 @@ test('a saved edit is offered to assigned workouts, and waits on Today if it was
   await expect(dueCard(phone)).toContainText('Legs C');
   await expect(notice).toBeHidden();
 });
+
+test('workouts overdue for more than 30 days are found under Past, by both sides', async ({
+  server,
+  openDevice
+}) => {
+  const [trainer, maya] = await aCoach(server.url, MAYA);
+  const templateId = await saveTemplate(trainer);
+
+  for (const days of [-40, -200]) {
+    await assign(trainer, maya, { templateId, dueDate: inDays(days) });
+  }
+
+  const phone = await openDevice(maya);
+
+  await expect(text(phone, 'Nothing is coming up.')).toBeVisible();
+  await button(phone, 'See all scheduled workouts').click();
+  await radio(phone, 'Past').click();
+  await scheduleRow(phone, 'Legs', -40).click();
+  await expect(button(phone, 'Start now')).toBeVisible();
+
+  const coach = await openDevice(trainer);
+  const held = [];
+
+  await openClient(coach, 'Maya');
+  await radio(coach, 'Past').click();
+  await expect(scheduleRow(coach, 'Legs', -40)).toBeVisible();
+  await coach.route('**/assignments?*', route => void held.push(route));
+  await button(coach, 'Show earlier').click();
+
+  // What was listed stays while the rest is on its way.
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await expect(button(coach, 'Show earlier')).toBeHidden();
+  await expect(scheduleRow(coach, 'Legs', -40)).toBeVisible();
+  await Promise.all(held.map(route => route.continue()));
+  await expect(scheduleRow(coach, 'Legs', -200)).toBeVisible();
+});

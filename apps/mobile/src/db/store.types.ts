@@ -61,6 +61,8 @@ export interface Assignments {
   /** By due date, both ends included. With no `to`, all that lie ahead. */
   between(from: string, to?: string): Promise<Assignment[]>;
   get(id: string): Promise<Assignment | null>;
+  /** Whether there is one, however old. */
+  any(): Promise<boolean>;
 }
 
 export interface Notifications {

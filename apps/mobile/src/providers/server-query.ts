@@ -2,6 +2,7 @@ import { useAccount } from '@/providers/account-context';
 import { ApiError, type Api } from '@/services/api/api';
 import type { RealtimeConnection } from '@/services/realtime/realtime';
 import {
+  keepPreviousData,
   useQuery,
   type QueryClient,
   type UseQueryResult
@@ -18,13 +19,18 @@ export function serverKey(...key: unknown[]): unknown[] {
   return ['server', ...key];
 }
 
-export function useServerQuery<Result>({
-  key,
-  read
-}: ServerQuery<Result>): UseQueryResult<Result> {
+/** `keepPrevious` bridges a change of key. Never use it across clients: no wipe of the cache reaches it. */
+export function useServerQuery<Result>(
+  { key, read }: ServerQuery<Result>,
+  { keepPrevious = false } = {}
+): UseQueryResult<Result> {
   const { api } = useAccount();
 
-  return useQuery({ queryKey: serverKey(...key), queryFn: () => read(api) });
+  return useQuery({
+    queryKey: serverKey(...key),
+    queryFn: () => read(api),
+    placeholderData: keepPrevious ? keepPreviousData : undefined
+  });
 }
 
 /** A refusal would only be repeated. */

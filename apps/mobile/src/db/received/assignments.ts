@@ -50,6 +50,7 @@ export function createAssignments(
           .map(asKnownHere)
       );
     },
+    any: async () => (await shelved.shelves()).length > 0,
     async get(id) {
       const assignment = await shelved.get(id);
 

@@ -15,6 +15,11 @@ export interface DueSpan {
   to?: string;
 }
 
+export interface TodayAgenda extends Agenda {
+  /** Schedule has something, even if none of it is near today. */
+  hasSchedule: boolean;
+}
+
 export const inProgressQuery: StoreQuery<string | null> = {
   key: ['assignment-in-progress'],
   topics: ['active'],
@@ -43,20 +48,24 @@ async function around(
 export function agendaQuery(
   today: string,
   inProgressId: string | null
-): StoreQuery<Agenda> {
+): StoreQuery<TodayAgenda> {
   return {
     key: ['agenda', today, inProgressId],
     topics: ['assignments', 'history'],
     async read(store) {
-      const [assignments, workouts] = await Promise.all([
+      const [assignments, workouts, hasSchedule] = await Promise.all([
         around(store, today),
-        store.history.month(monthOf(today))
+        store.history.month(monthOf(today)),
+        store.assignments.any()
       ]);
       const sessionIds = workouts
         .filter(({ localDate }) => localDate === today)
         .map(({ sessionId }) => sessionId);
 
-      return agendaOf(assignments, { today, inProgressId, sessionIds });
+      return {
+        ...agendaOf(assignments, { today, inProgressId, sessionIds }),
+        hasSchedule
+      };
     }
   };
 }

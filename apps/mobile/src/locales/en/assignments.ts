@@ -34,6 +34,7 @@ export const assignments = {
     weeks: { '-7': 'Last week', '0': 'This week', '7': 'Next week' },
     weekOf: 'Week of {{date}}',
     empty: 'Nothing is scheduled.',
+    nothingAhead: 'Nothing is coming up.',
     noRecent: 'Nothing was due in the last {{days}} days.',
     noPast: 'Nothing was due before today.',
     earlier: 'Show earlier',

@@ -1,21 +1,22 @@
 import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import type { TodayAgenda } from '@/features/assignments/agenda.repository';
 import {
   AssignmentRow,
   type RowActions
 } from '@/features/assignments/components/assignment-row';
-import type { Agenda } from '@ironcue/domain/coaching/agenda';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 interface Props {
-  agenda: Agenda;
+  agenda: TodayAgenda;
   actions: RowActions;
 }
 
 export function AgendaSection({
-  agenda: { rows, moreOverdue },
+  agenda: { rows, moreOverdue, hasSchedule },
   actions
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function AgendaSection({
   }
 
   return (
-    rows.length > 0 && (
+    hasSchedule && (
       <Section
         label={t('assignments.schedule.title')}
         action={{
@@ -38,6 +39,9 @@ export function AgendaSection({
         {rows.map(each => (
           <AssignmentRow key={each.id} assignment={each} actions={actions} />
         ))}
+        {rows.length === 0 && (
+          <Text tone="quiet">{t('assignments.schedule.nothingAhead')}</Text>
+        )}
         {moreOverdue > 0 && (
           <Button
             compact

@@ -26,8 +26,11 @@ export interface ScheduleRange {
 }
 
 export function useScheduleRange(today: string): ScheduleRange {
-  const [view, setView] = useState<ScheduleView>('current');
-  const [whole, setWhole] = useState(false);
+  const [{ view, whole }, show] = useState<{
+    view: ScheduleView;
+    whole?: boolean;
+  }>({ view: 'current' });
+  const setView = (next: ScheduleView): void => show({ view: next });
   const to = shiftDate(today, -1);
 
   if (view === 'current') {
@@ -40,7 +43,7 @@ export function useScheduleRange(today: string): ScheduleRange {
         view,
         setView,
         span: { from: shiftDate(today, -RECENT_DAYS), to },
-        showEarlier: () => setWhole(true)
+        showEarlier: () => show({ view, whole: true })
       };
 }
 
@@ -54,5 +57,7 @@ export function useClientSchedule(
   clientId: string,
   { span }: ScheduleRange
 ): UseQueryResult<Assignment[]> {
-  return useServerQuery(clientScheduleQuery(clientId, span));
+  return useServerQuery(clientScheduleQuery(clientId, span), {
+    keepPrevious: !span.from
+  });
 }
