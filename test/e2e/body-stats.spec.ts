@@ -62,7 +62,7 @@ test('impossible and missing values get a message in the user’s units, and goo
     ]);
 });
 
-test('an entry is edited without rounding the rest, and comes back after a delete', async ({
+test('an entry keeps its date west of UTC, is edited without rounding the rest, and comes back after a delete', async ({
   account,
   openDevice
 }) => {
@@ -70,7 +70,7 @@ test('an entry is edited without rounding the rest, and comes back after a delet
 
   await pushAll(account, [changeOf('body-stats', entry)]);
 
-  const page = await openDevice(account);
+  const page = await openDevice(account, { timezoneId: 'Pacific/Honolulu' });
 
   await openBody(page);
   await button(page, '2 Mar 2026 83.01 kg').click();
