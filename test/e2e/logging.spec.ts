@@ -281,6 +281,8 @@ test('an exercise, even one with no block, is noted, moved, linked, removed and 
   await tick(page, 'Deadlift set 1');
 
   await choose(page, 'Deadlift', 'Remove exercise');
+  await expect(text(page, 'The set you logged goes with it.')).toBeVisible();
+  await button(page, 'Remove').click();
   await expect(cardNames(page)).toHaveText(['Squat']);
   await button(page, 'Undo').click();
   await expect(text(page, 'Hook grip')).toBeVisible();

@@ -78,6 +78,10 @@ export const logging = {
     swap: 'Swap exercise',
     about: 'About this exercise',
     remove: 'Remove exercise',
+    removeTitle: 'Remove {{exercise}}?',
+    removeSets_one: 'The set you logged goes with it.',
+    removeSets_other: 'The {{count, number}} sets you logged go with it.',
+    removeConfirm: 'Remove',
     removed: '{{exercise}} removed'
   },
   swap: {

@@ -1,5 +1,6 @@
 import { offerUndo } from '@/components/ui/offer-undo';
 import { showActions } from '@/components/ui/menu';
+import { askToConfirm } from '@/components/ui/question';
 import { attempt } from '@/components/ui/toast';
 import { openBlockNote } from '@/features/logging/components/block-note-sheet';
 import { useEditor, type Editor } from '@/features/logging/editor-context';
@@ -41,6 +42,21 @@ async function remove(
   blockId: string,
   exercise: string
 ): Promise<void> {
+  const { sets } = existingBlock(await editor.change(), blockId);
+  const count = sets.filter(set => set.completed).length;
+  const agreed =
+    count === 0 ||
+    (await askToConfirm({
+      title: t('logging.exercise.removeTitle', { exercise }),
+      message: t('logging.exercise.removeSets', { count }),
+      confirm: t('logging.exercise.removeConfirm'),
+      danger: true
+    }));
+
+  if (!agreed) {
+    return;
+  }
+
   let before: Workout;
 
   await editor.change(workout => {
