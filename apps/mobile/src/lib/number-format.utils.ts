@@ -51,7 +51,7 @@ export function formatClock(totalSeconds: number): string {
 }
 
 /** "45 s", "52 min" or "1 h 51 min". */
-export function formatDuration(seconds: number): string {
+export function formatTimeSpan(seconds: number): string {
   if (seconds < 60) {
     return t('format.seconds', { seconds: Math.floor(seconds) });
   }

@@ -5,7 +5,7 @@ import {
   formatTimeOfDay
 } from '@/lib/date-format.utils';
 import {
-  formatDuration,
+  formatTimeSpan,
   formatWeight,
   joinDetails
 } from '@/lib/number-format.utils';
@@ -98,7 +98,7 @@ export function wordNotice(
     return {
       title: t('inbox.finished', names),
       body: joinDetails(
-        formatDuration(event.durationSeconds),
+        formatTimeSpan(event.durationSeconds),
         t('counts.sets', { count: event.sets }),
         event.volumeKg > 0 && formatWeight(event.volumeKg, reader.units, 0)
       ),

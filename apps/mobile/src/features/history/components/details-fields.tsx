@@ -5,7 +5,7 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { TimeField } from '@/features/history/components/time-field';
 import { problemText } from '@/lib/failure.utils';
-import { formatDuration } from '@/lib/number-format.utils';
+import { formatTimeSpan } from '@/lib/number-format.utils';
 import { useToday } from '@/lib/use-clock';
 import {
   revisedSpan,
@@ -87,7 +87,7 @@ export function DetailsFields({
           {'problem' in span
             ? t('history.editor.noDuration')
             : t('history.editor.duration', {
-                duration: formatDuration(
+                duration: formatTimeSpan(
                   differenceInSeconds(span.end, span.start)
                 )
               })}

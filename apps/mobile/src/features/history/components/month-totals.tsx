@@ -1,6 +1,6 @@
 import { Figures } from '@/components/ui/figures';
 import {
-  formatDuration,
+  formatTimeSpan,
   formatNumber,
   formatWeight
 } from '@/lib/number-format.utils';
@@ -27,7 +27,7 @@ export function MonthTotals({
             label: t('history.totals.workouts'),
             value: formatNumber(workouts)
           },
-          { label: t('history.totals.time'), value: formatDuration(seconds) },
+          { label: t('history.totals.time'), value: formatTimeSpan(seconds) },
           {
             label: t('history.totals.volume'),
             value: formatWeight(volumeKg, units, 0)

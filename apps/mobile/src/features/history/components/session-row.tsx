@@ -1,7 +1,7 @@
 import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import {
-  formatDuration,
+  formatTimeSpan,
   formatWeight,
   joinDetails
 } from '@/lib/number-format.utils';
@@ -30,7 +30,7 @@ export function SessionRow({ summary, when, onPress }: Props): ReactNode {
       title={workoutName(summary)}
       detail={joinDetails(
         when,
-        formatDuration(durationSeconds),
+        formatTimeSpan(durationSeconds),
         sets > 0 && t('counts.sets', { count: sets }),
         volumeKg > 0 && formatWeight(volumeKg, units, 0)
       )}

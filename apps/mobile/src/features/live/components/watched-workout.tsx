@@ -13,7 +13,7 @@ import { SentCues } from '@/features/live/components/sent-cues';
 import type { Monitor } from '@/features/live/live.types';
 import type { RoomState } from '@/features/live/room.service';
 import {
-  formatDuration,
+  formatTimeSpan,
   formatWeight,
   joinDetails
 } from '@/lib/number-format.utils';
@@ -40,7 +40,7 @@ function Totals({ workout, exerciseOf, units }: Monitor): ReactNode {
       </Text>
       <Text tone="quiet">
         {joinDetails(
-          formatDuration(durationSeconds),
+          formatTimeSpan(durationSeconds),
           t('counts.sets', { count: sets }),
           volumeKg > 0 && formatWeight(volumeKg, units, 0)
         )}

@@ -2,7 +2,7 @@ import { Figures } from '@/components/ui/figures';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { NewBests } from '@/features/summary/components/new-bests';
 import {
-  formatDuration,
+  formatTimeSpan,
   formatNumber,
   formatWeight
 } from '@/lib/number-format.utils';
@@ -29,7 +29,7 @@ export function WorkoutTotals({
       figures={[
         {
           label: t('summary.duration'),
-          value: formatDuration(durationSeconds)
+          value: formatTimeSpan(durationSeconds)
         },
         { label: t('summary.sets'), value: formatNumber(sets) },
         {
