@@ -12,7 +12,7 @@ export interface Follower {
 /** Runs `refresh`, one at a time, after each signal and every so often in case one was lost. */
 export function startFollower(
   { signals, logger }: Hub,
-  everyMs: number,
+  { everyMs, withBeats }: { everyMs: number; withBeats: boolean },
   refresh: (beats: Beat[]) => Promise<void>
 ): Follower {
   const timer = setInterval(wake, everyMs);
@@ -25,6 +25,7 @@ export function startFollower(
   async function run(): Promise<void> {
     while (due && !stopped) {
       due = false;
+      timer.refresh();
       await refresh(beats.splice(0)).catch((err: unknown) =>
         logger.warn({ err }, 'live view not refreshed')
       );
@@ -34,6 +35,10 @@ export function startFollower(
   }
 
   function wake(beat?: Beat): void {
+    if (beat && !withBeats) {
+      return;
+    }
+
     if (beat) {
       beats.push(beat);
     }

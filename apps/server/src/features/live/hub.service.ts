@@ -7,18 +7,23 @@ import { setTimeout as wait } from 'node:timers/promises';
 const GLANCES_GATHER_MS = 2;
 const SIGNALS_GATHER_MS = 20;
 
-/** Makes one call of `run` for all the items that come within `ms` of the first. */
+/**
+ * Makes one call of `run` for all the items that come within `ms` of the first.
+ * Calls take turns, so under load they grow larger and leave the pool to writes.
+ */
 function gathering<Item, Result>(
   ms: number,
   run: (items: Item[]) => Result | Promise<Result>
 ): (item: Item) => Promise<{ result: Result; index: number }> {
   let batch: { items: Item[]; done: Promise<Result> } | undefined;
+  let running: Result | Promise<Result> | undefined;
 
   async function runSoon(items: Item[]): Promise<Result> {
-    await wait(ms);
+    await Promise.allSettled([wait(ms), running]);
     batch = undefined;
+    running = run(items);
 
-    return run(items);
+    return running;
   }
 
   return async item => {

@@ -87,7 +87,11 @@ export async function takeSeat(
 
   const takenAt = clock.now();
   const tell = createTeller(socket, visit, room, takenAt);
-  const follower = startFollower(hub, RECHECK_MS, refresh);
+  const follower = startFollower(
+    hub,
+    { everyMs: RECHECK_MS, withBeats: watching },
+    refresh
+  );
   const seat = { visit, leave };
   let seen: Glance = room;
 

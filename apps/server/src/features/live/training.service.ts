@@ -15,7 +15,7 @@ import { visitBy, workoutOf } from '@server/features/live/visits.utils';
 import type { DeviceSocket } from '@server/features/realtime/realtime.types';
 import { isDeepStrictEqual } from 'node:util';
 
-const RECHECK_MS = 30_000;
+const PACE = { everyMs: 30_000, withBeats: false };
 
 export interface TrainingList extends Pick<Follower, 'stop'> {
   items(): Training[];
@@ -77,7 +77,7 @@ export async function followTraining(
   await requireTrainer(hub, caller.userId);
 
   const userIds = await read();
-  const follower = startFollower(hub, RECHECK_MS, async () => {
+  const follower = startFollower(hub, PACE, async () => {
     const before = items();
 
     follower.listenTo(await read());
