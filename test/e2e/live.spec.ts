@@ -196,3 +196,44 @@ test('heart rate shows while readings come, and not after', async ({
   await monitor.clock.setSystemTime(Date.now() + 11_000);
   await expect(card).toContainText('–no signal');
 });
+
+test('a tap that a new banner moves on to a done set leaves it done', async ({
+  server,
+  openDevice
+}) => {
+  const { phone, monitor } = await openBothSides(server, openDevice, {
+    sets: [{ completed: true }, {}]
+  });
+  const done = checkbox(phone, 'Squat set 1 done');
+
+  await done.evaluate(tick =>
+    new MutationObserver((_, observer) => {
+      if (document.querySelector('[aria-label="Got it"]')) {
+        observer.disconnect();
+        setTimeout(() => tick.click(), 100);
+      }
+    }).observe(document.body, { childList: true, subtree: true })
+  );
+  await say(monitor, 'Chest up');
+  await expect(button(phone, 'Got it')).toBeEnabled();
+  await expect(done).toBeChecked();
+
+  await done.click();
+  await expect(done).not.toBeChecked();
+});
+
+test('unlinking clears a finished workout from the Live Monitor', async ({
+  server,
+  openDevice
+}) => {
+  const { phone, monitor, client } = await openBothSides(server, openDevice, {
+    sets: [{ completed: true }]
+  });
+
+  await finishWorkout(phone);
+  await expect(heading(monitor, 'Workout finished')).toBeVisible();
+  await expect(text(monitor, '100 kg × 5')).toBeVisible();
+  await client.delete('/users/me/trainer');
+  await expect(text(monitor, '100 kg × 5')).toBeHidden();
+  await expect(text(monitor, /^This workout isn’t live/)).toBeVisible();
+});

@@ -1,9 +1,7 @@
+import { noteRowShift, SETTLE_MS } from '@/features/logging/row-shift.store';
 import { haptic } from '@/lib/haptics';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-
-/** Longer than it takes to stop a finger that is already on its way. */
-const SETTLE_MS = 900;
 
 // The banner is drawn anew on each screen, and a cue arrives only once.
 const announced = new Set<string>();
@@ -14,15 +12,16 @@ export function useArrival(cueId: string, words: string): boolean {
   const announce = useEffectEvent(() => {
     if (!announced.has(cueId)) {
       announced.add(cueId);
+      noteRowShift();
       haptic('tick');
       AccessibilityInfo.announceForAccessibility(words);
     }
   });
 
   useEffect(() => {
-    const timer = setTimeout(() => setSettledId(cueId), SETTLE_MS);
-
     announce();
+
+    const timer = setTimeout(() => setSettledId(cueId), SETTLE_MS);
 
     return () => clearTimeout(timer);
   }, [cueId]);

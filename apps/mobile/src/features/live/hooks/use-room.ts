@@ -1,3 +1,4 @@
+import { useClients } from '@/features/clients/hooks/use-clients';
 import { visitRoom, type RoomState } from '@/features/live/room.service';
 import { useAccount } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
@@ -13,6 +14,10 @@ export function useRoom(
   const { clock } = useServices();
   const [state, setState] = useState<RoomState>({ phase: 'joining' });
   const [tries, setTries] = useState(0);
+  const unlinked = useClients().data?.every(({ id }) => id !== userId);
+  // A room that has ended hears no more from the server, not even of an unlinking.
+  const shown: RoomState =
+    unlinked && state.phase === 'ended' ? { phase: 'shut' } : state;
 
   useEffect(() => {
     const key = { userId, sessionId };
@@ -29,5 +34,5 @@ export function useRoom(
     };
   }, [connection, clock, userId, sessionId, tries]);
 
-  return { ...state, retry: () => setTries(tries + 1) };
+  return { ...shown, retry: () => setTries(tries + 1) };
 }

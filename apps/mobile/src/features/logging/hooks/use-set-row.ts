@@ -6,6 +6,7 @@ import {
   createRowControl,
   type RowFacts
 } from '@/features/logging/row-control';
+import { rowsJustShifted } from '@/features/logging/row-shift.store';
 import { watchRow } from '@/features/logging/unsaved-entries.store';
 import { formatClock } from '@/lib/number-format.utils';
 import { measuresOf, type Measure } from '@ironcue/domain/logging/measures';
@@ -50,7 +51,10 @@ export function useSetRow(
 
   async function toggle(): Promise<void> {
     if (set.completed) {
-      await editor.change(workout => untickSet(workout, set.id));
+      // Just after a shift, the tap was meant for the row that lay here.
+      if (!rowsJustShifted()) {
+        await editor.change(workout => untickSet(workout, set.id));
+      }
 
       return;
     }
