@@ -1,5 +1,6 @@
 import type { Database } from '@server/db/client';
 import type { Clock } from '@ironcue/domain/clock';
+import type { TotalsCache } from '@server/features/totals/totals-cache.utils';
 import type { Mailer } from '@server/services/mailer';
 import type { PushGateway } from '@server/services/push-gateway';
 import type { Settings } from '@server/settings';
@@ -27,4 +28,5 @@ export interface Context extends Services {
   db: Database;
   events: EventEmitter<ServerEvents>;
   settings: Settings;
+  totalsCache: TotalsCache;
 }

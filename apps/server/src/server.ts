@@ -4,6 +4,7 @@ import { openDatabase } from '@server/db/client';
 import { migrateDatabase } from '@server/db/migrate';
 import { createAuthenticator } from '@server/features/auth/sign-in.service';
 import { attachRealtime } from '@server/features/realtime/realtime.service';
+import { createTotalsCache } from '@server/features/totals/totals-cache.utils';
 import { closeHttp } from '@server/lib/shutdown';
 import type { Settings } from '@server/settings';
 import { EventEmitter, once } from 'node:events';
@@ -32,7 +33,8 @@ export async function openServer(
     ...services,
     db,
     settings,
-    events: new EventEmitter()
+    events: new EventEmitter(),
+    totalsCache: createTotalsCache()
   };
 
   await migrateDatabase(db, MIGRATIONS);

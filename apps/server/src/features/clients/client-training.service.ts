@@ -3,10 +3,7 @@ import {
   type ReviewedWorkout
 } from '@ironcue/domain/coaching/client-training';
 import type { Workout } from '@ironcue/domain/training/workout';
-import {
-  countedPerformances,
-  type Performance
-} from '@ironcue/domain/training/performance';
+import type { Performance } from '@ironcue/domain/training/performance';
 import type { Context } from '@server/context';
 import type { LinkedClient } from '@server/features/access/access.types';
 import { loadExercises } from '@server/features/exercises/exercises.service';
@@ -16,10 +13,8 @@ import {
   type Filters
 } from '@server/features/records/records.service';
 import { bestsSeenByTrainer } from '@server/features/reviews/reports.service';
-import {
-  loadFinishedWorkouts,
-  withSets
-} from '@server/features/workouts/workouts.service';
+import { loadTotals } from '@server/features/totals/totals.service';
+import { withSets } from '@server/features/workouts/workouts.service';
 import type { Page, PageQuery } from '@server/lib/cursor';
 
 /** Each can hold a thousand sets. */
@@ -75,11 +70,9 @@ export async function listPerformances(
   client: LinkedClient,
   exerciseId: string
 ): Promise<Performance[]> {
-  const { workouts, trackingOf } = await loadFinishedWorkouts(
-    context,
-    client,
-    exerciseId
-  );
+  const { workouts } = await loadTotals(context, client);
 
-  return workouts.flatMap(workout => countedPerformances(workout, trackingOf));
+  return workouts.flatMap(({ performances }) =>
+    performances.filter(performance => performance.exerciseId === exerciseId)
+  );
 }

@@ -111,7 +111,7 @@ export function findAttempts(
 export async function findCompletedSets(
   db: Executor,
   userId: string,
-  { sessionIds, exerciseId }: { sessionIds?: string[]; exerciseId?: string }
+  { sessionIds }: { sessionIds?: string[] }
 ): Promise<Map<string, SetEntry[]>> {
   const rows = await db
     .select({ id: sets.id, data: dataOf<SetData>(sets) })
@@ -120,8 +120,7 @@ export async function findCompletedSets(
       and(
         eq(sets.userId, userId),
         eq(sets.completed, true),
-        sessionIds && inArray(sets.sessionId, sessionIds),
-        exerciseId ? eq(sets.exerciseId, exerciseId) : undefined
+        sessionIds && sql`${sets.sessionId} = any(${sql.param(sessionIds)})`
       )
     );
 

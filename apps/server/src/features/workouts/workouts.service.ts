@@ -26,26 +26,19 @@ export async function withSets(
   }));
 }
 
-/**
- * The finished workouts in scope with their completed sets, oldest first. With
- * `exerciseId`, only that exercise's sets and the workouts that have any.
- */
+/** The finished workouts in scope, or only those among `sessionIds`, with their completed sets. Oldest first. */
 export async function loadFinishedWorkouts(
   context: Context,
   scope: Scope,
-  exerciseId?: string
+  sessionIds?: string[]
 ): Promise<{ workouts: Workout[]; trackingOf: TrackingOf }> {
   const { db } = context;
   const { userId } = scope;
-  const [{ trackingOf }, sets] = await Promise.all([
+  const [{ trackingOf }, sets, sessions] = await Promise.all([
     loadExercises(db, { userId }),
-    findCompletedSets(db, userId, { exerciseId })
+    findCompletedSets(db, userId, { sessionIds }),
+    findFinishedSessions(db, scope, sessionIds)
   ]);
-  const sessions = await findFinishedSessions(
-    db,
-    scope,
-    exerciseId ? [...sets.keys()] : undefined
-  );
   const workouts = sessions
     .map(session => ({ session, sets: sets.get(session.id) ?? [] }))
     .filter(isInHistory);
