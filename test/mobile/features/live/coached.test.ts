@@ -2,12 +2,15 @@ import { followTrainer } from '@/features/live/coached.service';
 import {
   acceptProposal,
   answerCues,
+  dropOthersCues,
   keepCues,
   readTray,
   waitingQuery
 } from '@/features/live/cues.repository';
+import { createReporter } from '@/features/live/reports.service';
+import { beginRest } from '@/features/rest/rest.repository';
 import { createSocketRealtime } from '@/services/realtime/socket-realtime';
-import { finished } from '@ironcue/domain/lifecycle/finish';
+import { finished, withSession } from '@ironcue/domain/lifecycle/finish';
 import { tickSet } from '@ironcue/domain/logging/set-edits';
 import { openRoom, soon } from '@test/server/live/support';
 import { startDevice } from '@test/support/device';
@@ -32,12 +35,13 @@ async function syncedDevice(url, client, options = {}) {
   return device;
 }
 
-function follow(url, { token, user }, device) {
+function follow(url, { token, user }, device, trainerId = 'dana') {
   const connection = createSocketRealtime(url).connect(token);
   const stop = followTrainer({
     ...device,
     connection,
     userId: user.id,
+    trainerId,
     onSharing: vi.fn()
   });
 
@@ -122,6 +126,7 @@ it('sends an answer that was given offline, after the app is started again', asy
   const before = await startDevice(server.url, client, { online: false });
 
   await before.syncOnce();
+  await dropOthersCues(before.store, 'dana');
   await keepCues(before.store, [event]);
   await answerCues(before.store, [event], false, new Date());
   await before.close();
@@ -162,4 +167,64 @@ it('delivers a message even if the workout was finished with no signal', async (
     messages: [{ payload: { text: 'Good work' } }],
     open: null
   });
+});
+
+it('shows nothing of a former trainer’s as the next one’s', async ({
+  server
+}) => {
+  const { client, watcher, key } = await openRoom(server.url);
+  const phone = await syncedDevice(server.url, client);
+  const waiting = () => waitingQuery.read(phone.store);
+
+  await watcher.send(key, 'addExercise', DEADLIFTS);
+  await watcher.send(key, 'message', { text: 'Go heavier' });
+
+  const disconnect = follow(server.url, client, phone);
+
+  await soon(waiting).toMatchObject({ messages: [{ type: 'message' }] });
+  await client.delete('/users/me/trainer');
+  disconnect();
+
+  follow(server.url, client, phone, 'another');
+  await soon(waiting).toEqual({ messages: [], open: null });
+});
+
+it('reports no rest while sharing is stopped, though the server has yet to hear of that', async ({
+  server
+}) => {
+  const { client, key, workout } = await openRoom(server.url);
+  const phone = await syncedDevice(server.url, client);
+  const request = vi.fn(async () => ({}));
+  const report = createReporter({ ...phone, connection: { request } });
+  const share = liveEnabled =>
+    phone.store.workouts.update(key.sessionId, held =>
+      withSession(held, { liveEnabled })
+    );
+
+  await share(false);
+  await tick(phone, key, workout.sets[0].id);
+  await beginRest(phone.store, workout.sets[0].id, 600, phone.clock.now());
+  await report();
+  expect(request).not.toHaveBeenCalled();
+
+  await share(true);
+  await report();
+  expect(request.mock.calls).toMatchObject([
+    ['rest', { sessionId: key.sessionId }]
+  ]);
+});
+
+it('sends an acceptance that is stored while a decline is on its way', async ({
+  server
+}) => {
+  const { client, watcher, key } = await openRoom(server.url);
+  const { event } = await watcher.send(key, 'addExercise', DEADLIFTS);
+  const phone = await syncedDevice(server.url, client);
+  const request = () => acceptProposal(phone.store, event, 'kg', new Date());
+
+  await answerCues(phone.store, [event], false, new Date());
+  await createReporter({ ...phone, connection: { request } })();
+  expect((await readTray(phone.store)).unsent).toMatchObject([
+    { accepted: true }
+  ]);
 });

@@ -1,5 +1,6 @@
 import {
   closeCues,
+  dropOthersCues,
   expectCues,
   keepCues,
   onWaitingChange,
@@ -21,6 +22,7 @@ import { Mutex } from 'async-mutex';
 
 interface Options extends Device {
   userId: string;
+  trainerId: string | null;
   sync: SyncEngine;
   onSharing(sharing: Sharing): void;
 }
@@ -38,6 +40,7 @@ function sharingOf(state: RoomState | undefined): Sharing {
 /** The client's side of live coaching, on any screen. It only follows the store, so logging never waits for it. */
 export function followTrainer({
   userId,
+  trainerId,
   sync,
   onSharing,
   ...device
@@ -51,12 +54,16 @@ export function followTrainer({
   });
   let stopped = false;
 
-  function check(): void {
-    turns.runExclusive(bringInStep).catch((error: unknown) => {
+  function inTurn(work: () => Promise<void>): void {
+    turns.runExclusive(work).catch((error: unknown) => {
       if (!stopped) {
         console.error('Live coaching fell behind.', error);
       }
     });
+  }
+
+  function check(): void {
+    inTurn(bringInStep);
   }
 
   /** A workout that has ended is visited once more, for what was sent while there was no signal. */
@@ -104,6 +111,7 @@ export function followTrainer({
     sync.subscribe(() => visits.forEach(visit => visit.knock()))
   ];
 
+  inTurn(() => dropOthersCues(store, trainerId));
   check();
 
   return () => {

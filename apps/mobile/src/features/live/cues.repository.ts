@@ -23,6 +23,7 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 const traySchema = z.object({
+  trainerId: z.string().nullish(),
   /** The sessions for which the server may hold cues that are not here yet. */
   sessionIds: z.array(z.string()),
   cues: z.array(z.custom<Cue>(cue => liveEventSchema.safeParse(cue).success)),
@@ -100,6 +101,16 @@ function changeTray(
   });
 }
 
+/** A former trainer's words must not pass for this one's. */
+export function dropOthersCues(
+  store: LocalStore,
+  trainerId: string | null
+): Promise<void> {
+  return changeTray(store, tray =>
+    tray.trainerId === trainerId ? tray : { ...TRAY.initial, trainerId }
+  );
+}
+
 export function expectCues(
   store: LocalStore,
   sessionId: string
@@ -151,8 +162,10 @@ export function answerCues(
 export function forgetAnswer(store: LocalStore, sent: Answer): Promise<void> {
   return changeTray(store, ({ unsent }) => ({
     unsent: unsent.filter(
-      ({ eventId, sessionId }) =>
-        eventId !== sent.eventId || sessionId !== sent.sessionId
+      ({ eventId, sessionId, accepted }) =>
+        eventId !== sent.eventId ||
+        sessionId !== sent.sessionId ||
+        accepted !== sent.accepted
     )
   }));
 }

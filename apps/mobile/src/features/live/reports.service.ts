@@ -43,7 +43,7 @@ export function createReporter({
     const nowMs = clock.now().getTime();
 
     if (
-      workout &&
+      workout?.session.liveEnabled &&
       endMs !== reportedEndMs &&
       Math.max(endMs, reportedEndMs) > nowMs
     ) {

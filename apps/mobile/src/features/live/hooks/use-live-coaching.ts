@@ -16,7 +16,7 @@ export function useCoachedLive(): boolean {
 export function useLiveCoaching(): void {
   const { connection, store, sync } = useAccount();
   const { clock, network } = useServices();
-  const { id: userId, role } = useUser();
+  const { id: userId, role, trainerId } = useUser();
   const coached = useCoachedLive();
 
   useEffect(
@@ -28,6 +28,7 @@ export function useLiveCoaching(): void {
     if (coached) {
       return followTrainer({
         userId,
+        trainerId,
         store,
         sync,
         connection,
@@ -39,5 +40,5 @@ export function useLiveCoaching(): void {
     return role === 'trainer'
       ? followClients(connection, training => liveStore.setState({ training }))
       : undefined;
-  }, [coached, role, userId, store, sync, connection, clock]);
+  }, [coached, role, userId, trainerId, store, sync, connection, clock]);
 }
