@@ -31,6 +31,7 @@ export const LIMITS = {
   requestBytes: 1024 * 1024,
   socketMessageBytes: 16 * 1024,
   socketMessages: { count: 200, seconds: 10 },
+  userSockets: 20,
   sessionCues: 500,
   pushChanges: 500,
   pageSize: 1000,

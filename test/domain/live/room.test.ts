@@ -82,6 +82,15 @@ it('counts each reading once, and keeps ten minutes of trace', () => {
   expect(heartRate.trace.map(({ bpm }) => bpm)).toEqual([100, 130]);
 });
 
+it('draws a flood of readings as one point a second', () => {
+  const { heartRate } = Array.from({ length: 60 }, (_, at) => [
+    at / 20,
+    100 + at
+  ]).reduce(withBeat, joined);
+
+  expect(heartRate.trace.map(({ bpm }) => bpm)).toEqual([119, 139, 159]);
+});
+
 it('takes neither an old reading nor a delayed one as current', () => {
   const { heartRate } = withBeat(joined, [1, 120]);
 

@@ -9,12 +9,16 @@ export interface Reading {
 }
 
 export interface HeartRate {
-  /** The last ten minutes, oldest first. */
+  /** The last ten minutes, oldest first. One a second, however many are sent. */
   trace: Reading[];
   latest: Reading;
   count: number;
   total: number;
   max: number;
+}
+
+function secondOf({ atMs }: Reading): number {
+  return Math.floor(atMs / 1000);
 }
 
 export function withReading(
@@ -33,7 +37,11 @@ export function withReading(
 
   return {
     trace: [
-      ...trace.filter(({ atMs }) => reading.atMs - atMs <= TRACE_MS),
+      ...trace.filter(
+        held =>
+          reading.atMs - held.atMs <= TRACE_MS &&
+          secondOf(held) < secondOf(reading)
+      ),
       reading
     ],
     latest: reading,

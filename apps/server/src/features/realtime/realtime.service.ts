@@ -80,6 +80,14 @@ export async function attachRealtime(
   io.use(async (socket, next) => {
     try {
       socket.data = await authenticate(tokenOf(socket));
+
+      const open = io.sockets.adapter.rooms.get(userRoom(socket.data.userId));
+
+      // Each socket reads for itself, so many would multiply the cost of one write.
+      if (open && open.size >= LIMITS.userSockets) {
+        throw new Refusal('rate_limited');
+      }
+
       next();
     } catch (err) {
       const refusal = err instanceof Refusal ? err : new Refusal('unavailable');
