@@ -1,4 +1,5 @@
 import { nextSet } from '@ironcue/domain/logging/next-set';
+import { rowNumbers } from '@ironcue/domain/logging/outline';
 import { blockOfSet } from '@ironcue/domain/logging/set-edits';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import {
@@ -8,7 +9,7 @@ import {
   type Workout
 } from '@ironcue/domain/training/workout';
 
-/** "Set 2 of 3". Warm-ups and working sets are counted apart. */
+/** "Set 2 of 3", numbered as on the lifter's own screen. */
 export interface Place {
   block: BlockWithSets;
   set: SetEntry;
@@ -25,7 +26,7 @@ export function placeIn(block: BlockWithSets, set: SetEntry): Place {
     block,
     set,
     warmup,
-    number: peers.indexOf(set) + 1,
+    number: rowNumbers(block.sets)[block.sets.indexOf(set)]!,
     of: peers.length
   };
 }
