@@ -18,14 +18,18 @@ export function sharedSessions(link: Record<keyof Link, unknown>): SQL {
       or (${sessions.state} = 'active' and ${sessions.liveEnabled} and ${link.allowLive})))`;
 }
 
-/** The domain's `visibleSets` said in SQL, for the sessions that pass `only`. */
+/**
+ * The domain's `visibleSets` said in SQL, for the sessions that pass `only`.
+ * `is true` keeps it a look-up by key. As a join, it would read every session
+ * for each set of a user whom the statistics have not met.
+ */
 function shownSets(only?: SQL): SQL {
   return sql`exists (select from ${sessions} where ${and(
     eq(sessions.userId, sets.userId),
     eq(sessions.id, sets.sessionId),
     sql`(${sets.completed} or ${sessions.state} = 'active')`,
     only
-  )})`;
+  )}) is true`;
 }
 
 const never = (): SQL => sql`false`;

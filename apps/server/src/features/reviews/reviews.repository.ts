@@ -6,7 +6,7 @@ import { sets } from '@server/db/schema/sets';
 import { unreviewedWorkouts } from '@server/db/schema/unreviewed-workouts';
 import type { Scope } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 
 export async function findUsersToReview(db: Executor): Promise<string[]> {
   const rows = await db
@@ -39,6 +39,16 @@ export async function findEarlierLifts(
   workout: Workout
 ): Promise<SetEntry[]> {
   const exerciseIds = [...new Set(workout.sets.map(set => set.exerciseId))];
+  const earlier = db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(
+      and(
+        inScope('sessions', scope),
+        eq(sessions.state, 'finished'),
+        lt(sessions.startedAt, new Date(workout.session.startedAt))
+      )
+    );
   const lifts = await db
     .selectDistinct({
       exerciseId: sets.exerciseId,
@@ -48,14 +58,13 @@ export async function findEarlierLifts(
       completed: sets.completed
     })
     .from(sets)
-    .innerJoin(sessions, eq(sessions.id, sets.sessionId))
     .where(
       and(
         eq(sets.userId, scope.userId),
         inArray(sets.exerciseId, exerciseIds),
-        inScope('sessions', scope),
-        eq(sessions.state, 'finished'),
-        lt(sessions.startedAt, new Date(workout.session.startedAt))
+        // `is true` makes this one hashed look-up. For a user whom the statistics
+        // have not met, a join would read every session for each set.
+        sql`(${inArray(sets.sessionId, earlier)}) is true`
       )
     );
 
