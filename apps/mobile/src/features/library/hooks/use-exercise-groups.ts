@@ -7,6 +7,10 @@ import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { useStandings } from '@/features/library/hooks/use-standings';
 import { archiveQuery } from '@/features/library/library.repository';
 import { useStoreQuery } from '@/providers/store-query';
+import { entryOf } from '@ironcue/domain/catalogue/search-entry';
+import { useEffect } from 'react';
+
+const AFTER_ENTRANCE_MS = 200;
 
 /** `among` offers just those ids, archived or not. Undefined until history is read. */
 export function useExerciseGroups(
@@ -19,6 +23,13 @@ export function useExerciseGroups(
     ({ id }) => get(id)?.archived
   );
   const standings = useStandings();
+
+  // Folds every name ahead of time, or the first letter typed would wait for it.
+  useEffect(() => {
+    const timer = setTimeout(() => all.forEach(entryOf), AFTER_ENTRANCE_MS);
+
+    return () => clearTimeout(timer);
+  }, [all]);
 
   if (!standings || !archived) {
     return undefined;
