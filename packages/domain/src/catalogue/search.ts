@@ -28,6 +28,7 @@ export function searchExercises(
 ): Exercise[] {
   // No name is longer, and a pasted page must not freeze the screen.
   const text = query.trim().slice(0, LIMITS.name);
+  const narrowed = Boolean(text || muscle || equipment);
   // Filters come after matching, so that one never turns a miss into a guess.
   const matches: Match[] = text
     ? findMatches(exercises, text)
@@ -45,7 +46,7 @@ export function searchExercises(
       aliasFit,
       primary: Number(exercise.primaryMuscle === muscle),
       used: usage(exercise.id),
-      plainness: text ? plainnessOf(exercise) : 0
+      plainness: narrowed ? plainnessOf(exercise, text) : 0
     }))
     .sort(
       (a, b) =>
@@ -65,7 +66,7 @@ function works(exercise: Exercise, muscle: Muscle): boolean {
   );
 }
 
-/** The staples, then shorter names before longer. */
-function plainnessOf({ id, name }: Exercise): number {
-  return popularity.get(id) ?? -name.length;
+/** The staples, then for a query shorter names before longer. */
+function plainnessOf({ id, name }: Exercise, query: string): number {
+  return popularity.get(id) ?? (query ? -name.length : 0);
 }
