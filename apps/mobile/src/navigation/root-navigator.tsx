@@ -1,3 +1,5 @@
+import '@/navigation/covered-screens';
+
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { dismissSheets } from '@/components/ui/sheet.store';

@@ -1,0 +1,1 @@
+import '@/navigation/covered-screens.css';
