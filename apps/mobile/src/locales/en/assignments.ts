@@ -92,7 +92,6 @@ export const assignments = {
       none: 'You have no programmes yet.',
       create: 'New programme'
     },
-    field: '{{label}}: {{value}}',
     clients: 'Clients',
     chooseClients: 'Choose clients',
     searchClients: 'Search clients',

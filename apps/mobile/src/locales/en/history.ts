@@ -8,8 +8,7 @@ export const history = {
     today: 'Today',
     goToToday: 'Go to today',
     markedDay: '{{date}}, {{workouts}}',
-    markedMonth: '{{month}}, has workouts',
-    field: '{{label}}: {{date}}'
+    markedMonth: '{{month}}, has workouts'
   },
   totals: { workouts: 'Workouts', time: 'Time', volume: 'Volume' },
   wholeMonth: 'Whole month',

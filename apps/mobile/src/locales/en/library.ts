@@ -119,7 +119,6 @@ export const library = {
     instructionsHint: 'Optional. Put each step on its own line.',
     choose: 'Choose',
     none: 'None',
-    chosen: '{{label}}: {{value}}',
     create: 'Create exercise'
   },
   retrack: {

@@ -26,6 +26,7 @@ export const shared = {
     undo: 'Undo',
     retry: 'Try again',
     loading: 'Loading',
+    chosen: '{{label}}: {{value}}',
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',
     unreachable: 'Can’t reach the server. Check your connection and try again.',

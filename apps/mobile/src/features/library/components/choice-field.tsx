@@ -1,10 +1,5 @@
-import { Labelled } from '@/components/ui/field';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { classes } from '@/lib/classes.utils';
+import { PickerField } from '@/components/ui/picker-field';
 import { problemText } from '@/lib/failure.utils';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import {
   useController,
@@ -54,23 +49,12 @@ export function ChoiceField<
   const shown = chosen || (placeholder ?? t('library.form.choose'));
 
   return (
-    <Labelled
+    <PickerField
       label={label}
+      value={shown}
+      empty={!chosen}
       error={error?.message && problemText(error.message)}
-    >
-      <Touchable
-        aria-label={t('library.form.chosen', { label, value: shown })}
-        className={classes(
-          'min-h-12 flex-row items-center gap-2 rounded-input border bg-surface px-3.5 py-2',
-          error ? 'border-alert' : 'border-line'
-        )}
-        onPress={async () => onChange((await choose(label, value)) ?? value)}
-      >
-        <Text tone={chosen ? 'ink' : 'quiet'} className="flex-1">
-          {shown}
-        </Text>
-        <Icon glyph={ChevronDown} tone="quiet" size={18} />
-      </Touchable>
-    </Labelled>
+      onPress={async () => onChange((await choose(label, value)) ?? value)}
+    />
   );
 }
