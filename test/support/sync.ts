@@ -1,5 +1,5 @@
 import type { apiClient } from '@test/support/api-client';
-import { aSession, changeOf } from '@test/support/records';
+import { aSession, aSet, changeOf } from '@test/support/records';
 import { startTestServer } from '@test/support/server';
 import { test } from 'vitest';
 
@@ -10,6 +10,10 @@ export function at(minutes: number) {
   return new Date(
     Date.parse('2026-03-02T17:00:00.000Z') + minutes * 60_000
   ).toISOString();
+}
+
+export function setChange(fields: object, minutes: number) {
+  return changeOf('sets', aSet({ id: 'set', ...fields }), at(minutes));
 }
 
 export function deletionOf(resource: string, id: string, updatedAt: string) {
