@@ -1,5 +1,6 @@
 import type { Context } from '@server/context';
 import { achievementRoutes } from '@server/features/achievements/achievements.routes';
+import { aiBuildRoutes } from '@server/features/ai-build/ai-build.routes';
 import { assignmentRoutes } from '@server/features/assignments/assignments.routes';
 import { credentialRoutes } from '@server/features/auth/credentials.routes';
 import { signInRoutes } from '@server/features/auth/sign-in.routes';
@@ -7,6 +8,9 @@ import { bestRoutes } from '@server/features/bests/bests.routes';
 import { clientRoutes } from '@server/features/clients/clients.routes';
 import { commentRoutes } from '@server/features/comments/comments.routes';
 import { exerciseRoutes } from '@server/features/exercises/exercises.routes';
+import { exportRoutes } from '@server/features/export/export.routes';
+import { feedRoutes } from '@server/features/feed/feed.routes';
+import { friendRoutes } from '@server/features/friends/friends.routes';
 import { healthRoutes } from '@server/features/health/health.routes';
 import { inviteRoutes } from '@server/features/invites/invites.routes';
 import { linkRoutes } from '@server/features/links/links.routes';
@@ -22,6 +26,7 @@ export function allRoutes(context: Context): Route[] {
     signInRoutes,
     credentialRoutes,
     userRoutes,
+    exportRoutes,
     syncRoutes,
     recordRoutes,
     exerciseRoutes,
@@ -32,6 +37,9 @@ export function allRoutes(context: Context): Route[] {
     clientRoutes,
     assignmentRoutes,
     commentRoutes,
-    notificationRoutes
+    notificationRoutes,
+    aiBuildRoutes,
+    friendRoutes,
+    feedRoutes
   ].flatMap(routesOf => routesOf(context));
 }

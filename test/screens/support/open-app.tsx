@@ -3,11 +3,16 @@ import { saveSignIn } from '@/features/auth/saved-sign-in.repository';
 import { createFakeAlarms } from '@test/fakes/alarms';
 import { createFakeBackend } from '@test/fakes/backend';
 import { createFakeClock } from '@test/fakes/clock';
+import { createFakeCrashReports } from '@test/fakes/crash-reports';
+import { createFakeFiles } from '@test/fakes/files';
+import { createFakeHealthStore } from '@test/fakes/health-store';
+import { createFakeMonitor } from '@test/fakes/heart-rate-monitor';
 import { createFakeNetwork } from '@test/fakes/network';
 import { createFakePush } from '@test/fakes/push';
 import { createFakeRealtime } from '@test/fakes/realtime';
 import { createFakeStorage } from '@test/fakes/storage';
 import { createFakeTokens } from '@test/fakes/tokens';
+import { createLocalWatchLink } from '@test/fakes/watch-link';
 import { configure, render, screen } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -20,11 +25,16 @@ export async function openApp({ signedIn = true, ...account } = {}) {
     alarms: createFakeAlarms(),
     api: backend.api,
     clock: createFakeClock(),
+    crashes: createFakeCrashReports(),
+    files: createFakeFiles(),
+    health: createFakeHealthStore(),
+    monitor: createFakeMonitor(),
     network,
     push: createFakePush(),
     realtime: createFakeRealtime(),
     storage: createFakeStorage(),
-    tokens: createFakeTokens()
+    tokens: createFakeTokens(),
+    watch: createLocalWatchLink()
   };
 
   if (signedIn) {

@@ -6,6 +6,7 @@ export type TabRoutes = {
   Library: undefined;
   History: undefined;
   Progress: undefined;
+  Social: undefined;
   Clients: undefined;
 };
 
@@ -25,6 +26,7 @@ export type Routes = {
   TemplateEditor: { templateId?: string } | undefined;
   Programmes: undefined;
   ProgrammeEditor: { programmeId?: string } | undefined;
+  AiBuild: undefined;
   Assign:
     | { clientId?: string; templateId?: string; programmeId?: string }
     | undefined;
@@ -33,7 +35,10 @@ export type Routes = {
   ClientSession: { clientId: string; sessionId: string; comments?: true };
   LiveMonitor: { clientId: string; sessionId: string };
   Inbox: undefined;
+  Friends: undefined;
   Settings: undefined;
+  Devices: undefined;
+  Import: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<

@@ -2,13 +2,17 @@ import { usePlotPrefetch } from '@/components/chart/use-plot';
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { SharingWatch } from '@/features/clients/components/sharing-watch';
 import { ClientsScreen } from '@/features/clients/screens/clients-screen';
+import { useHealthSync } from '@/features/health/hooks/use-health-sync';
+import { useHeartRateRecording } from '@/features/heart-rate/hooks/use-heart-rate-recording';
 import { HistoryScreen } from '@/features/history/screens/history-screen';
 import { useNotifications } from '@/features/inbox/hooks/use-notifications';
 import { LibraryScreen } from '@/features/library/screens/library-screen';
 import { useLiveCoaching } from '@/features/live/hooks/use-live-coaching';
 import { ProgressScreen } from '@/features/progress/screens/progress-screen';
 import { useRestAlarm } from '@/features/rest/hooks/use-rest-alarm';
+import { SocialScreen } from '@/features/social/screens/social-screen';
 import { TodayScreen } from '@/features/today/screens/today-screen';
+import { WatchCompanion } from '@/features/watch/components/watch-companion';
 import { WorkoutBar } from '@/features/workout/components/workout-bar';
 import type { TabRoutes } from '@/lib/routes';
 import { useWideLayout } from '@/lib/use-wide-layout';
@@ -27,10 +31,13 @@ export function HomeTabs(): ReactNode {
   useRestAlarm();
   useLiveCoaching();
   useNotifications();
+  useHeartRateRecording();
+  useHealthSync();
 
   return (
     <>
       {role === 'trainer' && <SharingWatch />}
+      <WatchCompanion />
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{
@@ -49,6 +56,7 @@ export function HomeTabs(): ReactNode {
         <Tabs.Screen name="Library" component={LibraryScreen} />
         <Tabs.Screen name="History" component={HistoryScreen} />
         <Tabs.Screen name="Progress" component={ProgressScreen} />
+        <Tabs.Screen name="Social" component={SocialScreen} />
         {role === 'trainer' && (
           <Tabs.Screen name="Clients" component={ClientsScreen} />
         )}

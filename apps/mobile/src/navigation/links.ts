@@ -21,6 +21,7 @@ export function linksFrom(first: keyof Routes): LinkingOptions<Routes> {
             Library: 'library',
             History: 'history',
             Progress: 'progress',
+            Social: 'social',
             Clients: 'clients'
           }
         },
@@ -33,13 +34,17 @@ export function linksFrom(first: keyof Routes): LinkingOptions<Routes> {
         TemplateEditor: 'template/:templateId?',
         Programmes: 'programmes',
         ProgrammeEditor: 'programme/:programmeId?',
+        AiBuild: 'ai-build',
         Assign: 'assign',
         Schedule: 'schedule',
         Client: 'clients/:clientId',
         ClientSession: 'clients/:clientId/sessions/:sessionId',
         LiveMonitor: 'clients/:clientId/live/:sessionId',
         Inbox: 'inbox',
-        Settings: 'settings'
+        Friends: 'friends',
+        Settings: 'settings',
+        Devices: 'devices',
+        Import: 'import'
       }
     }
   };

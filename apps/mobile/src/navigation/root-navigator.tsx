@@ -3,6 +3,7 @@ import '@/navigation/covered-screens';
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { dismissSheets } from '@/components/ui/sheet.store';
+import { AiBuildScreen } from '@/features/ai-build/screens/ai-build-screen';
 import { AssignScreen } from '@/features/assignments/screens/assign-screen';
 import { ScheduleScreen } from '@/features/assignments/screens/schedule-screen';
 import { CodeSignInScreen } from '@/features/auth/screens/code-sign-in-screen';
@@ -12,15 +13,18 @@ import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
 import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
 import { ClientScreen } from '@/features/clients/screens/client-screen';
 import { ClientSessionScreen } from '@/features/clients/screens/client-session-screen';
+import { DevicesScreen } from '@/features/devices/screens/devices-screen';
 import { PastWorkoutScreen } from '@/features/history/screens/past-workout-screen';
 import { SessionDetailScreen } from '@/features/history/screens/session-detail-screen';
 import { SessionEditorScreen } from '@/features/history/screens/session-editor-screen';
+import { ImportScreen } from '@/features/import/screens/import-screen';
 import { InboxScreen } from '@/features/inbox/screens/inbox-screen';
 import { ExerciseScreen } from '@/features/library/screens/exercise-screen';
 import { LiveMonitorScreen } from '@/features/live/screens/live-monitor-screen';
 import { ProgrammeEditorScreen } from '@/features/programmes/screens/programme-editor-screen';
 import { ProgrammesScreen } from '@/features/programmes/screens/programmes-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
+import { FriendsScreen } from '@/features/social/screens/friends-screen';
 import { SummaryScreen } from '@/features/summary/screens/summary-screen';
 import { TemplateEditorScreen } from '@/features/templates/screens/template-editor-screen';
 import { WorkoutScreen } from '@/features/workout/screens/workout-screen';
@@ -62,13 +66,17 @@ const STAGES = {
       <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
       <Stack.Screen name="Programmes" component={ProgrammesScreen} />
       <Stack.Screen name="ProgrammeEditor" component={ProgrammeEditorScreen} />
+      <Stack.Screen name="AiBuild" component={AiBuildScreen} />
       <Stack.Screen name="Assign" component={AssignScreen} />
       <Stack.Screen name="Schedule" component={ScheduleScreen} />
       <Stack.Screen name="Client" component={ClientScreen} />
       <Stack.Screen name="ClientSession" component={ClientSessionScreen} />
       <Stack.Screen name="LiveMonitor" component={LiveMonitorScreen} />
       <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
     </>
   )
 };

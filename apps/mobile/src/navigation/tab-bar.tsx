@@ -10,6 +10,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import List from 'lucide-react-native/icons/list';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Library: List,
   History: Calendar,
   Progress: TrendingUp,
+  Social: Users,
   Clients: ClipboardList
 };
 

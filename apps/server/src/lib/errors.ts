@@ -20,6 +20,7 @@ const STATUSES: Partial<Record<Problem, number>> = {
   not_found: 404,
   invite_wrong: 404,
   not_your_client: 404,
+  username_unknown: 404,
   email_taken: 409,
   username_taken: 409,
   role_linked: 409,
@@ -28,10 +29,16 @@ const STATUSES: Partial<Record<Problem, number>> = {
   invite_expired: 409,
   already_linked: 409,
   assignment_done: 409,
+  request_repeated: 409,
+  already_friends: 409,
+  user_blocked: 409,
   too_large: 413,
   rate_limited: 429,
   internal: 500,
-  unavailable: 503
+  bad_programme: 502,
+  unavailable: 503,
+  no_model: 503,
+  model_timeout: 504
 };
 
 export class RateLimited extends Refusal {

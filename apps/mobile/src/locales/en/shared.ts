@@ -47,6 +47,7 @@ export const shared = {
     Library: 'Library',
     History: 'History',
     Progress: 'Progress',
+    Social: 'Social',
     Clients: 'Clients'
   },
   units: {

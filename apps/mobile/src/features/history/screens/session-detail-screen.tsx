@@ -3,11 +3,13 @@ import { PageHeader } from '@/components/ui/headers';
 import { showActions } from '@/components/ui/menu';
 import { Screen } from '@/components/ui/screen';
 import { SessionComments } from '@/features/comments/components/session-comments';
+import { HeartRateReview } from '@/features/heart-rate/components/heart-rate-review';
 import { AbsentSession } from '@/features/history/components/absent-session';
 import { DoneExercises } from '@/features/history/components/done-exercises';
 import { KeptDrafts } from '@/features/history/components/kept-drafts';
 import { SessionFacts } from '@/features/history/components/session-facts';
 import { useDeleteWorkout } from '@/features/history/hooks/use-delete-workout';
+import { WorkoutSharing } from '@/features/social/components/workout-sharing';
 import { WorkoutResults } from '@/features/summary/components/workout-results';
 import { saveAsTemplate } from '@/features/templates/components/save-as-template';
 import { useStartWorkout } from '@/features/workout/hooks/use-start-workout';
@@ -88,6 +90,8 @@ export function SessionDetailScreen({
         workout={workout}
         onOpen={exerciseId => navigation.push('ExerciseDetail', { exerciseId })}
       />
+      <HeartRateReview workout={workout} />
+      <WorkoutSharing workout={workout} />
       <SessionComments sessionId={sessionId} />
     </Screen>
   );

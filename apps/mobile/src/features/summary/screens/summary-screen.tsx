@@ -3,9 +3,11 @@ import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { HeartRateReview } from '@/features/heart-rate/components/heart-rate-review';
 import { DoneExercises } from '@/features/history/components/done-exercises';
 import { NewAchievements } from '@/features/progress/components/new-achievements';
 import { SyncNotice } from '@/features/settings/components/sync-notice';
+import { WorkoutSharing } from '@/features/social/components/workout-sharing';
 import { WorkoutResults } from '@/features/summary/components/workout-results';
 import { TemplateOffer } from '@/features/templates/components/template-offer';
 import { useWorkout } from '@/features/workout/hooks/use-workout';
@@ -41,6 +43,8 @@ function Recap({ workout }: { workout: Workout }): ReactNode {
       </View>
       <WorkoutResults workout={workout} />
       <NewAchievements sessionId={session.id} />
+      <HeartRateReview workout={workout} />
+      <WorkoutSharing workout={workout} />
       <TemplateOffer workout={workout} />
       <DoneExercises workout={workout} />
       <SyncNotice />

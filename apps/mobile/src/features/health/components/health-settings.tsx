@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { ReactNode } from 'react';
+
+export function HealthSettings(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { ReactNode } from 'react';
+
+export function SocialScreen(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { ReactNode } from 'react';
+
+export function WatchSettings(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { HealthStore } from '@/services/health/health-store';
+
+export function createPlatformHealth(): HealthStore {
+  return {} as HealthStore;
+}

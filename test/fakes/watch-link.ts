@@ -1,0 +1,6 @@
+// PLACEHOLDER
+import type { WatchLink } from '@/services/watch/watch-link';
+
+export function createLocalWatchLink(): WatchLink {
+  return {} as WatchLink;
+}
