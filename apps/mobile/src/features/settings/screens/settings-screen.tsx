@@ -12,12 +12,14 @@ import { openChangeEmail } from '@/features/auth/components/email-sheets';
 import { UnitsChoice } from '@/features/auth/components/units-choice';
 import { useProfileChanges } from '@/features/auth/hooks/use-profile';
 import { useSignOut } from '@/features/auth/hooks/use-sign-out';
+import { ExportRows } from '@/features/export/components/export-rows';
 import { RestSettings } from '@/features/rest/components/rest-settings';
 import { SyncSettings } from '@/features/settings/components/sync-settings';
 import { CoachingSettings } from '@/features/trainer/components/coaching-settings';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useUser } from '@/providers/account-context';
 import { THEME_CHOICES, useTheme } from '@/theme/theme';
+import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +30,7 @@ export function SettingsScreen(): ReactNode {
   const theme = useTheme();
   const profile = useProfileChanges();
   const signOut = useSignOut();
+  const navigation = useNavigation();
 
   return (
     <Screen header={<PageHeader title={t('settings.title')} />}>
@@ -72,6 +75,21 @@ export function SettingsScreen(): ReactNode {
               onChange={choice => attempt(() => theme.choose(choice))}
             />
           </Labelled>
+        </Card>
+      </Section>
+      <Section label={t('settings.data')}>
+        <Card variant="rows">
+          <Ruled>
+            <ListRow
+              title={t('settings.devices')}
+              onPress={() => navigation.navigate('Devices')}
+            />
+            <ListRow
+              title={t('settings.import')}
+              onPress={() => navigation.navigate('Import')}
+            />
+            <ExportRows />
+          </Ruled>
         </Card>
       </Section>
       <Button
