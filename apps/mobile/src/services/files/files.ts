@@ -1,7 +1,8 @@
 export interface OutgoingFile {
   name: string;
   mediaType: string;
-  content: string | Uint8Array<ArrayBuffer>;
+  /** Text comes in pieces, so that a long history is never one string. */
+  content: Uint8Array<ArrayBuffer> | AsyncIterable<string>;
 }
 
 export interface PickedFile {
@@ -13,8 +14,11 @@ export interface PickedFile {
 
 /** What enters and leaves the app as a file or as text. */
 export interface Files {
+  /** Without one, a file is downloaded and text goes to the clipboard. */
+  hasShareSheet: boolean;
   /** Null if the user backs out. */
   pick(): Promise<PickedFile | null>;
-  /** The share sheet on a phone, a download in a browser. */
+  /** Nothing leaves the app if the content fails part way. */
   share(file: OutgoingFile): Promise<void>;
+  shareText(text: string): Promise<void>;
 }
