@@ -52,6 +52,11 @@ export const FULL = {
     completedAt: at(3),
     editedAt: '1900-01-01T00:00:00.001Z'
   }),
+  'heart-rate-chunks': {
+    sessionId: 'session',
+    startedAt: '2026-03-02T10:00:00.000Z',
+    samples: '03c0ah0aj'
+  },
   'body-stats': {
     date: '2026-03-29',
     weightKg: 81.3,

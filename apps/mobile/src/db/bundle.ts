@@ -33,6 +33,11 @@ export function workoutKey(sessionId: string): string {
   return WORKOUT_KEYS + sessionId;
 }
 
+/** Apart from the workout, so that logging and History never read samples. */
+export function heartRateKey(sessionId: string): string {
+  return `${RECORD_KEYS}heart-rate-chunks/${sessionId}`;
+}
+
 export function bucketKeys(resource: Resource): string[] {
   return Array.from(
     { length: BUCKETS },

@@ -2,6 +2,7 @@ import { createActiveSessions } from '@/db/active-sessions';
 import { createCollection } from '@/db/collection';
 import { openCustomExercises } from '@/db/custom-exercises';
 import { noteDiscardsFromElsewhere } from '@/db/discarded-elsewhere';
+import { createHeartRate } from '@/db/heart-rate';
 import { createHistoryIndex } from '@/db/history/history-index';
 import { createLocalValues } from '@/db/local-values';
 import { createOutbox } from '@/db/outbox';
@@ -88,6 +89,7 @@ export async function openStore({
     noteDiscardsFromElsewhere(values)
   ];
   const records = createRecords({ values, inTurn, followers, notify });
+  const local = createLocalValues(values, inTurn, notify);
   const { receive, ...received } = createReceived({
     values,
     inTurn,
@@ -105,8 +107,9 @@ export async function openStore({
     programmes: createCollection('programmes', records, stamps),
     bodyStats: createCollection('body-stats', records, stamps),
     workouts: createWorkouts(records, stamps, active),
+    heartRate: createHeartRate(records, stamps, local),
     history: index.history,
-    local: createLocalValues(values, inTurn, notify),
+    local,
     replica: await openReplica({
       values,
       inTurn,

@@ -34,6 +34,10 @@ export async function readBundle(values: Values, key: string): Promise<Bundle> {
 function topicOf({ key }: Revision): Topic {
   const [resource, id] = partsOf(key);
 
+  if (resource === 'heart-rate-chunks') {
+    return `heart-rate:${id}`;
+  }
+
   return resource === 'sessions' ? `workout:${id}` : resource;
 }
 

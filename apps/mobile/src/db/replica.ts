@@ -1,5 +1,6 @@
 import {
   bucketKey,
+  heartRateKey,
   isOf,
   RECORD_KEYS,
   workoutKey,
@@ -54,12 +55,18 @@ interface Parts {
   receive: Receive;
 }
 
-/** Null for the tombstone of a set that the server never placed in a session. */
+/** Null for the tombstone of a set or chunk that the server never placed in a session. */
 export function locate(entry: Entry, parentId?: string): Located | null {
   if (isOf(entry, 'sets')) {
     const sessionId = entry.data?.sessionId ?? parentId;
 
     return sessionId ? { key: workoutKey(sessionId), entry } : null;
+  }
+
+  if (isOf(entry, 'heart-rate-chunks')) {
+    const sessionId = entry.data?.sessionId ?? parentId;
+
+    return sessionId ? { key: heartRateKey(sessionId), entry } : null;
   }
 
   const { resource, id } = entry;

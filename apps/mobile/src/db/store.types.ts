@@ -1,6 +1,7 @@
 import type { Assignment } from '@ironcue/domain/coaching/assignment';
 import type { Comment } from '@ironcue/domain/coaching/comment';
 import type { Notification } from '@ironcue/domain/coaching/notification';
+import type { HeartRateChunk, Sample } from '@ironcue/domain/heart-rate/chunk';
 import type { BodyStatData } from '@ironcue/domain/records/body-stat';
 import type { Exercise, ExerciseData } from '@ironcue/domain/records/exercise';
 import type { ProgrammeData } from '@ironcue/domain/records/programme';
@@ -41,6 +42,15 @@ export interface Workouts {
     proposedAt?: string
   ): Promise<Workout>;
   remove(id: string): Promise<void>;
+}
+
+/** Reads include the chunk that this device is still recording. */
+export interface HeartRate {
+  /** In order, at most one a second. */
+  samples(sessionId: string): Promise<Sample[]>;
+  chunks(sessionId: string): Promise<HeartRateChunk[]>;
+  /** Of any number of sessions. A chunk that is stored already changes nothing. */
+  put(chunks: HeartRateChunk[]): Promise<void>;
 }
 
 export type { Standing };
@@ -98,6 +108,7 @@ export type Topic =
   | 'outbox'
   | 'recovered'
   | `workout:${string}`
+  | `heart-rate:${string}`
   | `local:${string}`;
 
 export interface LocalStore {
@@ -106,6 +117,7 @@ export interface LocalStore {
   programmes: Collection<ProgrammeData>;
   bodyStats: Collection<BodyStatData>;
   workouts: Workouts;
+  heartRate: HeartRate;
   history: History;
   assignments: Assignments;
   /** On the user's own sessions, oldest first. */

@@ -1,4 +1,4 @@
-import { isOf, type Entry } from '@/db/bundle';
+import { isOf, partsOf, type Entry } from '@/db/bundle';
 import type { Located, Replica } from '@/db/replica';
 import { LIMITS } from '@ironcue/domain/limits';
 import type { Change } from '@ironcue/domain/sync/protocol';
@@ -29,11 +29,20 @@ function inSendingOrder(a: Entry, b: Entry): number {
   );
 }
 
+function holdsHeartRate(key: string): boolean {
+  return partsOf(key)[0] === 'heart-rate-chunks';
+}
+
 async function gather(replica: Replica, limit: number): Promise<Located[]> {
   const batch: Located[] = [];
   let bytes = 0;
 
   for (const key of replica.outbox.sendableKeys()) {
+    // Heart rate comes last and travels alone, so no set waits for its bytes.
+    if (batch[0] && holdsHeartRate(key) && !holdsHeartRate(batch[0].key)) {
+      break;
+    }
+
     for (const entry of (await replica.sendable(key)).sort(inSendingOrder)) {
       bytes += encoder.encode(JSON.stringify(changeOf(entry))).length;
 

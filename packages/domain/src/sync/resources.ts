@@ -1,3 +1,4 @@
+import { heartRateChunkSchema } from '@ironcue/domain/heart-rate/chunk';
 import { bodyStatSchema } from '@ironcue/domain/records/body-stat';
 import { exerciseSchema } from '@ironcue/domain/records/exercise';
 import { programmeSchema } from '@ironcue/domain/records/programme';
@@ -13,7 +14,8 @@ export const RESOURCES = [
   'programmes',
   'sessions',
   'sets',
-  'body-stats'
+  'body-stats',
+  'heart-rate-chunks'
 ] as const;
 
 export type Resource = (typeof RESOURCES)[number];
@@ -24,7 +26,8 @@ export const RESOURCE_SCHEMAS = {
   programmes: programmeSchema,
   sessions: sessionSchema,
   sets: setSchema,
-  'body-stats': bodyStatSchema
+  'body-stats': bodyStatSchema,
+  'heart-rate-chunks': heartRateChunkSchema
 } satisfies Record<Resource, z.ZodType>;
 
 export type DataOf<Name extends Resource> = z.output<

@@ -11,6 +11,7 @@ import type { Executor } from '@server/db/prepared';
 import { assignments } from '@server/db/schema/assignments';
 import { bodyStats } from '@server/db/schema/body-stats';
 import { comments } from '@server/db/schema/comments';
+import { heartRateChunks } from '@server/db/schema/heart-rate-chunks';
 import { notifications } from '@server/db/schema/notifications';
 import { programmes } from '@server/db/schema/programmes';
 import { sessions } from '@server/db/schema/sessions';
@@ -62,9 +63,13 @@ interface Listing {
   where?(filters: Filters): SQL | undefined;
 }
 
-// Here and for sets, an open bound is still stated, to select the `ownerIndex`.
+// In these two, an open bound is still stated, to select the `ownerIndex`.
 function within(date: Column, { from, to }: Filters): SQL {
   return between(date, from ?? '-infinity', to ?? 'infinity');
+}
+
+function ofSession(column: Column, { sessionId }: Filters): SQL {
+  return sessionId ? eq(column, sessionId) : gte(column, '');
 }
 
 const setOfSession = and(
@@ -91,14 +96,18 @@ export const LISTINGS: Record<PlainResource, Listing> = {
   sets: {
     order: [sets.sessionId, sets.order, sets.id],
     position: z.tuple([idSchema, orderSchema, idSchema]),
-    where: ({ sessionId }) =>
-      sessionId ? eq(sets.sessionId, sessionId) : gte(sets.sessionId, '')
+    where: filters => ofSession(sets.sessionId, filters)
   },
   'body-stats': {
     order: [bodyStats.date, bodyStats.id],
     position: z.tuple([dateSchema, idSchema]),
     newestFirst: true,
     where: filters => within(bodyStats.date, filters)
+  },
+  'heart-rate-chunks': {
+    order: [heartRateChunks.sessionId, heartRateChunks.id],
+    position: z.tuple([idSchema, idSchema]),
+    where: filters => ofSession(heartRateChunks.sessionId, filters)
   },
   assignments: {
     order: [assignments.dueDate, assignments.id],

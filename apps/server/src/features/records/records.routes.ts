@@ -33,6 +33,10 @@ const datedQuerySchema = listQuerySchema.extend({
   to: dateSchema.optional()
 });
 
+const sessionQuerySchema = listQuerySchema.extend({
+  sessionId: idSchema.optional()
+});
+
 /** Comments are read under their session. */
 type Listed = Exclude<PlainResource, 'comments'>;
 
@@ -43,8 +47,9 @@ const LIST_QUERIES: Record<
   templates: listQuerySchema,
   programmes: listQuerySchema,
   sessions: datedQuerySchema,
-  sets: listQuerySchema.extend({ sessionId: idSchema.optional() }),
+  sets: sessionQuerySchema,
   'body-stats': datedQuerySchema,
+  'heart-rate-chunks': sessionQuerySchema,
   assignments: datedQuerySchema.extend({
     status: z.enum(ASSIGNMENT_STATUSES).optional()
   }),

@@ -4,7 +4,7 @@ import type { AnyResource } from '@server/features/records/tables.repository';
 
 export type FlatRecord = NonNullable<PushResult['record']>;
 
-/** What each record calls its owner. A set's is its session's. */
+/** What each record calls its owner. A set's or a chunk's is its session's. */
 export const OWNER_FIELDS: Record<
   AnyResource,
   'ownerId' | 'userId' | 'clientId' | null
@@ -15,6 +15,7 @@ export const OWNER_FIELDS: Record<
   sessions: 'userId',
   sets: null,
   'body-stats': 'userId',
+  'heart-rate-chunks': null,
   assignments: 'clientId',
   comments: 'userId',
   notifications: 'userId'

@@ -5,6 +5,7 @@ import { assignments } from '@server/db/schema/assignments';
 import { bodyStats } from '@server/db/schema/body-stats';
 import { comments } from '@server/db/schema/comments';
 import { exercises } from '@server/db/schema/exercises';
+import { heartRateChunks } from '@server/db/schema/heart-rate-chunks';
 import { notifications } from '@server/db/schema/notifications';
 import { programmes } from '@server/db/schema/programmes';
 import { sessions } from '@server/db/schema/sessions';
@@ -22,6 +23,7 @@ export const TABLES = {
   sessions,
   sets,
   'body-stats': bodyStats,
+  'heart-rate-chunks': heartRateChunks,
   assignments,
   comments,
   notifications
