@@ -1,0 +1,40 @@
+import type { Counts } from '@/db/bulk/bulk.types';
+import { groupBy } from '@ironcue/domain/collections';
+import type { Resource } from '@ironcue/domain/sync/resources';
+
+const BATCH_ITEMS = 600;
+const BATCH_KEYS = 40;
+
+/** Lets a tap be heard and a frame be drawn. */
+export function pause(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve));
+}
+
+/** A key's items stay in one batch, so a workout is written whole or not at all. */
+export async function inBatches<Item extends { key: string }>(
+  items: Item[],
+  task: (batch: Map<string, Item[]>, size: number) => Promise<void>
+): Promise<void> {
+  let batch = new Map<string, Item[]>();
+  let size = 0;
+
+  for (const [key, group] of groupBy(items, item => item.key)) {
+    if (size >= BATCH_ITEMS || batch.size === BATCH_KEYS) {
+      await task(batch, size);
+      await pause();
+      batch = new Map();
+      size = 0;
+    }
+
+    batch.set(key, group);
+    size += group.length;
+  }
+
+  if (size > 0) {
+    await task(batch, size);
+  }
+}
+
+export function countIn(counts: Counts, resource: Resource): void {
+  counts[resource] = (counts[resource] ?? 0) + 1;
+}
