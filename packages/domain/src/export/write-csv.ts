@@ -1,0 +1,85 @@
+import type { ExerciseIndex } from '@ironcue/domain/catalogue/exercise-index';
+import { CSV_COLUMNS, guardText } from '@ironcue/domain/export/csv-format';
+import {
+  blocksOf,
+  endOf,
+  type Workout
+} from '@ironcue/domain/training/workout';
+import { fromKg } from '@ironcue/domain/units';
+import Papa from 'papaparse';
+
+type Column = keyof typeof CSV_COLUMNS;
+type Row = Record<Column, string | number | null>;
+
+const COLUMNS = Object.keys(CSV_COLUMNS) as Column[];
+
+// Without it, Excel reads the file in the computer's own code page.
+const BYTE_ORDER_MARK = '\ufeff';
+
+function rowsOf(workout: Workout, exercises: ExerciseIndex): Row[] {
+  const { session } = workout;
+  const endedAt = endOf(workout);
+
+  return blocksOf(workout).flatMap(block => {
+    const exercise = exercises.get(block.exerciseId);
+
+    return block.sets
+      .filter(set => set.completed)
+      .map((set, index) => ({
+        date: session.localDate,
+        workout: guardText(session.name),
+        exercise: guardText(exercise?.name ?? block.exerciseId),
+        set: index + 1,
+        kind: set.kind,
+        weightKg: set.weight,
+        weightLb: fromKg(set.weight, 'lb'),
+        reps: set.reps,
+        rpe: set.rpe,
+        seconds: set.seconds,
+        metres: set.metres,
+        superset: block.supersetGroup,
+        restSeconds: block.restSeconds,
+        exerciseNote: guardText(block.note),
+        workoutNote: guardText(session.note),
+        startedAt: session.startedAt,
+        endedAt,
+        muscle: exercise?.primaryMuscle ?? null,
+        equipment: exercise?.equipment ?? null,
+        tracking: exercises.trackingOf(block.exerciseId),
+        workoutId: guardText(session.id),
+        blockId: guardText(block.id),
+        exerciseId: guardText(block.exerciseId),
+        setId: guardText(set.id)
+      }));
+  });
+}
+
+function linesOf(rows: Row[]): string {
+  const lines = Papa.unparse(rows, {
+    columns: COLUMNS,
+    header: false,
+    // Some spreadsheets split unquoted text at a semicolon or a tab as well.
+    quotes: (cell: unknown) => typeof cell === 'string' && cell !== ''
+  });
+
+  return lines && `${lines}\r\n`;
+}
+
+/** The ticked sets of what the user logged or imported, a piece for each page. */
+export async function* writeCsv(
+  pages: AsyncIterable<Workout[]> | Iterable<Workout[]>,
+  exercises: ExerciseIndex
+): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK + linesOf([CSV_COLUMNS]);
+
+  for await (const workouts of pages) {
+    yield linesOf(
+      workouts
+        .filter(
+          ({ session }) =>
+            session.state !== 'discarded' && session.origin !== 'external'
+        )
+        .flatMap(workout => rowsOf(workout, exercises))
+    );
+  }
+}
