@@ -1,0 +1,3 @@
+const { watchLinking } = require('./watch.config');
+
+module.exports = { dependencies: watchLinking };
