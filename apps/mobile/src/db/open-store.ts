@@ -1,4 +1,5 @@
 import { createActiveSessions } from '@/db/active-sessions';
+import { createBulk } from '@/db/bulk/bulk';
 import { createCollection } from '@/db/collection';
 import { openCustomExercises } from '@/db/custom-exercises';
 import { noteDiscardsFromElsewhere } from '@/db/discarded-elsewhere';
@@ -107,6 +108,7 @@ export async function openStore({
     programmes: createCollection('programmes', records, stamps),
     bodyStats: createCollection('body-stats', records, stamps),
     workouts: createWorkouts(records, stamps, active),
+    bulk: createBulk({ values, inTurn, records, clock }),
     heartRate: createHeartRate(records, stamps, local),
     history: index.history,
     local,

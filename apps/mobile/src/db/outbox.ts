@@ -1,6 +1,7 @@
 import {
   holdsActiveSession,
   partsOf,
+  recordsOf,
   type Bundle,
   type Entry
 } from '@/db/bundle';
@@ -15,7 +16,7 @@ const POINTER_KEYS = 'unsent/';
 interface Tally {
   unsent: number;
   sendable: boolean;
-  active: boolean;
+  urgency: number;
   setAside: Entry[];
 }
 
@@ -26,7 +27,7 @@ export interface Outbox extends Follower {
   forget(): void;
   unsent(): number;
   setAside(): { key: string; entry: Entry }[];
-  /** Parents first, and the workout in progress ahead of any backlog. */
+  /** Parents first, and the workout in progress ahead of any backlog, an import's last. */
   sendableKeys(): string[];
 }
 
@@ -41,6 +42,12 @@ export function sendableIn(bundle: Bundle): Entry[] {
 
 function hasUnsent(bundle: Bundle): boolean {
   return bundle.some(({ unsent }) => unsent);
+}
+
+function urgencyOf(bundle: Bundle): number {
+  const imported = recordsOf(bundle, 'sessions')[0]?.origin === 'imported';
+
+  return Number(holdsActiveSession(bundle)) - Number(imported);
 }
 
 export function createOutbox(values: Values, inTurn: InTurn): Outbox {
@@ -58,7 +65,7 @@ export function createOutbox(values: Values, inTurn: InTurn): Outbox {
       tallies.set(key, {
         unsent: unsent.length - setAside.length,
         sendable: sendableIn(bundle).length > 0,
-        active,
+        urgency: urgencyOf(bundle),
         setAside
       });
     } else {
@@ -102,12 +109,12 @@ export function createOutbox(values: Values, inTurn: InTurn): Outbox {
     sendableKeys: () =>
       [...tallies]
         .filter(([, { sendable }]) => sendable)
-        .map(([key, { active }]) => ({
+        .map(([key, { urgency }]) => ({
           key,
-          active,
+          urgency,
           rank: RESOURCES.indexOf(partsOf(key)[0])
         }))
-        .sort((a, b) => a.rank - b.rank || Number(b.active) - Number(a.active))
+        .sort((a, b) => a.rank - b.rank || b.urgency - a.urgency)
         .map(({ key }) => key),
     prepare: revisions =>
       allWritten(

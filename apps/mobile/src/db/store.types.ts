@@ -1,3 +1,4 @@
+import type { Bulk } from '@/db/bulk/bulk.types';
 import type { Assignment } from '@ironcue/domain/coaching/assignment';
 import type { Comment } from '@ironcue/domain/coaching/comment';
 import type { Notification } from '@ironcue/domain/coaching/notification';
@@ -117,6 +118,7 @@ export interface LocalStore {
   programmes: Collection<ProgrammeData>;
   bodyStats: Collection<BodyStatData>;
   workouts: Workouts;
+  bulk: Bulk;
   heartRate: HeartRate;
   history: History;
   assignments: Assignments;
