@@ -1,4 +1,5 @@
 import type { ExerciseIndex } from '@ironcue/domain/catalogue/exercise-index';
+import type { Pages } from '@ironcue/domain/export/backup-format';
 import { CSV_COLUMNS, guardText } from '@ironcue/domain/export/csv-format';
 import {
   blocksOf,
@@ -6,7 +7,6 @@ import {
   type Workout
 } from '@ironcue/domain/training/workout';
 import { fromKg } from '@ironcue/domain/units';
-import Papa from 'papaparse';
 
 type Column = keyof typeof CSV_COLUMNS;
 type Row = Record<Column, string | number | null>;
@@ -54,20 +54,23 @@ function rowsOf(workout: Workout, exercises: ExerciseIndex): Row[] {
   });
 }
 
-function linesOf(rows: Row[]): string {
-  const lines = Papa.unparse(rows, {
-    columns: COLUMNS,
-    header: false,
-    // Some spreadsheets split unquoted text at a semicolon or a tab as well.
-    quotes: (cell: unknown) => typeof cell === 'string' && cell !== ''
-  });
+// Papa Parse is fetched on demand in a browser, and this has to work offline.
+// All text is quoted, as some spreadsheets split at a semicolon or a tab too.
+function cellOf(value: Row[Column]): string {
+  return value && typeof value === 'string'
+    ? `"${value.replaceAll('"', '""')}"`
+    : String(value ?? '');
+}
 
-  return lines && `${lines}\r\n`;
+function linesOf(rows: Row[]): string {
+  return rows
+    .map(row => `${COLUMNS.map(column => cellOf(row[column])).join()}\r\n`)
+    .join('');
 }
 
 /** The ticked sets of what the user logged or imported, a piece for each page. */
 export async function* writeCsv(
-  pages: AsyncIterable<Workout[]> | Iterable<Workout[]>,
+  pages: Pages<Workout>,
   exercises: ExerciseIndex
 ): AsyncGenerator<string> {
   yield BYTE_ORDER_MARK + linesOf([CSV_COLUMNS]);
