@@ -43,7 +43,9 @@ CREATE TABLE "heart_rate_chunks" (
 	CONSTRAINT "heart_rate_chunks_key" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+DROP INDEX "notifications_from";--> statement-breakpoint
 ALTER TABLE "unreviewed_workouts" ADD COLUMN "since" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "deleted_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "feed_items" ADD CONSTRAINT "feed_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_likes" ADD CONSTRAINT "feed_likes_item_id_feed_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."feed_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_likes" ADD CONSTRAINT "feed_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -59,4 +61,6 @@ CREATE UNIQUE INDEX "friendships_pair" ON "friendships" USING btree (least("from
 CREATE INDEX "friendships_from" ON "friendships" USING btree ("from_id","to_id");--> statement-breakpoint
 CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_id","from_id");--> statement-breakpoint
 CREATE INDEX "heart_rate_chunks_revision" ON "heart_rate_chunks" USING btree ("user_id","revision") WHERE "heart_rate_chunks"."revision" is not null;--> statement-breakpoint
-CREATE INDEX "heart_rate_chunks_session" ON "heart_rate_chunks" USING btree ("user_id","session_id","id") WHERE "heart_rate_chunks"."session_id" is not null;
+CREATE INDEX "heart_rate_chunks_session" ON "heart_rate_chunks" USING btree ("user_id","session_id","id") WHERE "heart_rate_chunks"."session_id" is not null;--> statement-breakpoint
+CREATE INDEX "users_deleted" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_from" ON "notifications" USING btree ("from_id","user_id");
