@@ -3,6 +3,7 @@ import { createBulk } from '@/db/bulk/bulk';
 import { createCollection } from '@/db/collection';
 import { openCustomExercises } from '@/db/custom-exercises';
 import { noteDiscardsFromElsewhere } from '@/db/discarded-elsewhere';
+import { createHealthQueue } from '@/db/health-queue';
 import { createHeartRate } from '@/db/heart-rate';
 import { createHistoryIndex } from '@/db/history/history-index';
 import { createLocalValues } from '@/db/local-values';
@@ -81,12 +82,14 @@ export async function openStore({
   const active = createActiveSessions(values);
   const outbox = createOutbox(values, inTurn);
   const index = createHistoryIndex(values, exercises);
+  const healthQueue = createHealthQueue(values, inTurn);
   // The index scores sets by the exercises' tracking, so it follows them.
   const followers = [
     outbox,
     active,
     exercises,
     index,
+    healthQueue,
     noteDiscardsFromElsewhere(values)
   ];
   const records = createRecords({ values, inTurn, followers, notify });
@@ -107,8 +110,9 @@ export async function openStore({
     templates: createCollection('templates', records, stamps),
     programmes: createCollection('programmes', records, stamps),
     bodyStats: createCollection('body-stats', records, stamps),
-    workouts: createWorkouts(records, stamps, active),
+    workouts: createWorkouts(values, records, stamps, active),
     bulk: createBulk({ values, inTurn, records, clock }),
+    healthQueue,
     heartRate: createHeartRate(records, stamps, local),
     history: index.history,
     local,

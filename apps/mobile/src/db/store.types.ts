@@ -3,6 +3,7 @@ import type { Assignment } from '@ironcue/domain/coaching/assignment';
 import type { Comment } from '@ironcue/domain/coaching/comment';
 import type { Notification } from '@ironcue/domain/coaching/notification';
 import type { HeartRateChunk, Sample } from '@ironcue/domain/heart-rate/chunk';
+import type { HealthNote } from '@ironcue/domain/health/writing';
 import type { BodyStatData } from '@ironcue/domain/records/body-stat';
 import type { Exercise, ExerciseData } from '@ironcue/domain/records/exercise';
 import type { ProgrammeData } from '@ironcue/domain/records/programme';
@@ -26,6 +27,8 @@ export interface Collection<Data> {
 
 export interface Workouts {
   get(id: string): Promise<Workout | null>;
+  /** Of every workout held, deleted ones too, in no order. */
+  ids(): Promise<string[]>;
   /** Of several active sessions, the one that started last. */
   active(): Promise<Workout | null>;
   /** Stores a new workout, or brings a removed one back. */
@@ -52,6 +55,13 @@ export interface HeartRate {
   chunks(sessionId: string): Promise<HeartRateChunk[]>;
   /** Of any number of sessions. A chunk that is stored already changes nothing. */
   put(chunks: HeartRateChunk[]): Promise<void>;
+}
+
+/** The workouts that the health store has yet to hear of. */
+export interface HealthQueue {
+  pending(): Promise<HealthNote[]>;
+  /** Keeps the note if its workout changed again meanwhile. */
+  settle(note: HealthNote): Promise<void>;
 }
 
 export type { Standing };
@@ -119,6 +129,7 @@ export interface LocalStore {
   bodyStats: Collection<BodyStatData>;
   workouts: Workouts;
   bulk: Bulk;
+  healthQueue: HealthQueue;
   heartRate: HeartRate;
   history: History;
   assignments: Assignments;

@@ -1,7 +1,9 @@
 import type { ActiveSessions } from '@/db/active-sessions';
 import {
+  partsOf,
   recordOf,
   recordsOf,
+  WORKOUT_KEYS,
   workoutKey,
   workoutOf,
   type Bundle
@@ -10,6 +12,7 @@ import type { Draft } from '@/db/draft';
 import type { Records } from '@/db/records';
 import type { Stamps } from '@/db/stamps';
 import type { Workouts } from '@/db/store.types';
+import type { Values } from '@/db/values';
 import { LIMITS } from '@ironcue/domain/limits';
 import { Refusal } from '@ironcue/domain/problems';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
@@ -49,6 +52,7 @@ function checkSets(bundle: Bundle, sessionId: string, sets: SetEntry[]): void {
 }
 
 export function createWorkouts(
+  values: Values,
   records: Records,
   stamps: Stamps,
   active: ActiveSessions
@@ -78,6 +82,8 @@ export function createWorkouts(
 
   return {
     get: async id => workoutOf(await records.read(workoutKey(id))),
+    ids: async () =>
+      (await values.keys(WORKOUT_KEYS)).map(key => partsOf(key)[1]),
     active: active.latest,
     async create({ session, sets }) {
       // An undo also keeps any set that arrived while the workout was deleted.
