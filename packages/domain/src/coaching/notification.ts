@@ -40,8 +40,23 @@ const eventSchema = z.discriminatedUnion('kind', [
     name: z.string(),
     localDate: dateSchema,
     text: z.string()
+  }),
+  z.object({ kind: z.literal('friendRequest') }),
+  z.object({ kind: z.literal('friendAccepted') }),
+  /** The session is the reader's own. */
+  z.object({
+    kind: z.literal('liked'),
+    sessionId: idSchema,
+    name: z.string(),
+    localDate: dateSchema
   })
 ]);
+
+export const SOCIAL_KINDS: NotificationEvent['kind'][] = [
+  'friendRequest',
+  'friendAccepted',
+  'liked'
+];
 
 export const NOTIFICATION_KINDS = eventSchema.options.map(
   ({ shape }) => shape.kind.value

@@ -37,8 +37,15 @@ export function withSession(
 /**
  * The owner's Finish: at `at` or else at the last set, and never before that
  * set, whose clock may be another device's. It touches no set.
+ *
+ * Start has set `shared` already, so it is a new choice here only if the
+ * default has changed since: a stale Finish cannot undo an unsharing.
  */
-export function finished(workout: Workout, at?: Date): Workout {
+export function finished(
+  workout: Workout,
+  at?: Date,
+  shared = workout.session.shared
+): Workout {
   const { state, autoClosed } = workout.session;
 
   if (state === 'finished' && !autoClosed) {
@@ -50,6 +57,7 @@ export function finished(workout: Workout, at?: Date): Workout {
   return withSession(workout, {
     state: 'finished',
     autoClosed: false,
+    shared,
     endedAt: new Date(end).toISOString()
   });
 }

@@ -14,7 +14,8 @@ import { blocksOf, type Workout } from '@ironcue/domain/training/workout';
 export function startedSession(
   id: string,
   now: Date,
-  liveEnabled: boolean
+  liveEnabled: boolean,
+  shared = false
 ): Session {
   return {
     id,
@@ -22,7 +23,8 @@ export function startedSession(
       state: 'active',
       startedAt: now.toISOString(),
       localDate: localDateOf(now),
-      liveEnabled
+      liveEnabled,
+      shared
     })
   };
 }

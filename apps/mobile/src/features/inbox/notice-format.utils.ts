@@ -85,6 +85,25 @@ export function wordNotice(
   { fromName, event }: Notification,
   reader: Reader
 ): NoticeWords {
+  const friend = fromName || t('social.someone');
+
+  if (event.kind === 'friendRequest' || event.kind === 'friendAccepted') {
+    return {
+      title: t(`inbox.${event.kind}.title`, { who: friend }),
+      body: t(`inbox.${event.kind}.body`)
+    };
+  }
+
+  if (event.kind === 'liked') {
+    return {
+      title: t('inbox.liked', { who: friend }),
+      body: joinDetails(
+        event.name !== '' && event.name,
+        formatDate(event.localDate, 'weekdayDayMonth')
+      )
+    };
+  }
+
   const names = {
     who: senderName(fromName, reader),
     workout: workoutName(event)
@@ -129,7 +148,15 @@ export function targetOf(
     return { screen: 'Client', clientId: fromId };
   }
 
+  if (event.kind === 'friendRequest' || event.kind === 'friendAccepted') {
+    return { screen: event.kind === 'friendRequest' ? 'Friends' : 'Social' };
+  }
+
   const { sessionId } = event;
+
+  if (event.kind === 'liked') {
+    return { screen: 'SessionDetail', sessionId };
+  }
 
   if (event.kind === 'workoutFinished') {
     return { screen: 'ClientSession', clientId: fromId, sessionId };

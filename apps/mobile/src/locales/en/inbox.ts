@@ -9,14 +9,14 @@ export const inbox = {
   empty: {
     trainer:
       'You’ll hear here when a client finishes or misses a workout, or comments on one.',
-    client: 'New workouts and comments from your trainer will show here.',
+    client: 'News from your trainer and your friends will show here.',
     lifter:
-      'Link to a trainer in Settings to get their workouts and comments here.'
+      'Friend requests and likes show here. Link to a trainer in Settings to get their workouts and comments too.'
   },
   openSettings: 'Open Settings',
   allow: 'Allow notifications',
   allowDetail: 'Hear of updates when Ironcue is out of view.',
-  channels: { coaching: 'Coaching updates', reminder: 'Workout reminders' },
+  channels: { coaching: 'Coaching and friends', reminder: 'Workout reminders' },
   aClient: 'A client',
   yourTrainer: 'Your trainer',
   finished: '{{who}} finished {{workout}}',
@@ -32,6 +32,15 @@ export const inbox = {
   assignedDue_one: 'Due on {{date}}',
   assignedDue_other: '{{count, number}} workouts from {{date}}',
   commented: '{{who}} commented on {{workout}}',
+  friendRequest: {
+    title: '{{who}} wants to be friends',
+    body: 'Open to accept or decline'
+  },
+  friendAccepted: {
+    title: '{{who}} is now your friend',
+    body: 'You’ll see each other’s shared workouts'
+  },
+  liked: '{{who}} liked your workout',
   several: 'New in your inbox',
   severalBody: 'You have {{unread}} unread updates.'
 } as const;

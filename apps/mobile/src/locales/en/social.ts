@@ -1,1 +1,1 @@
-export const social = {};
+export const social = { someone: 'Someone' } as const;

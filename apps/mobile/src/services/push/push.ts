@@ -7,7 +7,9 @@ const sessionSchema = z.object({
 
 /** The screen that a notification opens. */
 const targetSchema = z.union([
-  z.object({ screen: z.enum(['Today', 'Inbox', 'Schedule']) }),
+  z.object({
+    screen: z.enum(['Today', 'Social', 'Inbox', 'Schedule', 'Friends'])
+  }),
   sessionSchema.extend({ screen: z.literal('SessionDetail') }),
   z.object({ screen: z.literal('Client'), clientId: z.string() }),
   sessionSchema.extend({

@@ -2,9 +2,13 @@ import { builtInExercises } from '@ironcue/domain/catalogue/catalogue';
 import { Refusal } from '@ironcue/domain/problems';
 import type { ExerciseData } from '@ironcue/domain/records/exercise';
 import { findUsedExerciseIds } from '@server/features/exercises/exercises.repository';
-import type { WriteHooks } from '@server/features/sync/sync.types';
+import type { Versions, WriteHooks } from '@server/features/sync/sync.types';
 
 const BUILT_IN_IDS = new Set(builtInExercises.map(({ id }) => id));
+
+function isAssisted(versions: Versions<ExerciseData>, id: string): boolean {
+  return versions.get(id)?.data?.tracking === 'assisted';
+}
 
 export const exerciseHooks: WriteHooks<ExerciseData> = {
   async guard() {
@@ -38,5 +42,12 @@ export const exerciseHooks: WriteHooks<ExerciseData> = {
         changed.set(id, { updatedAt, data: { ...last, archived: true } });
       }
     }
-  }
+  },
+
+  // Only assistance changes how sets score.
+  touched: ({ stored }, changed) => ({
+    exerciseIds: [...changed.keys()].filter(
+      id => isAssisted(changed, id) !== isAssisted(stored, id)
+    )
+  })
 };

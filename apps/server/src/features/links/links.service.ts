@@ -58,6 +58,20 @@ async function part(write: ServerWrite, client: LinkedClient): Promise<void> {
   tell(trainerId);
 }
 
+/** The clients' accounts must be locked, and then their counters and their trainers'. */
+export async function endLinks(
+  write: ServerWrite,
+  clientIds: string[]
+): Promise<void> {
+  for (const client of (await findPeople(write.tx, clientIds)).filter(
+    isLinked
+  )) {
+    await part(write, client);
+  }
+
+  await clearLinks(write.tx, clientIds);
+}
+
 /** Parts a user from their trainer and their clients, or ends only the link of `clientId`. Counts the links. */
 export async function cutLinks(
   context: Context,
@@ -70,11 +84,7 @@ export async function cutLinks(
   const everyone = [userId, ...clientIds, ...links.map(link => link.trainerId)];
 
   return writeWithin(context, tx, everyone, async write => {
-    for (const client of (await findPeople(tx, clientIds)).filter(isLinked)) {
-      await part(write, client);
-    }
-
-    await clearLinks(tx, clientIds);
+    await endLinks(write, clientIds);
 
     return links.length;
   });

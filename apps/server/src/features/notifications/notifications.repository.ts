@@ -1,6 +1,7 @@
-import type {
-  MarkRead,
-  Notification
+import {
+  SOCIAL_KINDS,
+  type MarkRead,
+  type Notification
 } from '@ironcue/domain/coaching/notification';
 import type { Executor } from '@server/db/prepared';
 import { notifications } from '@server/db/schema/notifications';
@@ -8,7 +9,13 @@ import { sessions } from '@server/db/schema/sessions';
 import type { LinkedClient } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
 import { findOwned } from '@server/features/records/server-records.repository';
-import { and, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, not, sql, type SQL } from 'drizzle-orm';
+
+/** A trainer and a client can be friends too, and each tie takes back only its own notices. */
+export const betweenFriends = inArray(
+  sql`${notifications.event} ->> 'kind'`,
+  SOCIAL_KINDS
+);
 
 export function findNotifications(
   db: Executor,
@@ -49,6 +56,7 @@ export async function findToldOf(
       and(
         eq(notifications.userId, link.trainerId),
         eq(notifications.fromId, userId),
+        not(betweenFriends),
         only
       )
     );

@@ -6,7 +6,7 @@ import { sets } from '@server/db/schema/sets';
 import { unreviewedWorkouts } from '@server/db/schema/unreviewed-workouts';
 import type { Scope } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, ne, sql } from 'drizzle-orm';
 
 export async function findUsersToReview(db: Executor): Promise<string[]> {
   const rows = await db
@@ -16,17 +16,14 @@ export async function findUsersToReview(db: Executor): Promise<string[]> {
   return rows.map(({ userId }) => userId);
 }
 
-/** Clears a user's marks, and returns their session ids. */
-export async function takeMarks(
-  db: Executor,
-  userId: string
-): Promise<string[]> {
-  const rows = await db
+export type Mark = typeof unreviewedWorkouts.$inferSelect;
+
+/** Clears a user's marks, and returns them. */
+export function takeMarks(db: Executor, userId: string): Promise<Mark[]> {
+  return db
     .delete(unreviewedWorkouts)
     .where(eq(unreviewedWorkouts.userId, userId))
     .returning();
-
-  return rows.map(({ sessionId }) => sessionId);
 }
 
 /**
@@ -46,6 +43,7 @@ export async function findEarlierLifts(
       and(
         inScope('sessions', scope),
         eq(sessions.state, 'finished'),
+        ne(sessions.origin, 'external'),
         lt(sessions.startedAt, new Date(workout.session.startedAt))
       )
     );

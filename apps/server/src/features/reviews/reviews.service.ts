@@ -4,6 +4,7 @@ import type { Context } from '@server/context';
 import { isLinked } from '@server/features/access/access.service';
 import { findConcerned } from '@server/features/assignments/assignments.repository';
 import { missedNoticeId } from '@server/features/assignments/missed.service';
+import { reviewPosts } from '@server/features/feed/posts.service';
 import { writeWithTrainers } from '@server/features/links/linked-write.service';
 import { findNotifications } from '@server/features/notifications/notifications.repository';
 import { withdrawOutOfSight } from '@server/features/notifications/notifications.service';
@@ -53,8 +54,8 @@ async function settleAssignments(
 }
 
 /**
- * Brings assignments and the trainer's inbox in line with a user's marked
- * workouts. It never fails the write that made the marks: they stay, and
+ * Brings assignments, the feed and the trainer's inbox in line with a user's
+ * marked workouts. It never fails the write that made the marks: they stay, and
  * `reviewLeftovers` tries again.
  */
 export async function reviewWorkouts(
@@ -63,10 +64,13 @@ export async function reviewWorkouts(
 ): Promise<void> {
   await writeWithTrainers(context, [userId], async (write, people) => {
     const { tx } = write;
-    const sessionIds = await takeMarks(tx, userId);
+    const marks = await takeMarks(tx, userId);
+    const sessionIds = marks.map(({ sessionId }) => sessionId);
     const finished = await findFinishedSessions(tx, { userId }, sessionIds);
     const done = await settleAssignments(write, userId, sessionIds, finished);
     const client = people.find(isLinked);
+
+    await reviewPosts(write, userId, marks, finished);
 
     if (client) {
       const { trainerId } = client.link;

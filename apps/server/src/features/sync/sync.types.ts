@@ -25,11 +25,17 @@ export interface Batch<Data> {
   stored: Versions<Data>;
 }
 
-/** The workouts that a batch may have changed for an assignment or a trainer. */
+/** The workouts that a batch may have changed for an assignment, a trainer or the feed. */
 export interface Touched {
-  sessionIds: string[];
+  sessionIds?: string[];
+  /** Every workout with one of these. */
+  exerciseIds?: string[];
+  /** The earliest start that the sessions had before. */
+  since?: string;
   /** Whether any names an assignment, which matters even with no trainer. */
-  assigned: boolean;
+  assigned?: boolean;
+  /** Whether any belongs in the feed, where it may be the user's first item. */
+  posted?: boolean;
 }
 
 /** Throws a refusal to reject one write, which would turn `before` into `after`. */

@@ -1,5 +1,6 @@
 import { instantSchema } from '@ironcue/domain/fields';
 import type { SessionData } from '@ironcue/domain/records/session';
+import { isPosted } from '@ironcue/domain/social/feed';
 import { byStart } from '@ironcue/domain/training/performance';
 import { lastActivityAt } from '@ironcue/domain/training/workout';
 import type {
@@ -118,6 +119,10 @@ export const sessionHooks: WriteHooks<SessionData> = {
 
     return {
       sessionIds: ended.map(({ id }) => id),
+      since: ended
+        .flatMap(({ versions: [was] }) => was?.startedAt ?? [])
+        .sort()[0],
+      posted: ended.some(({ versions: [, data] }) => data && isPosted(data)),
       assigned: ended.some(({ versions }) =>
         versions.some(data => data?.assignmentId)
       )

@@ -10,8 +10,7 @@ export const setHooks: WriteHooks<SetData> = {
   touched: (_, changed) => ({
     sessionIds: [...changed.values()].flatMap(
       ({ data, parentId }) => data?.sessionId ?? parentId ?? []
-    ),
-    assigned: false
+    )
   }),
 
   async guard({ db, userId, stored }, writes) {

@@ -9,7 +9,7 @@ import type { Scope } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
 import { dataOf, valueOf } from '@server/features/records/tables.repository';
 import type { Versions } from '@server/features/sync/sync.types';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
 
 const owner = sql.placeholder('userId');
 
@@ -90,6 +90,21 @@ export function findFinishedSessions(
     and(
       eq(sessions.state, 'finished'),
       ids && sql`${sessions.id} = any(${sql.param(ids)})`
+    )
+  );
+}
+
+export function findFinishedSince(
+  db: Executor,
+  userId: string,
+  since: string
+): Promise<Session[]> {
+  return findSessions(
+    db,
+    { userId },
+    and(
+      eq(sessions.state, 'finished'),
+      gte(sessions.startedAt, new Date(since))
     )
   );
 }

@@ -14,7 +14,10 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Trophy from 'lucide-react-native/icons/trophy';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +29,10 @@ const SIGNS: Record<
   workoutFinished: { glyph: Check, tone: 'done', ground: 'bg-done-tint' },
   workoutMissed: { glyph: CalendarX, tone: 'alert', ground: 'bg-alert-tint' },
   assigned: { glyph: CalendarPlus, tone: 'ink', ground: 'bg-surface' },
-  comment: { glyph: MessageCircle, tone: 'ink', ground: 'bg-surface' }
+  comment: { glyph: MessageCircle, tone: 'ink', ground: 'bg-surface' },
+  friendRequest: { glyph: UserPlus, tone: 'ink', ground: 'bg-surface' },
+  friendAccepted: { glyph: UserCheck, tone: 'done', ground: 'bg-done-tint' },
+  liked: { glyph: ThumbsUp, tone: 'ink', ground: 'bg-surface' }
 };
 
 interface Props {

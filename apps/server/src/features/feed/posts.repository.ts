@@ -1,0 +1,44 @@
+import type { Executor } from '@server/db/prepared';
+import { feedItems } from '@server/db/schema/feed';
+import { and, eq, sql } from 'drizzle-orm';
+
+type Post = Pick<
+  typeof feedItems.$inferSelect,
+  'sessionId' | 'localDate' | 'summary'
+> & { createdAt: string };
+
+/** An item that is there keeps its id, likes and place. Returns whether anything changed. */
+export async function savePosts(
+  db: Executor,
+  userId: string,
+  posts: Post[]
+): Promise<boolean> {
+  const { rowCount } = await db.execute(sql`
+    insert into ${feedItems} (user_id, session_id, local_date, summary, created_at)
+    select ${userId}, post.* from jsonb_to_recordset(${JSON.stringify(posts)})
+      post ("sessionId" text, "localDate" date, summary jsonb, "createdAt" timestamptz)
+    on conflict (user_id, session_id) do update set local_date = excluded.local_date, summary = excluded.summary
+    where (${feedItems.localDate}, ${feedItems.summary}) <> (excluded.local_date, excluded.summary)`);
+
+  return Boolean(rowCount);
+}
+
+/** All of a user's items, or those of `sessionIds`. Returns the session ids that had one. */
+export async function deletePosts(
+  db: Executor,
+  userId: string,
+  sessionIds?: string[]
+): Promise<string[]> {
+  const rows = await db
+    .delete(feedItems)
+    .where(
+      and(
+        eq(feedItems.userId, userId),
+        sessionIds &&
+          sql`${feedItems.sessionId} = any(${sql.param(sessionIds)})`
+      )
+    )
+    .returning({ sessionId: feedItems.sessionId });
+
+  return rows.map(({ sessionId }) => sessionId);
+}
