@@ -6,12 +6,12 @@ import { withOpenApi } from '@server/features/openapi/openapi.routes';
 import { handleErrors } from '@server/lib/errors';
 import { logRequests } from '@server/lib/logger';
 import { successStatus, type Authenticate } from '@server/lib/route';
-import { serveWebApp } from '@server/lib/web-app';
 import { allRoutes } from '@server/routes';
 import compression from 'compression';
 import cors from 'cors';
-import express, { json, type Express } from 'express';
+import express, { json, type Express, type Router } from 'express';
 import helmet from 'helmet';
+import { pipeline, Readable } from 'node:stream';
 
 const CONTENT_POLICY = {
   // CanvasKit, which draws the charts, is WebAssembly loaded from a blob.
@@ -24,7 +24,7 @@ const CONTENT_POLICY = {
 export function createApp(
   context: Context,
   authenticate: Authenticate,
-  webRoot?: string
+  pages?: Router
 ): Express {
   const { settings, logger } = context;
   const app = express();
@@ -47,15 +47,22 @@ export function createApp(
     app[route.method](route.path, async (request, response) => {
       const reply = await route.run(request, authenticate);
 
-      response
-        .status(successStatus(route))
-        .set('Cache-Control', 'no-store')
-        .send(reply);
+      response.status(successStatus(route)).set('Cache-Control', 'no-store');
+
+      if (reply instanceof Readable) {
+        pipeline(reply, response.type('json'), err => {
+          if (err) {
+            logger.warn({ err }, 'a download was cut short');
+          }
+        });
+      } else {
+        response.send(reply);
+      }
     });
   }
 
-  if (webRoot) {
-    app.use(serveWebApp(webRoot));
+  if (pages) {
+    app.use(pages);
   }
 
   app.use(() => {
