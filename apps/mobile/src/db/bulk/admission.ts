@@ -1,8 +1,9 @@
 import {
+  isRemoved,
   isUntouched,
   justPast,
-  notAhead,
-  wasUndone
+  latestGiven,
+  notAhead
 } from '@/db/bulk/bulk-stamps';
 import type { Bundle, Entry } from '@/db/bundle';
 
@@ -31,8 +32,10 @@ export function admit(
   const [heldSession, session] = [bundle, offered].map(entries =>
     entries.find(isSession)
   );
+  const untouched = (held: Entry, entry: Entry): boolean =>
+    isUntouched(held, latestGiven(session ?? entry, now));
   const returning =
-    heldSession && session && wasUndone(heldSession, session.updatedAt);
+    session && heldSession?.data === null && untouched(heldSession, session);
 
   if (heldSession?.data === null && !returning) {
     return { fresh: [], dropped: [], deletedByHand: true };
@@ -51,14 +54,14 @@ export function admit(
     }
 
     // Like Delete, an undo leaves a workout's sets, perhaps in the wrong unit.
-    return (returning ? isUntouched : wasUndone)(held, entry.updatedAt)
+    const replaceable = returning || (isRemoved(held) && !isRemoved(entry));
+
+    return replaceable && untouched(held, entry)
       ? justPast(held, entry.data)
       : [];
   });
   const dropped = [...unmatched.values()]
-    .filter(
-      held => returning && held.data && isUntouched(held, session.updatedAt)
-    )
+    .filter(held => returning && held.data && untouched(held, session))
     .map(held => justPast(held, null));
 
   return { fresh, dropped, deletedByHand: false };

@@ -8,7 +8,7 @@ import { lastStampOf } from '@/db/stamps';
 
 const WINDOW_MS = 200;
 
-/** In place of a stamp in the future, which the server would have replaced. */
+/** A backup's stamp. It also stands in for one in the future, which the server refuses. */
 const LONG_AGO = '2000-01-01T00:00:00.000Z';
 
 export function notAhead(stamp: string, now: string): string {
@@ -20,19 +20,21 @@ export function isRemoved(entry: Entry): boolean {
   return !entry.data || (isOf(entry, 'exercises') && entry.data.archived);
 }
 
-export function wasUndone(held: Entry, given: string): boolean {
-  return (
-    isRemoved(held) && held.updatedAt !== given && isUntouched(held, given)
+/** The latest stamp that any file gives this record: a backup's workouts may also have come from a log. */
+export function latestGiven(offered: Entry, now: string): string {
+  const isRestored = offered.updatedAt === LONG_AGO;
+
+  return notAhead(
+    isRestored && isOf(offered, 'sessions') && offered.data
+      ? offered.data.startedAt
+      : offered.updatedAt,
+    now
   );
 }
 
 /** Whether only imports and undos have written the record. */
 export function isUntouched(held: Entry, given: string): boolean {
-  return [given, LONG_AGO].some(stamp => {
-    const moved = Date.parse(held.updatedAt) - Date.parse(stamp);
-
-    return moved >= 0 && moved < WINDOW_MS;
-  });
+  return Date.parse(held.updatedAt) < Date.parse(given) + WINDOW_MS;
 }
 
 export function justPast(held: Entry, data: Entry['data']): Entry {
