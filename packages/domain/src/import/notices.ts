@@ -13,9 +13,9 @@ export const FILE_REFUSALS = {
   missing_column:
     'This looks like a log from {{source}}, but it has no “{{column}}” column.',
   repeated_column:
-    'Two columns are called “{{column}}”. Delete one, then try again.',
+    'The “{{column}}” column repeats another. Delete one of them, then try again.',
   broken_quotes:
-    'A quotation mark on line {{line}} is out of place, so the rows from there on can’t be told apart. Export the file again.',
+    'The row on line {{line}} has no clear end, as when a quotation mark is missing. Correct it, or export the file again.',
   no_sets: 'This log has no sets in it.',
   unanswered: 'Answer the questions about this file first.'
 } as const;
@@ -29,9 +29,10 @@ export const ROW_REASONS = {
   future_date: '{{value}} is in the future.',
   bad_number: '“{{value}}” isn’t a number.',
   unclear_number: '“{{value}}” could be thousands or a decimal.',
+  bad_measure: '“{{value}}” isn’t a time or distance that a set can have.',
   bad_unit: '“{{value}}” isn’t a known unit.',
   weight_range: `A weight of {{value}} is outside 0 to ${LIMITS.weightKg} kg.`,
-  reps_range: `{{value}} reps isn’t a whole number from 0 to ${LIMITS.reps}.`,
+  reps_range: `{{value}} reps is outside 0 to ${LIMITS.reps}.`,
   cell_count: 'Its cells don’t line up with the header.',
 
   moved_to_note:

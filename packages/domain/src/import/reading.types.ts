@@ -33,7 +33,6 @@ export interface LoggedExercise {
   sets: number;
   /** How many of its sets have each value. */
   measures: Record<Measure, number>;
-  firstUsedAt: string;
   /** A muscle or body part, where the file gives one. */
   category: string;
   /** What Ironcue's own CSV says of it. */

@@ -1,0 +1,57 @@
+import { FileRefusal } from '@ironcue/domain/import/notices';
+import { layoutOf, type Layout } from '@ironcue/domain/import/table/layout';
+import Papa from 'papaparse';
+
+export interface Header {
+  layout: Layout;
+  delimiter: string;
+  line: number;
+  /** Where the rows below it start in the text. */
+  end: number;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const LINES_SEARCHED = 50;
+const LONGEST = 4000;
+
+function cellsOf(line: string, delimiter: string): string[] {
+  const { data } = Papa.parse<string[]>(line.slice(0, LONGEST), { delimiter });
+
+  return (data[0] ?? []).map(cell => cell.trim());
+}
+
+/** Looks past a title or any other lines above the table. */
+export function findHeader(text: string): Header {
+  const lines = text.split('\n', LINES_SEARCHED);
+  let end = 0;
+
+  for (const [index, line] of lines.entries()) {
+    const below = lines.slice(index + 1).find(each => /\d/.test(each)) ?? '';
+
+    end += line.length + 1;
+
+    for (const mark of DELIMITERS.filter(each => line.includes(each))) {
+      const layout = layoutOf(cellsOf(line, mark), cellsOf(below, mark));
+
+      if (layout) {
+        // A quoted cell is only seen as one right after the delimiter.
+        const spaced = [line, below].every(
+          each => cellsOf(each, `${mark} `).length === layout.header.length
+        );
+
+        return {
+          layout,
+          delimiter: spaced ? `${mark} ` : mark,
+          line: index + 1,
+          end
+        };
+      }
+    }
+  }
+
+  if (text.trim() === '') {
+    throw new FileRefusal('empty');
+  }
+
+  throw new FileRefusal(text.includes('\0') ? 'not_utf8' : 'not_a_log');
+}
