@@ -1,4 +1,5 @@
 import { LOCALE } from '@/locales/i18n';
+import { formatClock } from '@ironcue/domain/clock';
 import type { Exercise } from '@ironcue/domain/records/exercise';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import {
@@ -9,6 +10,8 @@ import {
   type Units
 } from '@ironcue/domain/units';
 import { t } from 'i18next';
+
+export { formatClock };
 
 const NUMBER = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 3 });
 
@@ -33,21 +36,6 @@ export function formatDistance(metres: number, unit: DistanceUnit): string {
     value: formatNumber(fromMetres(metres, unit)),
     unit: t(`units.${unit}`)
   });
-}
-
-/** "1:24" or "1:02:05". */
-export function formatClock(totalSeconds: number): string {
-  const whole = Math.max(0, Math.floor(totalSeconds));
-  const hours = Math.floor(whole / 3600);
-  const parts = [
-    ...(hours ? [hours] : []),
-    Math.floor(whole / 60) % 60,
-    whole % 60
-  ];
-
-  return parts
-    .map((part, index) => String(part).padStart(index ? 2 : 1, '0'))
-    .join(':');
 }
 
 /** "45 s", "52 min" or "1 h 51 min". */

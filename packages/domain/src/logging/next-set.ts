@@ -79,8 +79,8 @@ function roundsOf(workout: Workout): Round[] {
   return rounds;
 }
 
-/** The set to do now: onwards from the latest tick, then whatever was passed over. */
-export function nextSet(workout: Workout): SetEntry | undefined {
+/** What is left of each round: onwards from the latest tick, then whatever was passed over. */
+export function roundsToDo(workout: Workout): Round[] {
   const rounds = roundsOf(workout);
   let latest = { at: '', round: 0 };
 
@@ -92,9 +92,14 @@ export function nextSet(workout: Workout): SetEntry | undefined {
     }
   });
 
-  return [...rounds.slice(latest.round), ...rounds.slice(0, latest.round)]
-    .flat()
-    .find(set => !set.completed);
+  return [...rounds.slice(latest.round), ...rounds.slice(0, latest.round)].map(
+    sets => sets.filter(set => !set.completed)
+  );
+}
+
+/** The set to do now. */
+export function nextSet(workout: Workout): SetEntry | undefined {
+  return roundsToDo(workout).flat()[0];
 }
 
 /** False in the middle of a superset's round and before a drop set. */

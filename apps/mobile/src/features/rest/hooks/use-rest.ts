@@ -1,17 +1,15 @@
 import { attempt } from '@/components/ui/toast';
+import { restAfterSet } from '@/features/rest/rest-after.service';
 import {
-  beginRest,
   changeRest,
   restingQuery,
   type Resting
 } from '@/features/rest/rest.repository';
-import { activeWorkoutQuery } from '@/features/workout/workout.repository';
 import { useClock } from '@/lib/use-clock';
 import { useStore } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
 import { useStoreQuery } from '@/providers/store-query';
 import { secondsLeft, shiftRest } from '@ironcue/domain/lifecycle/rest';
-import { restsAfter } from '@ironcue/domain/logging/next-set';
 import type { Block } from '@ironcue/domain/records/session';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 
@@ -30,7 +28,6 @@ export function useCountdown(): Countdown | null | undefined {
 }
 
 interface RestControls {
-  /** Replaces any running rest, even where this set is followed by none. */
   restAfter(set: SetEntry, block: Block): void;
   shift(seconds: number): void;
   skip(): void;
@@ -41,17 +38,8 @@ export function useRestControls(): RestControls {
   const { clock } = useServices();
 
   return {
-    restAfter: ({ id }, { restSeconds }) =>
-      attempt(async () => {
-        const workout = await activeWorkoutQuery.read(store);
-
-        await beginRest(
-          store,
-          id,
-          workout && restsAfter(workout, id) ? restSeconds : 0,
-          clock.now()
-        );
-      }),
+    restAfter: ({ id }, block) =>
+      attempt(() => restAfterSet(store, id, block, clock.now())),
     shift: seconds =>
       attempt(() =>
         changeRest(store, rest => shiftRest(rest, seconds, clock.now()))

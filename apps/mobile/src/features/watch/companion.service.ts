@@ -1,0 +1,155 @@
+import type { LocalStore } from '@/db/store.types';
+import { loadSignIn } from '@/features/auth/saved-sign-in.repository';
+import {
+  readWatchWorkout,
+  SHOWN_TOPICS,
+  type Wording
+} from '@/features/watch/watch-workout.repository';
+import {
+  nextRevision,
+  reviewTicks,
+  takeCommand
+} from '@/features/watch/watch.repository';
+import type { Services } from '@/services/services';
+import { acknowledgements } from '@ironcue/domain/watch/ledger';
+import {
+  readCommands,
+  type Pulse,
+  type SetDone,
+  type Snapshot
+} from '@ironcue/domain/watch/protocol';
+import { nextPulse } from '@ironcue/domain/watch/pulse';
+import { replaceEqualDeep } from '@tanstack/query-core';
+import { Mutex } from 'async-mutex';
+
+type Content = Omit<Snapshot, 'revision' | 'sentAtMs'>;
+
+interface Options extends Wording {
+  services: Pick<Services, 'watch' | 'storage' | 'tokens' | 'clock'>;
+  store: LocalStore;
+  ownerId: string;
+  /** Once for each tick that could not be kept. It is tried again. */
+  onUnsaved(error: unknown): void;
+}
+
+export interface Companion {
+  showBpm(bpm: number | null): void;
+  /** Clears the watch, if the account has signed out. */
+  stop(): Promise<void>;
+}
+
+// Shared, so that one account's clearing cannot follow the next one's snapshot.
+const turns = new Mutex();
+
+function inTurn(work: () => Promise<void>): Promise<void> {
+  return turns
+    .runExclusive(work)
+    .catch(error => console.error('The watch was not updated.', error));
+}
+
+/** Keeps a paired watch showing the active workout, and logs its ticks. */
+export function accompanyWatch(options: Options): Companion {
+  const { services, store, ownerId, onUnsaved } = options;
+  const { watch, clock } = services;
+  const inbox = new Map<string, SetDone>();
+  const reported = new Set<string>();
+  let pulse: Pulse | null = null;
+  let sent: Content | undefined;
+  let due = false;
+  let stopped = false;
+
+  async function send(content: Content): Promise<void> {
+    if (replaceEqualDeep(sent, content) !== sent) {
+      const revision = await nextRevision(services);
+      const sentAtMs = clock.now().getTime();
+
+      await watch.send(JSON.stringify({ revision, sentAtMs, ...content }));
+      sent = content;
+    }
+  }
+
+  async function emptyInbox(): Promise<void> {
+    for (const [id, command] of inbox) {
+      try {
+        await takeCommand(store, command, clock.now());
+        inbox.delete(id);
+      } catch (error) {
+        if (!stopped && !reported.has(id)) {
+          reported.add(id);
+          onUnsaved(error);
+        }
+      }
+    }
+  }
+
+  async function bringInStep(): Promise<void> {
+    await emptyInbox();
+
+    const ledger = await reviewTicks(store, clock.now());
+    const workout = await readWatchWorkout(store, options);
+
+    await send({
+      ownerId,
+      handled: acknowledgements(ledger),
+      workout: workout && { ...workout, pulse }
+    });
+  }
+
+  function check(): void {
+    if (!due) {
+      due = true;
+      void inTurn(async () => {
+        due = false;
+
+        if (!stopped) {
+          await bringInStep();
+        }
+      });
+    }
+  }
+
+  const subscriptions = [
+    store.subscribe(written => {
+      if (SHOWN_TOPICS.some(topic => written.has(topic))) {
+        check();
+      }
+    }),
+    watch.onText(text => {
+      // Another account's ticks wait on the watch until it signs in again.
+      for (const command of readCommands(text)) {
+        if (command.ownerId === ownerId) {
+          inbox.set(command.commandId, command);
+          check();
+        }
+      }
+    }),
+    watch.onReach(() => {
+      // A send can fail unnoticed while the link is coming up.
+      sent = undefined;
+      check();
+    })
+  ];
+
+  return {
+    showBpm(bpm) {
+      const before = pulse;
+
+      pulse = nextPulse(before, bpm, clock.now());
+
+      if (pulse !== before) {
+        check();
+      }
+    },
+    stop() {
+      stopped = true;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+
+      // If the app is only closing, the watch carries on with the workout.
+      return inTurn(async () => {
+        if ((await loadSignIn(services))?.user.id !== ownerId) {
+          await send({ ownerId: null, handled: [], workout: null });
+        }
+      });
+    }
+  };
+}
