@@ -1,11 +1,11 @@
-// Exports the production app for all three platforms, builds the server, and
-// fails if any bundle took in a file from outside the product's own source.
+// Exports the production app for all three platforms and the watch app, builds the
+// server, and fails if any bundle took in a file from dev/, test/ or bench/.
 import { execSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, posix } from 'node:path';
 
-const PLATFORMS = ['ios', 'android', 'web'];
+const APPS = { mobile: ['ios', 'android', 'web'], watch: ['android'] };
 const STAND_INS = /^(dev|test|bench)\//;
 
 function run(command: string): void {
@@ -55,13 +55,21 @@ const output = mkdtempSync(join(tmpdir(), 'ironcue-export-'));
 try {
   run('npm run -s build -w apps/server');
   check('server', serverInputs());
-  // Hermes's compiler has no build for Linux on Arm.
-  run(
-    `npm run -s expo -w apps/mobile -- export --platform all --source-maps --no-bytecode --output-dir "${output}"`
-  );
 
-  for (const platform of PLATFORMS) {
-    check(platform, appInputs(join(output, '_expo/static/js', platform)));
+  for (const [app, platforms] of Object.entries(APPS)) {
+    const folder = join(output, app);
+
+    // Hermes's compiler has no build for Linux on Arm.
+    run(
+      `npm run -s expo -w apps/${app} -- export --platform all --source-maps --no-bytecode --output-dir "${folder}"`
+    );
+
+    for (const platform of platforms) {
+      check(
+        `${app} ${platform}`,
+        appInputs(join(folder, '_expo/static/js', platform))
+      );
+    }
   }
 } finally {
   rmSync(output, { recursive: true, force: true });

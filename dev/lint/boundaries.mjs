@@ -24,7 +24,7 @@ const source = [
 const domain = [
   ...source,
   ban(
-    '^(node:|react|expo|@/|@server/)',
+    '^(node:|react|expo|@/|@server/|@ironcue/watch/)',
     'The domain imports neither side, nor React, nor Node.'
   )
 ];
@@ -43,9 +43,9 @@ const noRoutes = ban(
   'Routes call services, not the other way round.'
 );
 
-const app = [
+const native = [
   ...source,
-  ban('^(node:|@server/)', 'The app runs on phones.'),
+  ban('^(node:|@server/)', 'The app runs on phones and watches.'),
   ban(
     '^lucide-react-native$',
     'Import icons one by one: the barrel adds 2 MB.',
@@ -58,6 +58,17 @@ const app = [
   ban('^react-native$', 'Alert does nothing in a browser: use ask().', {
     importNames: ['Alert']
   })
+];
+const app = [
+  ...native,
+  ban('^@ironcue/watch/', 'Share code with the watch through the domain.')
+];
+const watch = [
+  ...native,
+  ban(
+    '^@/(?!theme/(colors\\.json|typefaces)$)',
+    'Of the phone app, the watch takes only the colours and typefaces.'
+  )
 ];
 const belowNavigation = [
   ...app,
@@ -106,6 +117,8 @@ export const boundaries = [
       ban('\\.service$', 'Services call repositories, not the other way round.')
     ]
   ),
+
+  within(['apps/watch/**/*.{ts,tsx}'], watch),
 
   within(['apps/mobile/**/*.{ts,tsx}'], app),
   within([`${APP}/features/**/*.{ts,tsx}`], features),

@@ -19,7 +19,10 @@ const ITERATOR_HELPERS =
   'map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find';
 
 export const phoneTraps = {
-  files: ['apps/mobile/src/**/*.{ts,tsx}', 'packages/domain/src/**/*.ts'],
+  files: [
+    'apps/{mobile,watch}/src/**/*.{ts,tsx}',
+    'packages/domain/src/**/*.ts'
+  ],
   ignores: ['**/*.web.*'],
   rules: {
     'no-restricted-globals': [
