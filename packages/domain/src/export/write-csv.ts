@@ -68,7 +68,16 @@ function linesOf(rows: Row[]): string {
     .join('');
 }
 
-/** The ticked sets of what the user logged or imported, a piece for each page. */
+/** A health store's workout stays out: imported from a CSV, it would count for bests. */
+export function isInCsv({ session, sets }: Workout): boolean {
+  return (
+    session.state !== 'discarded' &&
+    session.origin !== 'external' &&
+    sets.some(set => set.completed)
+  );
+}
+
+/** Every ticked set, in a piece for each page. */
 export async function* writeCsv(
   pages: Pages<Workout>,
   exercises: ExerciseIndex
@@ -77,12 +86,7 @@ export async function* writeCsv(
 
   for await (const workouts of pages) {
     yield linesOf(
-      workouts
-        .filter(
-          ({ session }) =>
-            session.state !== 'discarded' && session.origin !== 'external'
-        )
-        .flatMap(workout => rowsOf(workout, exercises))
+      workouts.filter(isInCsv).flatMap(workout => rowsOf(workout, exercises))
     );
   }
 }
