@@ -1,15 +1,19 @@
 import type { Context } from '@server/context';
 import { inTurns } from '@server/db/migrate';
 import { checkMissed } from '@server/features/assignments/missed.service';
+import { dropOrphanedHeartRate } from '@server/features/heart-rate/heart-rate.service';
 import { forgetOldInvites } from '@server/features/invites/invites.service';
 import { reviewLeftovers } from '@server/features/reviews/reviews.service';
+import { purgeDeletedAccounts } from '@server/features/users/purge.service';
 import PgBoss from 'pg-boss';
 
 /** Returns how many assignments it marked missed. */
 export async function runNightly(context: Context): Promise<number> {
-  // First, so that no finished workout is taken for a missed one.
+  await purgeDeletedAccounts(context);
+  // Before the check, so that no finished workout is taken for a missed one.
   await reviewLeftovers(context);
   await forgetOldInvites(context);
+  await dropOrphanedHeartRate(context);
 
   return checkMissed(context);
 }

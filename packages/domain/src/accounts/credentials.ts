@@ -28,6 +28,8 @@ export const codeSchema = z
 
 export const emailOnlySchema = z.object({ email: emailSchema });
 
+export const passwordOnlySchema = z.object({ password: currentPasswordSchema });
+
 export const confirmSchema = z.object({ code: codeSchema });
 
 export const signUpSchema = emailOnlySchema.extend({
@@ -44,9 +46,8 @@ export const resetSchema = codeSignInSchema.extend({
   password: passwordSchema
 });
 
-export const credentialsChangeSchema = z
-  .object({
-    password: currentPasswordSchema,
+export const credentialsChangeSchema = passwordOnlySchema
+  .extend({
     newEmail: emailSchema.optional(),
     newPassword: passwordSchema.optional()
   })

@@ -6,6 +6,9 @@ import { z } from 'zod';
 
 export const ROLES = ['lifter', 'client', 'trainer'] as const;
 
+/** Stands for a deleted trainer in the assignments and comments that their clients keep. */
+export const DELETED_USER_ID = '00000000-0000-0000-0000-000000000000';
+
 const switchesSchema = z.object({
   allowLive: z.boolean(),
   shareHistory: z.boolean(),

@@ -5,7 +5,14 @@ import {
   recordColumns,
   recordKeys
 } from '@server/db/record-table';
-import { jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  uuid
+} from 'drizzle-orm/pg-core';
 
 export const notifications = pgTable(
   'notifications',
@@ -25,6 +32,6 @@ export const notifications = pgTable(
       table.createdAt,
       table.id
     ),
-    ownerIndex('notifications_from', table.userId, table.fromId)
+    index('notifications_from').on(table.fromId, table.userId)
   ]
 );

@@ -1,6 +1,7 @@
 import { ROLES } from '@ironcue/domain/accounts/user';
 import { UNITS } from '@ironcue/domain/units';
 import { checkOneOf } from '@server/db/checks';
+import { isNotNull } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -31,10 +32,15 @@ export const users = pgTable(
     shareHistory: boolean().notNull().default(false),
     shareBodyStats: boolean().notNull().default(false),
     shareByDefault: boolean().notNull().default(false),
-    createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull()
+    createdAt: timestamp({ withTimezone: true, precision: 3 }).notNull(),
+    /** From then until the purge, the row only anchors what is still to be removed. */
+    deletedAt: timestamp({ withTimezone: true, precision: 3 })
   },
   table => [
     index('users_trainer').on(table.trainerId),
+    index('users_deleted')
+      .on(table.deletedAt)
+      .where(isNotNull(table.deletedAt)),
     checkOneOf('users_role', table.role, ROLES),
     checkOneOf('users_units', table.units, UNITS)
   ]

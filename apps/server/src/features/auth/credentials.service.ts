@@ -13,7 +13,7 @@ import { hashSecret } from '@server/features/auth/secrets.utils';
 import { deleteSignInsOf } from '@server/features/auth/sign-in.repository';
 import { startSignIn } from '@server/features/auth/sign-in.service';
 import { deleteInvites } from '@server/features/invites/invites.repository';
-import { cutLinks } from '@server/features/links/links.service';
+import { cutTies } from '@server/features/links/ties.service';
 import { spend } from '@server/features/rate-limits/rate-limits.service';
 import {
   readAccount,
@@ -39,7 +39,7 @@ export async function resetPassword(
     address,
     async (tx, { id, emailConfirmed }) => {
       // Whoever registered someone else's address keeps no way to watch them.
-      const cut = emailConfirmed ? null : await cutLinks(context, tx, id);
+      const cut = emailConfirmed ? null : await cutTies(context, tx, id);
 
       if (cut) {
         await deleteInvites(tx, id);

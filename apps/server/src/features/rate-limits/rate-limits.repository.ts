@@ -1,6 +1,7 @@
 import type { Database } from '@server/db/client';
+import type { Executor } from '@server/db/prepared';
 import { rateLimits } from '@server/db/schema/rate-limits';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 // One for each database, since each keeps a timer that sweeps old rows.
@@ -37,4 +38,13 @@ export async function countUp(
 
 export async function countDown(db: Database, key: string): Promise<void> {
   await counterOf(db).reward(key);
+}
+
+export async function deleteKeysWith(
+  db: Executor,
+  part: string
+): Promise<void> {
+  await db
+    .delete(rateLimits)
+    .where(sql`strpos(${rateLimits.key}, ${part}) > 0`);
 }

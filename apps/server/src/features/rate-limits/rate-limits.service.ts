@@ -1,8 +1,10 @@
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
+import type { Executor } from '@server/db/prepared';
 import {
   countDown,
-  countUp
+  countUp,
+  deleteKeysWith
 } from '@server/features/rate-limits/rate-limits.repository';
 import { digest } from '@server/lib/digest';
 import { RateLimited } from '@server/lib/errors';
@@ -15,7 +17,12 @@ export interface Quota {
 }
 
 function keyOf({ name, of }: Quota): string {
-  return `${name}:${digest(of.join(' '))}`;
+  return [name, ...of.map(digest)].join(':');
+}
+
+/** Drops every count kept under an account's id or address. */
+export function forgetCounts(db: Executor, who: string): Promise<void> {
+  return deleteKeysWith(db, digest(who));
 }
 
 async function refund({ db }: Context, quotas: Quota[]): Promise<void> {

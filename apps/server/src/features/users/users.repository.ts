@@ -1,7 +1,8 @@
 import { Refusal } from '@ironcue/domain/problems';
 import type { Database, Transaction } from '@server/db/client';
+import type { Executor } from '@server/db/prepared';
 import { users } from '@server/db/schema/users';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
 /** A user's row, password hash included: never a reply. */
@@ -52,8 +53,12 @@ function callerAmong([account]: Account[]): Account {
   return account;
 }
 
-export function readAccount(db: Database, id: string): Promise<Account> {
-  return db.select().from(users).where(eq(users.id, id)).then(callerAmong);
+function standing(id: string): SQL | undefined {
+  return and(eq(users.id, id), isNull(users.deletedAt));
+}
+
+export function readAccount(db: Executor, id: string): Promise<Account> {
+  return db.select().from(users).where(standing(id)).then(callerAmong);
 }
 
 /** Holds off other changes to the account until the transaction ends. */
@@ -66,6 +71,7 @@ export function lockAccount(tx: Transaction, id: string): Promise<Account> {
     .then(callerAmong);
 }
 
+/** Refused for a deleted account, so that a request in flight cannot revive it. */
 export function updateAccount(
   tx: Transaction,
   id: string,
@@ -74,7 +80,7 @@ export function updateAccount(
   return tx
     .update(users)
     .set(changes)
-    .where(eq(users.id, id))
+    .where(standing(id))
     .returning()
     .then(callerAmong, refuseTaken('newEmail'));
 }
