@@ -1,6 +1,9 @@
-// PLACEHOLDER
-import type { CrashReports } from '@/services/crashes/crash-reports';
+export function createFakeCrashReports() {
+  const reported: unknown[] = [];
 
-export function createFakeCrashReports(): CrashReports {
-  return {} as CrashReports;
+  return {
+    enabled: true,
+    reported,
+    report: (error: unknown) => void reported.push(error)
+  };
 }

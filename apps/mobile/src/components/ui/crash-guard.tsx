@@ -1,4 +1,5 @@
 import { Failed } from '@/components/ui/states';
+import { useServices } from '@/providers/services-context';
 import { QueryErrorResetBoundary } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
@@ -12,12 +13,18 @@ function Fallback({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/** Turns a failed render or read below it into a message with a retry. */
+/** Reports a failed render or read below it, and shows a message with a retry. */
 export function CrashGuard({ children }: PropsWithChildren): ReactNode {
+  const { crashes } = useServices();
+
   return (
     <QueryErrorResetBoundary>
       {({ reset }) => (
-        <ErrorBoundary FallbackComponent={Fallback} onReset={reset}>
+        <ErrorBoundary
+          FallbackComponent={Fallback}
+          onError={error => crashes.report(error)}
+          onReset={reset}
+        >
           {children}
         </ErrorBoundary>
       )}
