@@ -64,6 +64,13 @@ export function createFakeStorage() {
 
       return open(userId, () => owners.get(userId) === mine);
     },
+    async eraseAccount(userId: string) {
+      if (owners.has(userId)) {
+        throw new Error('This storage is still open.');
+      }
+
+      disks.delete(userId);
+    },
     counts,
     /** An account's raw keys and values. */
     diskOf,

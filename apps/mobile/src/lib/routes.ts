@@ -37,6 +37,9 @@ export type Routes = {
   Inbox: undefined;
   Friends: undefined;
   Settings: undefined;
+  Notifications: undefined;
+  DeleteAccount: undefined;
+  Privacy: undefined;
   Devices: undefined;
   Import: undefined;
 };

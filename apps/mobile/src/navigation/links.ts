@@ -43,6 +43,9 @@ export function linksFrom(first: keyof Routes): LinkingOptions<Routes> {
         Inbox: 'inbox',
         Friends: 'friends',
         Settings: 'settings',
+        Notifications: 'settings/notifications',
+        DeleteAccount: 'settings/delete-account',
+        Privacy: 'privacy',
         Devices: 'devices',
         Import: 'import'
       }

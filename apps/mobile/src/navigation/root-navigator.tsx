@@ -23,6 +23,9 @@ import { ExerciseScreen } from '@/features/library/screens/exercise-screen';
 import { LiveMonitorScreen } from '@/features/live/screens/live-monitor-screen';
 import { ProgrammeEditorScreen } from '@/features/programmes/screens/programme-editor-screen';
 import { ProgrammesScreen } from '@/features/programmes/screens/programmes-screen';
+import { DeleteAccountScreen } from '@/features/settings/screens/delete-account-screen';
+import { NotificationsScreen } from '@/features/settings/screens/notifications-screen';
+import { PrivacyScreen } from '@/features/settings/screens/privacy-screen';
 import { SettingsScreen } from '@/features/settings/screens/settings-screen';
 import { FriendsScreen } from '@/features/social/screens/friends-screen';
 import { SummaryScreen } from '@/features/summary/screens/summary-screen';
@@ -75,6 +78,8 @@ const STAGES = {
       <Stack.Screen name="Inbox" component={InboxScreen} />
       <Stack.Screen name="Friends" component={FriendsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
     </>
@@ -109,6 +114,7 @@ export function RootNavigator(): ReactNode {
           screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
         >
           {STAGES[stage]}
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
         </Stack.Navigator>
       </SheetHost>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import { setMuted } from '@/features/inbox/muted.repository';
 import { followRest } from '@/features/rest/rest-alarm.service';
 import {
   beginRest,
@@ -61,6 +62,22 @@ it('schedules the end of the rest, and rings once when it comes', async () => {
   await store.local.set(REST_SOUND, false);
   await pass(600);
   expect(alarms.rings).toEqual([true]);
+});
+
+it('neither notifies nor rings while the rest alert is off', async () => {
+  const { alarms, store } = await resting();
+
+  await setMuted(store, 'rest', true);
+  await pass();
+  expect(alarms.pending).toBeNull();
+
+  await setMuted(store, 'rest', false);
+  await pass();
+  expect(alarms.pending).toMatchObject({ atMs: START + 90_000 });
+
+  await setMuted(store, 'rest', true);
+  await pass(600);
+  expect(alarms.rings).toEqual([]);
 });
 
 it('moves the alarm for each of two quick taps on +30 s', async () => {

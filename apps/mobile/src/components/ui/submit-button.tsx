@@ -5,14 +5,15 @@ import type { ReactNode } from 'react';
 
 interface Props {
   label: string;
+  variant?: 'solid' | 'danger';
   form: Pick<CheckedForm<never>, 'submit' | 'busy' | 'failure'>;
 }
 
-export function SubmitButton({ label, form }: Props): ReactNode {
+export function SubmitButton({ form, ...look }: Props): ReactNode {
   return (
     <>
       <ErrorText>{form.failure}</ErrorText>
-      <Button label={label} busy={form.busy} onPress={form.submit} />
+      <Button {...look} busy={form.busy} onPress={form.submit} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { eraseMarked } from '@/features/auth/erasure.repository';
 import { openAccount, type OpenAccount } from '@/features/auth/open-account';
 import type { Account } from '@/providers/account-context';
 import type { Services } from '@/services/services';
@@ -63,6 +64,11 @@ export function holdAccount(
   turns.recall?.();
 
   return app.opened;
+}
+
+/** Wipes the copies of deleted accounts, once whoever had the store has closed it. */
+export function eraseDeletedAccounts(services: Services): Promise<void> {
+  return turnsOf(services).lock.runExclusive(() => eraseMarked(services));
 }
 
 /**

@@ -71,6 +71,14 @@ export function endSignIn(api: Api): Promise<void> {
   return api.request({ method: 'POST', path: '/auth/logout' });
 }
 
+export function deleteAccount(api: Api, password: string): Promise<void> {
+  return api.request({
+    method: 'DELETE',
+    path: '/users/me',
+    body: { password }
+  });
+}
+
 export function fetchProfile(api: Api): Promise<User> {
   return api.request({ method: 'GET', path: '/users/me', reply: userSchema });
 }

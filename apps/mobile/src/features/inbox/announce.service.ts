@@ -1,6 +1,7 @@
 import type { LocalStore } from '@/db/store.types';
 import { claimUnannounced } from '@/features/inbox/announced.repository';
 import { unreadQuery } from '@/features/inbox/inbox.repository';
+import { MUTED } from '@/features/inbox/muted.repository';
 import {
   bestSentence,
   formatUnread,
@@ -39,12 +40,12 @@ function summaryOf(unread: number): PushPayload {
   };
 }
 
-/** Raises what is new in the inbox, and takes back what was read or has left it. */
+/** Raises what is new in the inbox, and takes back what was read or has left it. True if anything is unread. */
 export async function announce(
   push: PushGateway,
   store: LocalStore,
   reader: Reader
-): Promise<void> {
+): Promise<boolean> {
   const unread = await unreadQuery.read(store);
   const standing = new Set(unread.map(({ id }) => id));
 
@@ -60,7 +61,11 @@ export async function announce(
     }
   }
 
-  const fresh = await claimUnannounced(store, unread);
+  const muted = await store.local.get(MUTED);
+  // Muted ones are claimed too, so that switching a kind back on raises nothing old.
+  const fresh = (await claimUnannounced(store, unread)).filter(
+    ({ event }) => !muted.includes(event.kind)
+  );
   const payloads =
     fresh.length > MOST_AT_ONCE
       ? [summaryOf(unread.length)]
@@ -69,4 +74,6 @@ export async function announce(
   for (const payload of payloads) {
     await push.send(reader.id, payload);
   }
+
+  return unread.length > 0;
 }

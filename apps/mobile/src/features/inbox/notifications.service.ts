@@ -1,5 +1,6 @@
 import { announce } from '@/features/inbox/announce.service';
 import { onInboxChange } from '@/features/inbox/inbox.repository';
+import { MUTED, onMutedChange } from '@/features/inbox/muted.repository';
 import type { Reader } from '@/features/inbox/notice-format.utils';
 import { carryOn, onPulled } from '@/features/inbox/upkeep.utils';
 import {
@@ -27,15 +28,16 @@ async function bringInStep(
   reader: Reader
 ): Promise<boolean> {
   // What the first sync brings is not news.
-  if (sync.state().lastSyncedAt) {
-    await announce(device.push, store, reader);
-  }
-
-  const reminders = await readReminders(store, localDateOf(device.clock.now()));
+  const hasNews =
+    sync.state().lastSyncedAt !== null &&
+    (await announce(device.push, store, reader));
+  const reminders = (await store.local.get(MUTED)).includes('reminder')
+    ? []
+    : await readReminders(store, localDateOf(device.clock.now()));
 
   await scheduleReminders(device, reader.id, reminders);
 
-  return reader.role !== 'lifter' || reminders.length > 0;
+  return reader.role !== 'lifter' || hasNews || reminders.length > 0;
 }
 
 /** Brings the device's notifications and reminders in step with the store, once. */
@@ -86,6 +88,7 @@ export function followNotifications(
   const subscriptions = [
     onInboxChange(store, check),
     onRemindersChange(store, check),
+    onMutedChange(store, check),
     onPulled(sync, () => {
       if (!synced) {
         synced = true;

@@ -62,7 +62,8 @@ export function followRest({
   }
 
   async function bringInStep(): Promise<void> {
-    const resting = await restingQuery.read(store);
+    const stored = await restingQuery.read(store);
+    const resting = stored?.alert ? stored : null;
     const before = armed;
 
     if (stopped) {

@@ -1,4 +1,5 @@
 import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import { MUTED } from '@/features/inbox/muted.repository';
 import {
   restFrom,
   restIn,
@@ -36,22 +37,31 @@ const PERMISSION_ASKED: LocalValue<boolean> = {
 export interface Resting {
   rest: Rest;
   workout: Workout;
+  /** False when the user has switched the rest alert off. */
+  alert: boolean;
   sound: boolean;
 }
 
 /** The active workout's last rest, which may have run out. */
 export const restingQuery: StoreQuery<Resting | null> = {
   key: ['rest'],
-  topics: ['active', `local:${LAST_REST.key}`, `local:${REST_SOUND.key}`],
+  topics: [
+    'active',
+    `local:${LAST_REST.key}`,
+    `local:${REST_SOUND.key}`,
+    `local:${MUTED.key}`
+  ],
   async read({ workouts, local }) {
-    const [workout, last, sound] = await Promise.all([
+    const [workout, last, sound, muted] = await Promise.all([
       workouts.active(),
       local.get(LAST_REST),
-      local.get(REST_SOUND)
+      local.get(REST_SOUND),
+      local.get(MUTED)
     ]);
     const rest = restIn(workout, last);
+    const alert = !muted.includes('rest');
 
-    return workout && rest && { rest, workout, sound };
+    return workout && rest && { rest, workout, alert, sound };
   }
 };
 

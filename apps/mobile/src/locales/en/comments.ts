@@ -4,6 +4,7 @@ export const comments = {
   toClient: 'Write to your client',
   toTrainer: 'Write to your trainer',
   send: 'Send comment',
+  deleted: 'Former trainer',
   you: 'You',
   length: '{{length, number}} of {{limit, number}} characters',
   tooLong:

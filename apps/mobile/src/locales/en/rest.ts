@@ -18,8 +18,6 @@ export const rest = {
     timer: 'Rest timer',
     timerDetail: 'Starts when you tick a set',
     sound: 'Sound when rest ends',
-    allow: 'Allow rest notifications',
-    allowDetail: 'They tell you that rest is over when Ironcue is out of view.',
     blocked:
       'This browser doesn’t allow notifications from Ironcue. Check its site settings.',
     exact: 'Get alerts on time',

@@ -17,9 +17,15 @@ function openMmkv(id: string): KeyValueStore {
   };
 }
 
+function idOf(userId: string): string {
+  return `account-${userId}`;
+}
+
 export function createPlatformStorage(): Storage {
   return {
     device: openMmkv('device'),
-    openAccount: async userId => openMmkv(`account-${userId}`)
+    openAccount: async userId => openMmkv(idOf(userId)),
+    // `deleteMMKV` would free an instance that the library's own listeners still call.
+    eraseAccount: async userId => createMMKV({ id: idOf(userId) }).clearAll()
   };
 }

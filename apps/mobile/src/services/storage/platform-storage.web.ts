@@ -1,12 +1,17 @@
 import { openIndexedDb } from '@/services/storage/indexed-db';
 import type { Storage } from '@/services/storage/storage';
 import { claimTabLock } from '@/services/storage/tab-lock';
+import { deleteDB } from 'idb';
+
+function nameOf(userId: string): string {
+  return `ironcue-account-${userId}`;
+}
 
 export function createPlatformStorage(): Storage {
   return {
     device: openIndexedDb('ironcue-device'),
     async openAccount(userId, { takeOver, onLost }) {
-      const name = `ironcue-account-${userId}`;
+      const name = nameOf(userId);
       const store = openIndexedDb(name);
       const release = await claimTabLock(name, {
         takeOver,
@@ -24,6 +29,7 @@ export function createPlatformStorage(): Storage {
       void navigator.storage.persist();
 
       return { ...store, close: () => store.close().finally(release) };
-    }
+    },
+    eraseAccount: userId => deleteDB(nameOf(userId))
   };
 }

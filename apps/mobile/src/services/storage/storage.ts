@@ -19,4 +19,6 @@ export interface Storage {
   device: KeyValueStore;
   /** Null while another browser tab has this account's store. */
   openAccount(userId: string, claim: Claim): Promise<KeyValueStore | null>;
+  /** Removes all that an account keeps here. Its store must be closed. */
+  eraseAccount(userId: string): Promise<void>;
 }

@@ -7,8 +7,8 @@ import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-type Props<Values extends FieldValues> = Omit<
-  FormFieldProps<Values, Values>,
+type Props<Values extends FieldValues, Parsed = Values> = Omit<
+  FormFieldProps<Values, Parsed>,
   'label'
 > & { label?: string };
 
@@ -22,6 +22,37 @@ export function EmailField<Values extends FieldValues>(
       label={t('auth.email')}
       inputMode="email"
       autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function DisplayNameField<Values extends FieldValues, Parsed>(
+  props: Props<Values, Parsed>
+): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <FormField
+      label={t('auth.firstRun.displayName')}
+      autoComplete="name"
+      autoCapitalize="words"
+      {...props}
+    />
+  );
+}
+
+export function UsernameField<Values extends FieldValues, Parsed>(
+  props: Props<Values, Parsed>
+): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <FormField
+      label={t('auth.firstRun.username')}
+      hint={t('auth.firstRun.usernameHint')}
       autoCapitalize="none"
       autoCorrect={false}
       {...props}

@@ -1,3 +1,5 @@
+import { eraseDeletedAccounts } from '@/features/auth/account-turns';
+import { markForErasure } from '@/features/auth/erasure.repository';
 import {
   forgetSignIn,
   loadSignIn,
@@ -6,7 +8,7 @@ import {
 import type { SignInControl } from '@/features/auth/sign-in-context';
 import { useServices } from '@/providers/services-context';
 import type { SignedIn } from '@ironcue/domain/accounts/credentials';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 interface State {
   /** Undefined while the device is being read. */
@@ -18,6 +20,8 @@ export function useSavedSignIn(): Pick<State, 'signedIn'> &
   SignInControl & { expire(): void } {
   const services = useServices();
   const [{ signedIn, endedFor }, setState] = useState<State>({});
+  // A deletion ends the sign-in before its reply arrives, and that is no expiry.
+  const deletion = useRef<Promise<void>>(undefined);
 
   useEffect(() => {
     loadSignIn(services).then(
@@ -25,6 +29,12 @@ export function useSavedSignIn(): Pick<State, 'signedIn'> &
       () => setState({ signedIn: null })
     );
   }, [services]);
+
+  useEffect(() => {
+    if (signedIn === null) {
+      eraseDeletedAccounts(services).catch(console.error);
+    }
+  }, [services, signedIn]);
 
   async function end(by: 'user' | 'server'): Promise<void> {
     if (signedIn) {
@@ -36,14 +46,28 @@ export function useSavedSignIn(): Pick<State, 'signedIn'> &
     }
   }
 
+  async function erase(deleteOnServer: () => Promise<void>): Promise<void> {
+    await deleteOnServer();
+    await markForErasure(services, signedIn!.user.id);
+    await end('user');
+  }
+
   return {
     signedIn,
     endedFor,
     async enter(next) {
       await saveSignIn(services, next);
+      deletion.current = undefined;
       setState({ signedIn: next });
     },
     leave: () => end('user'),
-    expire: () => void end('server')
+    erase(deleteOnServer) {
+      deletion.current = erase(deleteOnServer);
+
+      return deletion.current;
+    },
+    expire() {
+      void (deletion.current?.catch(() => end('server')) ?? end('server'));
+    }
   };
 }

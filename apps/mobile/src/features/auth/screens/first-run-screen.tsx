@@ -6,6 +6,10 @@ import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { SubmitButton } from '@/components/ui/submit-button';
+import {
+  DisplayNameField,
+  UsernameField
+} from '@/features/auth/components/credential-fields';
 import { UnitsChoice } from '@/features/auth/components/units-choice';
 import { useFirstRun } from '@/features/auth/hooks/use-first-run';
 import { useSignOut } from '@/features/auth/hooks/use-sign-out';
@@ -65,21 +69,8 @@ export function FirstRunScreen(): ReactNode {
           label={t('trainer.code.optional')}
         />
       )}
-      <FormField
-        control={form.control}
-        name="displayName"
-        label={t('auth.firstRun.displayName')}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
-      <FormField
-        control={form.control}
-        name="username"
-        label={t('auth.firstRun.username')}
-        hint={t('auth.firstRun.usernameHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <DisplayNameField control={form.control} name="displayName" />
+      <UsernameField control={form.control} name="username" />
       <UnitsChoice value={units} onChange={setUnits} />
       <FormField
         control={form.control}

@@ -1,3 +1,4 @@
+import { Button } from '@/components/ui/button';
 import { PageHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
@@ -7,10 +8,11 @@ import {
   PasswordField
 } from '@/features/auth/components/credential-fields';
 import { useSignUpForm } from '@/features/auth/hooks/use-entry-forms';
+import type { ScreenProps } from '@/lib/routes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export function SignUpScreen(): ReactNode {
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {
   const { t } = useTranslation();
   const form = useSignUpForm();
 
@@ -32,6 +34,11 @@ export function SignUpScreen(): ReactNode {
         onSubmitEditing={form.submit}
       />
       <SubmitButton label={t('auth.signUp.action')} form={form} />
+      <Button
+        variant="link"
+        label={t('settings.privacy.link')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { Text } from '@/components/ui/text';
 import { formatSentAt, senderName } from '@/features/inbox/notice-format.utils';
 import { useUser } from '@/providers/account-context';
+import { DELETED_USER_ID } from '@ironcue/domain/accounts/user';
 import type { Comment } from '@ironcue/domain/coaching/comment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,10 @@ interface Props {
 export function CommentRow({ comment, today }: Props): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
-  const name = senderName(comment.authorName, user);
+  const name =
+    comment.authorId === DELETED_USER_ID
+      ? t('comments.deleted')
+      : senderName(comment.authorName, user);
 
   return (
     <View className="flex-row gap-3 py-3">

@@ -1,27 +1,16 @@
-import { useNotificationPermission } from '@/features/inbox/hooks/use-notification-permission';
 import { DEFAULT_REST, REST_SOUND } from '@/features/rest/rest.repository';
 import { useLocalValue } from '@/providers/store-query';
 
 interface RestSettings {
   seconds: number;
   sound: boolean;
-  notificationsAllowed: boolean;
   setSeconds(seconds: number): Promise<void>;
   setSound(sound: boolean): Promise<void>;
-  allowNotifications(): Promise<void>;
 }
 
 export function useRestSettings(): RestSettings {
   const [seconds, setSeconds] = useLocalValue(DEFAULT_REST);
   const [sound, setSound] = useLocalValue(REST_SOUND);
-  const { allowed, allow } = useNotificationPermission();
 
-  return {
-    seconds,
-    sound,
-    notificationsAllowed: allowed,
-    setSeconds,
-    setSound,
-    allowNotifications: allow
-  };
+  return { seconds, sound, setSeconds, setSound };
 }
