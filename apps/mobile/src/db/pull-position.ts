@@ -17,6 +17,8 @@ export interface PullPosition {
   cursor?: string;
   epoch?: string;
   lastSyncedAt?: string;
+  /** A pull from the top skips heart rate, and fetches it once all else is here. */
+  heartRate?: 'skipping' | { cursor?: string };
 }
 
 export async function readPosition(values: Values): Promise<PullPosition> {

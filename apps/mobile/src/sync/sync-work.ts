@@ -1,7 +1,7 @@
 import type { Replica } from '@/db/replica';
 import { nextBatch } from '@/sync/batch';
 import type { Exchange } from '@/sync/exchange';
-import { pullPage } from '@/sync/pull';
+import { owesHeartRate, pullHeartRatePage, pullPage } from '@/sync/pull';
 import { pushBatch } from '@/sync/push';
 import type { Clock } from '@ironcue/domain/clock';
 import { LIMITS } from '@ironcue/domain/limits';
@@ -24,6 +24,7 @@ export function createSyncWork(
 ): SyncWork {
   let pullsWanted = 1;
   let pullsDone = 0;
+  let heartRateOwed = false;
   let batchLimit: number = LIMITS.pushChanges;
 
   const canPush = (): boolean => replica.outbox.sendableKeys().length > 0;
@@ -57,14 +58,18 @@ export function createSyncWork(
   async function pull(): Promise<void> {
     const wanted = pullsWanted;
 
-    if (!(await pullPage(replica, exchange, clock))) {
+    if (pullsDone === wanted) {
+      await pullHeartRatePage(replica, exchange);
+    } else if (!(await pullPage(replica, exchange, clock))) {
       pullsDone = wanted;
     }
+
+    heartRateOwed = await owesHeartRate(replica);
   }
 
   return {
     wantPull,
-    pending: () => pullsDone < pullsWanted || canPush(),
+    pending: () => pullsDone < pullsWanted || heartRateOwed || canPush(),
     step: () => (canPush() ? push() : pull())
   };
 }

@@ -42,15 +42,23 @@ const pulledChangeSchema = changeSchema.extend({
   parentId: z.string().optional()
 });
 
+/** A pull can leave heart-rate chunks out, or bring only them. Each way needs its own cursor. */
+export const heartRatePullSchema = z
+  .enum(['with', 'without', 'only'])
+  .default('with');
+
 export const pullReplySchema = z.object({
   changes: z.array(pulledChangeSchema),
   cursor: z.string(),
   /** Changes after a restore. A cursor from another epoch starts from the top. */
   epoch: z.string(),
   hasMore: z.boolean(),
+  /** Asked `without` heart rate, of an account that has some. */
+  heartRateLeftOut: z.literal(true).optional(),
   serverTime: z.iso.datetime()
 });
 
+export type HeartRatePull = z.output<typeof heartRatePullSchema>;
 export type Change = z.output<typeof changeSchema>;
 export type PulledChange = z.output<typeof pulledChangeSchema>;
 export type PushResult = z.output<typeof pushResultSchema>;

@@ -1,6 +1,7 @@
 import { assignments } from '@server/db/schema/assignments';
 import { comments } from '@server/db/schema/comments';
 import { exercises } from '@server/db/schema/exercises';
+import { heartRateChunks } from '@server/db/schema/heart-rate-chunks';
 import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import type { Link, Scope } from '@server/features/access/access.types';
@@ -32,6 +33,20 @@ function shownSets(only?: SQL): SQL {
   )}) is true`;
 }
 
+function shownChunks(only?: SQL): SQL {
+  return sql`exists (select from ${sessions} where ${and(
+    eq(sessions.userId, heartRateChunks.userId),
+    eq(sessions.id, heartRateChunks.sessionId),
+    sql`${sessions.state} <> 'discarded'`,
+    only
+  )}) is true`;
+}
+
+const OWN: Partial<Record<AnyResource, () => SQL>> = {
+  sets: shownSets,
+  'heart-rate-chunks': shownChunks
+};
+
 const never = (): SQL => sql`false`;
 
 /** Every resource must say which of a client's rows their trainer sees. */
@@ -47,6 +62,7 @@ const SHARED: Record<AnyResource, (link: Link, userId: string) => SQL> = {
   sessions: sharedSessions,
   sets: link => shownSets(sharedSessions(link)),
   'body-stats': link => sql`${link.shareBodyStats}`,
+  'heart-rate-chunks': link => shownChunks(sharedSessions(link)),
   assignments: link => eq(assignments.trainerId, link.trainerId),
   comments: link => eq(comments.trainerId, link.trainerId),
   notifications: never
@@ -57,10 +73,8 @@ export function inScope(
   resource: AnyResource,
   { userId, link }: Scope
 ): SQL | undefined {
-  const own = resource === 'sets' ? shownSets() : undefined;
-
   return and(
     eq(TABLES[resource].userId, userId),
-    link ? SHARED[resource](link, userId) : own
+    link ? SHARED[resource](link, userId) : OWN[resource]?.()
   );
 }

@@ -1,5 +1,8 @@
 import { LIMITS } from '@ironcue/domain/limits';
-import type { PulledChange } from '@ironcue/domain/sync/protocol';
+import type {
+  HeartRatePull,
+  PulledChange
+} from '@ironcue/domain/sync/protocol';
 import { prepared, type Executor } from '@server/db/prepared';
 import { syncCounters, tombstones } from '@server/db/schema/sync';
 import {
@@ -17,21 +20,38 @@ export interface ChangePage {
   /** The revision up to which the page holds every change. */
   reached: number;
   syncedAt: Date | null;
+  leftOut: boolean;
   changes: PulledChange[];
 }
 
 const owner = sql.placeholder('userId');
 const limit = sql.placeholder('limit');
 
+const { 'heart-rate-chunks': chunks, ...withoutChunks } = TABLES;
+
+type Tables = Record<string, RecordTable>;
+
+const PULLED: Record<HeartRatePull, Tables> = {
+  with: TABLES,
+  without: withoutChunks,
+  only: { 'heart-rate-chunks': chunks }
+};
+
 function unseen(table: RecordTable | typeof tombstones): SQL {
   return sql`${table} where ${table.userId} = ${owner} and ${table.revision} > ${sql.placeholder('after')}`;
 }
 
+function unseenTombstones(tables: Tables): SQL {
+  return sql`${unseen(tombstones)} and ${tombstones.resource} in ${Object.keys(tables)}`;
+}
+
 /** Finds where the page ends from sizes alone. The first row always fits. */
-function pageEnd(): SQL {
-  const sizes = [...Object.values(TABLES), tombstones].map(
-    table =>
-      sql`(select ${table.revision}, ${table.bytes} from ${unseen(table)} order by 1 limit ${limit})`
+function pageEnd(tables: Tables): SQL {
+  const sizes = [
+    ...Object.values(tables).map(unseen),
+    unseenTombstones(tables)
+  ].map(
+    rows => sql`(select revision, bytes from ${rows} order by 1 limit ${limit})`
   );
 
   return sql`(
@@ -42,8 +62,8 @@ function pageEnd(): SQL {
   ) page`;
 }
 
-function changesOnPage(): SQL {
-  const live = Object.entries(TABLES).map(
+function changesOnPage(tables: Tables): SQL {
+  const live = Object.entries(tables).map(
     ([resource, table]) => sql`
       select ${table.revision}, ${resource}::text, ${table.id},
         ${valueOf(table.updatedAt)}, ${dataOf(table)}, null
@@ -55,21 +75,29 @@ function changesOnPage(): SQL {
     union all
     select ${tombstones.revision}, ${tombstones.resource}, ${tombstones.id},
       ${valueOf(tombstones.updatedAt)}, null, ${tombstones.parentId}
-    from ${unseen(tombstones)} and ${tombstones.revision} <= page.reached
+    from ${unseenTombstones(tables)} and ${tombstones.revision} <= page.reached
   ) change (revision, resource, id, stamp, data, parent_id)`;
 }
 
 /** One statement, so one snapshot. Undefined for a user with no counter yet. */
 export async function readChanges(
   db: Executor,
-  page: { userId: string; after: number; limit: number }
+  {
+    heartRate,
+    ...page
+  }: { userId: string; after: number; limit: number; heartRate: HeartRatePull }
 ): Promise<ChangePage | undefined> {
-  const [row] = await prepared(db, 'pull', () =>
+  const tables = PULLED[heartRate];
+  const [row] = await prepared(db, `pull ${heartRate} heart rate`, () =>
     db
       .select({
         epoch: syncCounters.epoch,
         syncedAt: syncCounters.syncedAt,
         latest: syncCounters.revision,
+        leftOut:
+          heartRate === 'without'
+            ? sql<boolean>`exists (select from ${chunks} where ${chunks.userId} = ${owner})`
+            : sql<boolean>`false`,
         reached: sql`coalesce(page.reached, ${syncCounters.revision})`.mapWith(
           Number
         ),
@@ -79,12 +107,12 @@ export async function readChanges(
         >`(
           select json_agg(ordered) from (
             select resource, id, stamp as "updatedAt", data, parent_id as "parentId"
-            from ${changesOnPage()} order by change.revision
+            from ${changesOnPage(tables)} order by change.revision
           ) ordered
         )`
       })
       .from(syncCounters)
-      .crossJoin(pageEnd())
+      .crossJoin(pageEnd(tables))
       .where(eq(syncCounters.userId, owner))
   ).execute(page);
 

@@ -1,4 +1,4 @@
-import type { PullReply } from '@ironcue/domain/sync/protocol';
+import type { HeartRatePull, PullReply } from '@ironcue/domain/sync/protocol';
 import type { Context } from '@server/context';
 import {
   noteSync,
@@ -19,10 +19,14 @@ const SYNC_NOTED_EVERY_MS = 5 * 60_000;
 export async function pullChanges(
   { db, clock }: Context,
   userId: string,
-  { cursor, limit }: PageQuery
+  {
+    cursor,
+    limit,
+    heartRate = 'with'
+  }: PageQuery & { heartRate?: HeartRatePull }
 ): Promise<PullReply> {
   async function pageAfter(after: number): Promise<ChangePage> {
-    const wanted = { userId, after, limit };
+    const wanted = { userId, after, limit, heartRate };
     // Locking makes a new user's counter, and with it their epoch.
     const page =
       (await readChanges(db, wanted)) ??
@@ -50,6 +54,7 @@ export async function pullChanges(
     cursor: writeCursor([page.epoch, page.reached]),
     epoch: page.epoch,
     hasMore: page.reached < page.latest,
+    heartRateLeftOut: page.leftOut || undefined,
     serverTime: now.toISOString()
   };
 }

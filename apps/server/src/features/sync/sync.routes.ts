@@ -1,6 +1,7 @@
 import { LIMITS } from '@ironcue/domain/limits';
 import { because } from '@ironcue/domain/problems';
 import {
+  heartRatePullSchema,
   pullReplySchema,
   pushReplySchema,
   pushRequestSchema
@@ -36,7 +37,7 @@ export function syncRoutes(context: Context): Route[] {
         method: 'get',
         path: '/sync/pull',
         summary: 'Read the changes made since a cursor',
-        query: fullPageQuerySchema,
+        query: fullPageQuerySchema.extend({ heartRate: heartRatePullSchema }),
         reply: pullReplySchema
       },
       ({ caller, query }) => pullChanges(context, caller.userId, query)

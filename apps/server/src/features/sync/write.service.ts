@@ -22,7 +22,8 @@ import { ZodError } from 'zod';
 const HOOKS: { [Name in Resource]?: WriteHooks<DataOf<Name>> } = {
   exercises: exerciseHooks,
   sessions: sessionHooks,
-  sets: setHooks
+  sets: setHooks,
+  'heart-rate-chunks': { parentOf: ({ sessionId }) => sessionId }
 };
 
 interface Rejection {
