@@ -1,7 +1,54 @@
-// PLACEHOLDER
-import type { createFakeMonitor } from '@test/fakes/heart-rate-monitor';
-import type { ReactNode } from 'react';
+import { ChipChoice } from '@/components/ui/chip';
+import { Ruled } from '@/components/ui/list-row';
+import { SwitchRow } from '@/components/ui/switch-row';
+import type {
+  FakeConditions,
+  FakeMonitor
+} from '@test/fakes/heart-rate-monitor';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-export function MonitorTools(_: { monitor: ReturnType<typeof createFakeMonitor> }): ReactNode {
-  return null;
+const SWITCHES = [
+  ['on', 'Monitor on'],
+  ['bluetooth', 'Bluetooth on'],
+  ['permitted', 'Bluetooth allowed']
+] as const;
+
+const READINGS: Record<FakeConditions['readings'], string> = {
+  good: 'Good',
+  noContact: 'No contact',
+  tooHigh: '300 bpm',
+  truncated: 'Truncated',
+  silent: 'Silent'
+};
+
+export function MonitorTools({ monitor }: { monitor: FakeMonitor }): ReactNode {
+  const [conditions, setConditions] = useState(monitor.conditions);
+
+  function set(change: Partial<FakeConditions>): void {
+    monitor.set(change);
+    setConditions(monitor.conditions());
+  }
+
+  return (
+    <View className="gap-2">
+      <Ruled>
+        {SWITCHES.map(([name, title]) => (
+          <SwitchRow
+            key={name}
+            title={title}
+            on={conditions[name]}
+            onChange={on => set({ [name]: on })}
+          />
+        ))}
+      </Ruled>
+      <ChipChoice
+        label="Readings"
+        options={Object.keys(READINGS) as FakeConditions['readings'][]}
+        labelOf={readings => READINGS[readings]}
+        value={conditions.readings}
+        onChange={readings => set({ readings })}
+      />
+    </View>
+  );
 }

@@ -1,12 +1,14 @@
 import type { Sample } from '@ironcue/domain/heart-rate/chunk';
+import { withSession } from '@ironcue/domain/lifecycle/finish';
 import type { Session } from '@ironcue/domain/records/session';
+import { endOf, type Workout } from '@ironcue/domain/training/workout';
 
 /** Across a longer silence nothing is known of the heart rate. */
 export const LONGEST_GAP_MS = 30_000;
 
 const LONE_SAMPLE_MS = 1000;
 
-export type HeartRateSummary = Pick<Session, 'hrAvg' | 'hrMax'>;
+type HeartRateSummary = Pick<Session, 'hrAvg' | 'hrMax'>;
 
 /** Leaves out what a strap went on sending after a forgotten workout's end. */
 export function samplesDuring(
@@ -44,4 +46,18 @@ export function summariseSamples(samples: Sample[]): HeartRateSummary {
   return weights > 0
     ? { hrAvg: Math.round(weighted / weights), hrMax }
     : { hrAvg: null, hrMax: null };
+}
+
+export function traceOf(workout: Workout, samples: Sample[]): Sample[] {
+  return samplesDuring(
+    { startedAt: workout.session.startedAt, endedAt: endOf(workout) },
+    samples
+  );
+}
+
+/** With no samples to go by, it keeps the figures that the workout came with. */
+export function withHeartRate(workout: Workout, samples: Sample[]): Workout {
+  const summary = summariseSamples(traceOf(workout, samples));
+
+  return summary.hrMax === null ? workout : withSession(workout, summary);
 }
