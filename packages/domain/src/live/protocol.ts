@@ -63,6 +63,8 @@ export interface DeviceEvents {
   /** Nothing more will come: the workout has `ended`, or may no longer be watched. */
   closed(room: RoomKey & { ended: boolean }): void;
   training(list: { items: Training[] }): void;
+  /** The heart rate of a client in that list. */
+  pulse(reading: RoomKey & { bpm: number }): void;
 }
 
 /** What a device sends, and the reply to it. */

@@ -1,6 +1,6 @@
 import { DISCARDED_ELSEWHERE } from '@/db/discarded-elsewhere';
 import type { LocalStore, StoreQuery } from '@/db/store.types';
-import { finished } from '@ironcue/domain/lifecycle/finish';
+import { finishWorkout } from '@/features/workout/workout.repository';
 import type { Workout } from '@ironcue/domain/training/workout';
 
 export const discardedElsewhereQuery: StoreQuery<Workout[]> = {
@@ -17,17 +17,17 @@ export const discardedElsewhereQuery: StoreQuery<Workout[]> = {
 };
 
 export async function answerDiscard(
-  { local, workouts }: LocalStore,
+  store: LocalStore,
   sessionId: string,
   answer: 'keep' | 'discard'
 ): Promise<void> {
   if (answer === 'keep') {
-    await workouts.update(sessionId, finished);
+    await finishWorkout(store, sessionId);
   }
 
-  const ids = await local.get(DISCARDED_ELSEWHERE);
+  const ids = await store.local.get(DISCARDED_ELSEWHERE);
 
-  await local.set(
+  await store.local.set(
     DISCARDED_ELSEWHERE,
     ids.filter(id => id !== sessionId)
   );

@@ -1,8 +1,15 @@
 import type { LocalStore, StoreQuery } from '@/db/store.types';
+import { leaveForLater } from '@/db/values';
+import { recorderOf } from '@/features/heart-rate/recorder.repository';
 import { prepareBlocks } from '@/features/logging/logging.repository';
 import { sessionLinksOf } from '@ironcue/domain/coaching/agenda';
 import type { Assignment } from '@ironcue/domain/coaching/assignment';
-import { discarded, withSession } from '@ironcue/domain/lifecycle/finish';
+import { withHeartRate } from '@ironcue/domain/heart-rate/summary';
+import {
+  discarded,
+  finished,
+  withSession
+} from '@ironcue/domain/lifecycle/finish';
 import { plannedSlots, repeatOf } from '@ironcue/domain/lifecycle/start';
 import type { Session } from '@ironcue/domain/records/session';
 import type { Template } from '@ironcue/domain/records/template';
@@ -54,6 +61,22 @@ export function editWorkout(
   edit: (workout: Workout) => Workout
 ): Promise<Workout> {
   return store.workouts.update(id, edit);
+}
+
+/** At `at`, or else at the last set. Samples that cannot be saved or read do not stop it. */
+export async function finishWorkout(
+  store: LocalStore,
+  id: string,
+  at?: Date,
+  shared?: boolean
+): Promise<void> {
+  await recorderOf(store).close();
+
+  const samples = await store.heartRate.samples(id).catch(leaveForLater);
+
+  await editWorkout(store, id, workout =>
+    withHeartRate(finished(workout, at, shared), samples ?? [])
+  );
 }
 
 interface Start {

@@ -1,4 +1,5 @@
 import { indexExercises } from '@ironcue/domain/catalogue/exercise-index';
+import { STALE_MS } from '@ironcue/domain/live/heart-rate';
 import { currentPlace } from '@ironcue/domain/live/place';
 import type { Training } from '@ironcue/domain/live/protocol';
 import { requireTrainer } from '@server/features/access/access.service';
@@ -15,7 +16,7 @@ import { visitBy, workoutOf } from '@server/features/live/visits.utils';
 import type { DeviceSocket } from '@server/features/realtime/realtime.types';
 import { isDeepStrictEqual } from 'node:util';
 
-const PACE = { everyMs: 30_000, withBeats: false };
+const PACE = { everyMs: 30_000, withBeats: true };
 
 export interface TrainingList extends Pick<Follower, 'stop'> {
   items(): Training[];
@@ -77,13 +78,21 @@ export async function followTraining(
   await requireTrainer(hub, caller.userId);
 
   const userIds = await read();
-  const follower = startFollower(hub, PACE, async () => {
+  const follower = startFollower(hub, PACE, async beats => {
     const before = items();
 
     follower.listenTo(await read());
 
     if (!isDeepStrictEqual(before, items())) {
       socket.emit('training', { items: items() });
+    }
+
+    for (const { userId, sessionId, payload, at } of beats) {
+      const fresh = hub.clock.now().getTime() - Date.parse(at) < STALE_MS;
+
+      if (fresh && known.get(userId)?.item.sessionId === sessionId) {
+        socket.emit('pulse', { userId, sessionId, ...payload });
+      }
     }
   });
 

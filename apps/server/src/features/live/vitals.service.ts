@@ -1,7 +1,7 @@
 import type { EventOf } from '@ironcue/domain/live/events';
 import type { Beat } from '@ironcue/domain/live/protocol';
 import { Refusal } from '@ironcue/domain/problems';
-import type { Glance, Hub, Visit } from '@server/features/live/live.types';
+import type { Hub, Visit } from '@server/features/live/live.types';
 import { markRoom } from '@server/features/live/rooms.repository';
 import {
   admitted,
@@ -9,7 +9,7 @@ import {
   requireActive
 } from '@server/features/live/visits.utils';
 
-async function glanceAsLifter(hub: Hub, visit: Visit): Promise<Glance> {
+async function requireLifter(hub: Hub, visit: Visit): Promise<void> {
   const glance = admitted(await hub.glance(visit));
 
   if (!isOwner(visit)) {
@@ -17,11 +17,9 @@ async function glanceAsLifter(hub: Hub, visit: Visit): Promise<Glance> {
   }
 
   requireActive(glance);
-
-  return glance;
 }
 
-/** A reading is passed on while someone watches, and is not stored. */
+/** A reading is passed on to the trainer, and is not stored. */
 export async function relayBeat(
   hub: Hub,
   visit: Visit,
@@ -29,12 +27,10 @@ export async function relayBeat(
 ): Promise<Beat> {
   const { userId } = visit;
   const now = hub.clock.now();
-  const { watchedUntilMs } = await glanceAsLifter(hub, visit);
   const beat = { ...event, userId, at: event.at ?? now.toISOString() };
 
-  if (watchedUntilMs > now.getTime()) {
-    hub.signal({ userId, beat });
-  }
+  await requireLifter(hub, visit);
+  hub.signal({ userId, beat });
 
   return beat;
 }
@@ -46,7 +42,7 @@ export async function reportRest(
 ): Promise<void> {
   const restEndsAt = new Date(hub.clock.now().getTime() + msLeft);
 
-  await glanceAsLifter(hub, visit);
+  await requireLifter(hub, visit);
   await markRoom(hub.db, visit, { restEndsAt });
   hub.signal({ userId: visit.userId });
 }

@@ -7,6 +7,7 @@ import { isWithdrawn } from '@/features/clients/forget-unshared';
 import { useReviewedWorkout } from '@/features/clients/hooks/use-client-training';
 import { useClient } from '@/features/clients/hooks/use-clients';
 import { SessionComments } from '@/features/comments/components/session-comments';
+import { ClientHeartRateReview } from '@/features/heart-rate/components/heart-rate-review';
 import { DoneExercises } from '@/features/history/components/done-exercises';
 import { SessionFacts } from '@/features/history/components/session-facts';
 import { withStandIns } from '@/features/library/hooks/use-exercise-index';
@@ -58,6 +59,11 @@ function Review({
         )}
       />
       <DoneExercises workout={workout} exerciseOf={exerciseOf} />
+      <ClientHeartRateReview
+        clientId={client.id}
+        workout={workout}
+        exerciseOf={exerciseOf}
+      />
       <SessionComments sessionId={workout.session.id} clientId={client.id} />
     </>
   );

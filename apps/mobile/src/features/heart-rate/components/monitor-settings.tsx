@@ -1,6 +1,30 @@
-// PLACEHOLDER
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { MonitorSearch } from '@/features/heart-rate/components/monitor-search';
+import { PairedMonitor } from '@/features/heart-rate/components/paired-monitor';
+import { usePairedMonitor } from '@/features/heart-rate/hooks/use-paired-monitor';
+import { monitorName } from '@/features/heart-rate/monitor-format.utils';
+import { useServices } from '@/providers/services-context';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 export function MonitorSettings(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { paired, pair } = usePairedMonitor();
+  const absent = useServices().monitor.finds === 'nothing';
+
+  return (
+    <Section label={t('heartRate.monitor')}>
+      <Card role="group" aria-label={t('heartRate.monitor')}>
+        {paired && <PairedMonitor name={monitorName(paired)} />}
+        {!paired && !absent && <MonitorSearch onChoose={pair} />}
+        {absent && (
+          <Text variant="small" tone="quiet">
+            {t('heartRate.noWebBluetooth')}
+          </Text>
+        )}
+      </Card>
+    </Section>
+  );
 }

@@ -12,6 +12,7 @@ import {
   joinDetails
 } from '@/lib/number-format.utils';
 import { useClock } from '@/lib/use-clock';
+import { effortsOf, type Effort } from '@ironcue/domain/heart-rate/efforts';
 import { placeIn, type Place } from '@ironcue/domain/live/place';
 import { restSecondsLeft, type Room } from '@ironcue/domain/live/room';
 import { t } from 'i18next';
@@ -34,11 +35,29 @@ function Resting({ presence }: Pick<Room, 'presence'>): ReactNode {
   );
 }
 
-function describe({ set: { kind, rpe }, warmup, number }: Place): string {
+function describe(
+  { set: { kind, rpe }, warmup, number }: Place,
+  effort?: Effort
+): string {
   return joinDetails(
     t(warmup ? 'live.monitor.warmup' : 'live.monitor.set', { number }),
     (kind === 'drop' || kind === 'failure') && t(`logging.kinds.${kind}.name`),
-    rpe !== null && t('logging.rpe', { rpe: formatNumber(rpe) })
+    rpe !== null && t('logging.rpe', { rpe: formatNumber(rpe) }),
+    effort && t('heartRate.peakOf', { bpm: effort.peak.bpm })
+  );
+}
+
+/** The trace is timed by the trainer's clock, so it is moved back to the server's. */
+function effortsIn({ workout, room }: Monitor): Map<string, Effort> {
+  const { serverTime, heardMs } = room.presence;
+  const offsetMs = Date.parse(serverTime) - heardMs;
+
+  return effortsOf(
+    workout.sets,
+    room.heartRate?.trace.map(({ atMs, bpm }) => ({
+      t: atMs + offsetMs,
+      bpm
+    })) ?? []
   );
 }
 
@@ -51,6 +70,7 @@ export function CurrentExercise({
 }): ReactNode {
   const { block } = place;
   const exercise = monitor.exerciseOf(block.exerciseId);
+  const efforts = effortsIn(monitor);
 
   return (
     <Card role="group" aria-label={exercise.name} className="gap-0">
@@ -67,7 +87,7 @@ export function CurrentExercise({
             <ListRow
               key={set.id}
               title={formatSet(set, exercise, monitor.units)}
-              detail={describe(placeIn(block, set))}
+              detail={describe(placeIn(block, set), efforts.get(set.id))}
               trailing={<Icon glyph={CircleCheck} tone="done" />}
             />
           ))}

@@ -1,17 +1,20 @@
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { HeartRateTrace } from '@/features/live/components/heart-rate-trace';
+import { HeartRateTrace } from '@/features/heart-rate/components/heart-rate-trace';
 import { useClock } from '@/lib/use-clock';
 import {
   averageOf,
   isCurrent,
+  STALE_MS,
   type HeartRate
 } from '@ironcue/domain/live/heart-rate';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+const SHORTEST_SPAN_MS = 30_000;
 
 export function HeartRateCard({
   heartRate,
@@ -22,6 +25,8 @@ export function HeartRateCard({
 }): ReactNode {
   const { t } = useTranslation();
   const current = useClock(now => live && isCurrent(heartRate, now));
+  const { trace, latest } = heartRate;
+  const fromMs = (trace[0] ?? latest).atMs;
 
   return (
     <Card role="group" aria-label={t('live.heart.title')}>
@@ -45,7 +50,13 @@ export function HeartRateCard({
           </Text>
         </View>
       </View>
-      <HeartRateTrace {...heartRate} />
+      <HeartRateTrace
+        samples={trace.map(({ atMs, bpm }) => ({ t: atMs, bpm }))}
+        fromMs={fromMs}
+        spanMs={Math.max(latest.atMs - fromMs, SHORTEST_SPAN_MS)}
+        gapMs={STALE_MS}
+        height={88}
+      />
     </Card>
   );
 }

@@ -1,5 +1,7 @@
+import { useMonitorLink } from '@/features/heart-rate/hooks/use-monitor-link';
 import { followTrainer } from '@/features/live/coached.service';
 import { liveStore } from '@/features/live/live.store';
+import { sendPulse } from '@/features/live/pulse.service';
 import { followClients } from '@/features/live/training.service';
 import { useAccount, useUser } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
@@ -12,16 +14,27 @@ export function useCoachedLive(): boolean {
   return role === 'client' && allowLive;
 }
 
+function isWatched(): boolean {
+  return liveStore.getState().sharing === 'watched';
+}
+
 /** Call once while signed in. */
 export function useLiveCoaching(): void {
   const { connection, store, sync } = useAccount();
   const { clock, network } = useServices();
   const { id: userId, role, trainerId } = useUser();
   const coached = useCoachedLive();
+  const link = useMonitorLink();
 
   useEffect(
     () => network.subscribe(connection.setOnline),
     [network, connection]
+  );
+
+  useEffect(
+    () =>
+      coached ? sendPulse({ store, connection }, link, isWatched) : undefined,
+    [coached, store, connection, link]
   );
 
   useEffect(() => {

@@ -1,11 +1,11 @@
 import { NothingHere } from '@/components/ui/states';
 import { attempt } from '@/components/ui/toast';
 import {
-  useEditWorkout,
+  useFinishWorkout,
   useWorkout
 } from '@/features/workout/hooks/use-workout';
 import type { ScreenProps } from '@/lib/routes';
-import { finished, tickedSets } from '@ironcue/domain/lifecycle/finish';
+import { tickedSets } from '@ironcue/domain/lifecycle/finish';
 import { isInHistory } from '@ironcue/domain/training/workout';
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -44,7 +44,7 @@ export function EndedElsewhere({
   const { t } = useTranslation();
   const navigation = useNavigation<Navigation>();
   const workout = useWorkout(sessionId);
-  const edit = useEditWorkout(sessionId);
+  const finish = useFinishWorkout(sessionId);
 
   function showSummary(): void {
     navigation.replace('Summary', { sessionId });
@@ -68,7 +68,7 @@ export function EndedElsewhere({
   const count = tickedSets(workout);
   const action = {
     label: t('workout.ended.keep', { count }),
-    onPress: () => attempt(() => edit(finished).then(showSummary))
+    onPress: () => attempt(() => finish().then(showSummary))
   };
 
   return (

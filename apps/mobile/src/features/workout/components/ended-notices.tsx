@@ -6,10 +6,10 @@ import {
 } from '@/features/workout/hooks/use-discarded-elsewhere';
 import {
   useAutoClosed,
-  useEditWorkout
+  useFinishWorkout
 } from '@/features/workout/hooks/use-workout';
 import { workoutName } from '@/lib/workout-name.utils';
-import { finished, tickedSets } from '@ironcue/domain/lifecycle/finish';
+import { tickedSets } from '@ironcue/domain/lifecycle/finish';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ function ClosedWorkout({ summary }: { summary: WorkoutSummary }): ReactNode {
   const { sessionId } = summary;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const edit = useEditWorkout(sessionId);
+  const finish = useFinishWorkout(sessionId);
 
   return (
     <WorkoutNotice
@@ -32,7 +32,7 @@ function ClosedWorkout({ summary }: { summary: WorkoutSummary }): ReactNode {
       }}
       main={{
         label: t('workout.autoClosed.confirm'),
-        onPress: () => attempt(() => edit(finished))
+        onPress: () => attempt(() => finish())
       }}
     />
   );

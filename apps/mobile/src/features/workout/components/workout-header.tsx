@@ -3,6 +3,7 @@ import { PageHeader } from '@/components/ui/headers';
 import { showActions } from '@/components/ui/menu';
 import { Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
+import { PulseBadge } from '@/features/heart-rate/components/pulse-badge';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { SharingSign } from '@/features/live/components/sharing-sign';
 import { useSharing } from '@/features/live/hooks/use-sharing';
@@ -100,6 +101,7 @@ export function WorkoutHeader({
     >
       <SharingSign session={session} />
       {sharing?.state !== 'offline' && <NotSyncedSign />}
+      <PulseBadge />
       <IconButton
         icon={Ellipsis}
         label={t('workout.menu')}

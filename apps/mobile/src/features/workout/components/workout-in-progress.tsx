@@ -4,6 +4,7 @@ import { Screen } from '@/components/ui/screen';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { DisconnectedBanner } from '@/features/heart-rate/components/disconnected-banner';
 import { TrainerBanner } from '@/features/live/components/trainer-banner';
 import { WorkoutEditor } from '@/features/logging/components/workout-editor';
 import { useAddExercises } from '@/features/logging/hooks/use-add-exercises';
@@ -47,6 +48,7 @@ export function WorkoutInProgress({
       }
       footer={
         <>
+          <DisconnectedBanner />
           <RestBar />
           <View className="flex-row gap-2">
             <Button

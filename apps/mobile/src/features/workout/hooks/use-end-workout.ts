@@ -5,12 +5,15 @@ import {
   askToDiscard
 } from '@/features/workout/components/finish-questions';
 import { useEditWorkout } from '@/features/workout/hooks/use-workout';
-import { workoutQuery } from '@/features/workout/workout.repository';
+import {
+  finishWorkout,
+  workoutQuery
+} from '@/features/workout/workout.repository';
 import { haptic } from '@/lib/haptics';
 import type { ScreenProps } from '@/lib/routes';
-import { useStore } from '@/providers/account-context';
+import { useStore, useUser } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
-import { discarded, finished } from '@ironcue/domain/lifecycle/finish';
+import { discarded } from '@ironcue/domain/lifecycle/finish';
 import { useNavigation } from '@react-navigation/native';
 
 /** Finish and Discard, each with its questions, for the Workout screen. */
@@ -18,6 +21,7 @@ export function useEndWorkout(
   sessionId: string
 ): Record<'finish' | 'discard', () => Promise<void>> {
   const store = useStore();
+  const { shareByDefault } = useUser();
   const { clock } = useServices();
   const navigation = useNavigation<ScreenProps<'Workout'>['navigation']>();
   const edit = useEditWorkout(sessionId);
@@ -39,8 +43,11 @@ export function useEndWorkout(
     if (ending === 'discard') {
       await throwAway();
     } else if (ending) {
-      await edit(current =>
-        finished(current, ending === 'now' ? clock.now() : undefined)
+      await finishWorkout(
+        store,
+        sessionId,
+        ending === 'now' ? clock.now() : undefined,
+        shareByDefault
       );
       haptic('success');
       navigation.replace('Summary', { sessionId });

@@ -51,7 +51,7 @@ async function askAboutActive(
 /** Starts (empty with no source) and opens the workout. Asks to resume or discard if another is active; shows its own failures. */
 export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
   const store = useStore();
-  const { allowLive, units } = useUser();
+  const { allowLive, units, shareByDefault } = useUser();
   const { clock } = useServices();
   const navigation = useNavigation();
 
@@ -68,7 +68,12 @@ export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
 
       if (choice === 'start') {
         await beginWorkout(store, {
-          session: startedSession(randomUUID(), clock.now(), allowLive),
+          session: startedSession(
+            randomUUID(),
+            clock.now(),
+            allowLive,
+            shareByDefault
+          ),
           source,
           units,
           replacedId: active?.session.id

@@ -2,6 +2,7 @@ import {
   activeWorkoutQuery,
   autoClosedQuery,
   editWorkout,
+  finishWorkout,
   minimisedWorkoutQuery,
   workoutQuery
 } from '@/features/workout/workout.repository';
@@ -25,6 +26,13 @@ export function useWorkout(id: string): Workout | null | undefined {
 
 export function useAutoClosed(): WorkoutSummary[] {
   return useStoreQuery(autoClosedQuery) ?? [];
+}
+
+/** Ends it at its last set. */
+export function useFinishWorkout(id: string): () => Promise<void> {
+  const store = useStore();
+
+  return () => finishWorkout(store, id);
 }
 
 export function useEditWorkout(
