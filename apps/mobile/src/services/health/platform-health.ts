@@ -1,6 +1,6 @@
-// PLACEHOLDER
+import { healthConnect } from '@/services/health/health-connect';
 import type { HealthStore } from '@/services/health/health-store';
 
 export function createPlatformHealth(): HealthStore {
-  return {} as HealthStore;
+  return healthConnect;
 }

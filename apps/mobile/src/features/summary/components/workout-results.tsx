@@ -20,25 +20,21 @@ export function WorkoutTotals({
 }: {
   summary: WorkoutSummary;
 }): ReactNode {
-  const { durationSeconds, sets, volumeKg } = summary;
+  const { durationSeconds, origin, sets, volumeKg } = summary;
   const { t } = useTranslation();
   const units = useUnits();
+  const duration = {
+    label: t('summary.duration'),
+    value: formatTimeSpan(durationSeconds)
+  };
+  const lifting = [
+    { label: t('summary.sets'), value: formatNumber(sets) },
+    { label: t('summary.volume'), value: formatWeight(volumeKg, units, 0) }
+  ];
+  // A health store holds no sets, and zeros would read as a workout left undone.
+  const timedOnly = origin === 'external' && sets === 0;
 
-  return (
-    <Figures
-      figures={[
-        {
-          label: t('summary.duration'),
-          value: formatTimeSpan(durationSeconds)
-        },
-        { label: t('summary.sets'), value: formatNumber(sets) },
-        {
-          label: t('summary.volume'),
-          value: formatWeight(volumeKg, units, 0)
-        }
-      ]}
-    />
-  );
+  return <Figures figures={timedOnly ? [duration] : [duration, ...lifting]} />;
 }
 
 /** The totals of the user's own workout, then the bests that it set. */

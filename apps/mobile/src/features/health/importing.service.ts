@@ -1,0 +1,131 @@
+import type { Arrival } from '@/db/bulk/bulk.types';
+import type { LocalStore } from '@/db/store.types';
+import { LAST_IMPORT, ON_SINCE } from '@/features/health/health.repository';
+import type { HealthContext } from '@/features/health/health.types';
+import type { Grant } from '@/services/health/health-store';
+import { groupBy } from '@ironcue/domain/collections';
+import { monthOf, shiftDate } from '@ironcue/domain/dates';
+import {
+  believable,
+  externalSession,
+  groupRecordings,
+  type ExternalSession
+} from '@ironcue/domain/health/external';
+import { isSameWorkout } from '@ironcue/domain/health/span';
+
+// Earlier than any edit or deletion, so these win on every device.
+const STAMP = '2000-01-01T00:00:00.000Z';
+
+type Recordings = [ExternalSession, ...ExternalSession[]];
+
+function arrivalOf({ id, ...data }: ExternalSession): Arrival {
+  return { resource: 'sessions', id, updatedAt: STAMP, data };
+}
+
+/** A watch often records the very workout that was logged here. */
+async function isInHistory(
+  { history }: LocalStore,
+  session: ExternalSession
+): Promise<boolean> {
+  const days = [-1, 0, 1].map(shift => shiftDate(session.localDate, shift));
+  const months = [...new Set(days.map(monthOf))];
+
+  return (await Promise.all(months.map(month => history.month(month))))
+    .flat()
+    .filter(({ localDate }) => days.includes(localDate))
+    .some(({ startedAt, durationSeconds }) => {
+      const end = new Date(Date.parse(startedAt) + durationSeconds * 1000);
+
+      return isSameWorkout(session, { startedAt, endedAt: end.toISOString() });
+    });
+}
+
+async function isNew(store: LocalStore, group: Recordings): Promise<boolean> {
+  if (await isInHistory(store, group[0])) {
+    return false;
+  }
+
+  // One that was deleted or moved must not return as another app's recording.
+  return (
+    group.length === 1 ||
+    (await store.bulk.survey(group.map(arrivalOf))).fresh.sessions ===
+      group.length
+  );
+}
+
+async function add(
+  { health, store }: HealthContext,
+  groups: Recordings[],
+  grant: Grant
+): Promise<number> {
+  const arrivals: Arrival[] = [];
+
+  try {
+    for (const group of groups) {
+      const [session] = group;
+      const measurable = grant.heartRate && session.endedAt > session.startedAt;
+
+      if (await isNew(store, group)) {
+        const heartRate =
+          measurable && believable(await health.heartRate(session));
+
+        arrivals.push(arrivalOf({ ...session, ...heartRate }));
+      }
+    }
+  } catch (error) {
+    // Kept, so that the next try spends no quota on them.
+    await store.bulk.add(arrivals);
+    throw error;
+  }
+
+  return (await store.bulk.add(arrivals)).sessions ?? 0;
+}
+
+/** Resolves with the number added. `whole` looks at everything, not only at what is new. */
+export async function importWorkouts(
+  context: HealthContext,
+  grant: Grant,
+  whole: boolean
+): Promise<number> {
+  const { health, store, sync, clock } = context;
+  const last = whole ? null : await store.local.get(LAST_IMPORT);
+  const from = last?.cursor ?? null;
+  let cursor = from;
+  let found = false;
+  let added = 0;
+
+  if (!last) {
+    // A new device must first know what History holds.
+    await sync.syncNow();
+  }
+
+  for (let more = true; more;) {
+    const page = await health.workouts(cursor);
+    const sessions = page.workouts.flatMap(each => externalSession(each) ?? []);
+    const byId = new Map(sessions.map(session => [session.id, session]));
+    const newestFirst = groupRecordings([...byId.values()]).reverse();
+    const months = groupBy(newestFirst, ([first]) => monthOf(first.localDate));
+
+    for (const groups of months.values()) {
+      if (!(await store.local.get(ON_SINCE.read))) {
+        return added;
+      }
+
+      added += await add(context, groups, grant);
+      // The phone's storage answers at once, so taps need this pause.
+      await new Promise(resolve => setTimeout(resolve));
+    }
+
+    found ||= sessions.length > 0;
+    ({ cursor, more } = page);
+  }
+
+  await store.local.set(LAST_IMPORT, {
+    at: clock.now().toISOString(),
+    // Apple Health may have been hiding workouts, which the cursor must not pass.
+    cursor: health.kind === 'appleHealth' && !found ? from : cursor,
+    found: found || (last?.found ?? false)
+  });
+
+  return added;
+}
