@@ -34,8 +34,8 @@ it.for([
   ['', { fault: 'truncated' }],
   ['06', { fault: 'truncated' }],
   ['015a', { fault: 'truncated' }],
-  ['085a01', { fault: 'truncated' }],
-  ['105af0', { fault: 'truncated' }]
+  ['085a01', { bpm: 90 }],
+  ['105af0', { bpm: 90 }]
 ])('reads the measurement "%s" as %o', ([hex, measurement]) => {
   expect(parseMeasurement(Buffer.from(hex, 'hex'))).toEqual(measurement);
 });
