@@ -1,13 +1,14 @@
 const { join } = require('node:path');
+const withHealthRationale = require('./plugins/with-health-rationale');
 const colors = require('./src/theme/colors.json');
+const { withWatch } = require('./watch.config');
 
 // Absolute, so that the dev project can take this config as it is.
 function asset(name) {
   return join(__dirname, 'assets', name);
 }
 
-/** @type {import('expo/config').ExpoConfig} */
-module.exports = {
+module.exports = withWatch({
   name: 'Ironcue',
   slug: 'ironcue',
   version: '0.1.0',
@@ -17,8 +18,15 @@ module.exports = {
   ios: { bundleIdentifier: 'app.ironcue', supportsTablet: true },
   android: {
     package: 'app.ironcue',
-    // Without it, Android 12 and later may delay the end-of-rest notification.
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM']
+    permissions: [
+      // Without it, Android 12 and later may delay the end-of-rest notification.
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.health.READ_EXERCISE',
+      'android.permission.health.READ_HEALTH_DATA_HISTORY',
+      'android.permission.health.READ_HEART_RATE',
+      'android.permission.health.WRITE_EXERCISE',
+      'android.permission.health.WRITE_HEART_RATE'
+    ]
   },
   web: { output: 'single', favicon: asset('icon.png') },
   plugins: [
@@ -31,6 +39,8 @@ module.exports = {
       }
     ],
     'expo-background-task',
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     'expo-font',
     'expo-localization',
     ['expo-notifications', { sounds: [asset('rest_over.wav')] }],
@@ -43,7 +53,28 @@ module.exports = {
         backgroundColor: colors.light.page,
         dark: { backgroundColor: colors.dark.page }
       }
-    ]
+    ],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        // Readings go on while the iPhone is locked between sets.
+        modes: ['central'],
+        bluetoothAlwaysPermission:
+          'Ironcue connects to your heart-rate monitor to show and record your heart rate during a workout.'
+      }
+    ],
+    [
+      'react-native-health',
+      {
+        healthSharePermission:
+          'Ironcue reads workouts from your other apps, with their heart rate, to show them in your training history.',
+        healthUpdatePermission:
+          'Ironcue saves the workouts that you finish, with their heart rate, to Apple Health.'
+      }
+    ],
+    'react-native-health-connect',
+    withHealthRationale
   ],
   experiments: { reactCompiler: true }
-};
+});
