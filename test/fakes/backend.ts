@@ -19,6 +19,10 @@ const NEW_USER = {
   createdAt: '2026-01-01T00:00:00.000Z'
 };
 
+function emptyList() {
+  return { items: [], nextCursor: null };
+}
+
 function refusal(status: number, code: keyof typeof PROBLEMS) {
   return new ApiError(status, { code, message: PROBLEMS[code] });
 }
@@ -64,6 +68,9 @@ export function createFakeBackend({ network, profile = {}, changes = [] }) {
     'POST /auth/login': () => ({ token, user }),
     'GET /users/me': () => user,
     'PATCH /users/me': ({ body }) => Object.assign(user, body),
+    'GET /friendships': emptyList,
+    'GET /blocked-users': emptyList,
+    'GET /feed-items': emptyList,
     'POST /sync/push': ({ body }) => ({
       results: body.changes.map(write),
       serverTime: new Date()

@@ -1,4 +1,5 @@
 import type { DemoTarget } from '@dev/server/demo/demo-account';
+import { addFriends } from '@dev/server/demo/friends';
 import { addLifter } from '@dev/server/demo/lifter';
 import { addTrainer } from '@dev/server/demo/trainer';
 import type { MailCatcher } from '@dev/server/mail-catcher';
@@ -10,7 +11,8 @@ import type { RunningServer } from '@server/server';
  */
 const STEPS: Record<string, (target: DemoTarget) => Promise<void>> = {
   lifter: addLifter,
-  trainer: addTrainer
+  trainer: addTrainer,
+  friends: addFriends
 };
 
 export async function addDemoData(

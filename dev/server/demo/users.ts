@@ -19,5 +19,10 @@ export const DEMO_USERS = {
     label: 'Maya, client',
     email: 'client@ironcue.test',
     password: 'ironcue-demo'
+  },
+  friend: {
+    label: 'Noor, Alex’s friend',
+    email: 'friend@ironcue.test',
+    password: 'ironcue-demo'
   }
 } satisfies Record<string, DemoUser>;

@@ -8,10 +8,10 @@ interface Props {
   figures: { label: string; value: string }[];
 }
 
-/** Two or three totals side by side in one ruled card. */
-export function Figures({ figures }: Props): ReactNode {
+/** Two or three totals side by side, with a rule between each two. */
+export function FigureRow({ figures }: Props): ReactNode {
   return (
-    <Card className="flex-row gap-0 px-0">
+    <View className="flex-row">
       {figures.map(({ label, value }, index) => (
         <View
           key={label}
@@ -29,6 +29,14 @@ export function Figures({ figures }: Props): ReactNode {
           </Text>
         </View>
       ))}
+    </View>
+  );
+}
+
+export function Figures(props: Props): ReactNode {
+  return (
+    <Card className="px-0">
+      <FigureRow {...props} />
     </Card>
   );
 }
