@@ -40,7 +40,7 @@ export const standingsQuery: StoreQuery<ReadonlyMap<string, Standing>> = {
   read: ({ history }) => history.standings()
 };
 
-async function readUsedIds({
+export async function readUsedIds({
   history,
   templates,
   workouts

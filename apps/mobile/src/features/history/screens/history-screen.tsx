@@ -13,6 +13,7 @@ import {
   useHistoryMonth,
   useTrainedMonths
 } from '@/features/history/hooks/use-history';
+import { ImportOffer } from '@/features/import/components/import-offer';
 import { formatDate, formatTimeOfDay } from '@/lib/date-format.utils';
 import { useToday } from '@/lib/use-clock';
 import { monthOf } from '@ironcue/domain/dates';
@@ -83,6 +84,7 @@ export function HistoryScreen(): ReactNode {
         ListHeaderComponent={
           <View className="gap-2">
             <KeptDrafts />
+            {nothingIn === 'ever' && <ImportOffer />}
             <MonthPager
               month={month}
               selected={day ?? null}

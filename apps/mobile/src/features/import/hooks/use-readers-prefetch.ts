@@ -1,0 +1,2 @@
+/** A phone's bundle holds the readers already. */
+export function useReadersPrefetch(): void {}

@@ -1,0 +1,142 @@
+import { causeOf } from '@/features/import/import-format.utils';
+import {
+  previewImport,
+  storeImport,
+  undoImport
+} from '@/features/import/import.repository';
+import type {
+  Destination,
+  OpenedFile,
+  Preview,
+  Step,
+  Work
+} from '@/features/import/import.types';
+import { loadReaders } from '@/features/import/load-readers';
+import { paceBy, partOf } from '@/features/import/pace.utils';
+import type { PastImport } from '@/features/import/past-imports';
+import type { PickedFile } from '@/services/files/files';
+import type { SyncEngine } from '@/sync/sync.types';
+import type { Answers, Pace } from '@ironcue/domain/import/reading.types';
+import { t } from 'i18next';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const CATCH_UP_MS = 2000;
+
+export interface ImportFlow {
+  steps: StoreApi<Step>;
+  /** Also abandons a file that is being read. */
+  show(step: Step): void;
+  open(picked: PickedFile): Promise<void>;
+  answer(file: OpenedFile, answers: Answers): Promise<void>;
+  confirm(preview: Preview): Promise<void>;
+  undo(past: PastImport): Promise<void>;
+}
+
+export function createImportFlow(
+  destination: Destination,
+  sync: Pick<SyncEngine, 'syncNow'>
+): ImportFlow {
+  const { store } = destination;
+  const steps = createStore<Step>(() => ({ name: 'choosing' }));
+  let turn = 0;
+
+  function show(step: Step): void {
+    turn += 1;
+    steps.setState(step, true);
+  }
+
+  async function perform(
+    work: Work,
+    fileName: string,
+    task: (report: (share: number) => void) => Promise<Step>
+  ): Promise<void> {
+    if (steps.getState().name === 'working') {
+      return;
+    }
+
+    const mine = ++turn;
+
+    function advance(step: Step): void {
+      if (turn !== mine) {
+        throw new Error('Cancelled.');
+      }
+
+      steps.setState(step, true);
+    }
+
+    const report = (share: number): void =>
+      advance({ name: 'working', work, fileName, share });
+
+    try {
+      report(0);
+      advance(await task(report));
+    } catch (error) {
+      if (turn === mine) {
+        const title = t(`importing.failed.${work}`, { fileName });
+
+        show({ name: 'choosing', failure: { title, cause: causeOf(error) } });
+      }
+    }
+  }
+
+  /** Another device's import or undo changes what is new. A slow network is not waited for. */
+  function catchUp(): Promise<void> {
+    return new Promise(resolve => {
+      const timer = setTimeout(resolve, CATCH_UP_MS);
+
+      void sync.syncNow().then(() => {
+        clearTimeout(timer);
+        resolve();
+      });
+    });
+  }
+
+  async function previewing(
+    file: OpenedFile,
+    answers: Answers,
+    pace: Pace
+  ): Promise<Step> {
+    await catchUp();
+
+    return {
+      name: 'previewing',
+      preview: await previewImport(store, file, answers, pace)
+    };
+  }
+
+  return {
+    steps,
+    show,
+    open: picked =>
+      perform('reading', picked.name, async report => {
+        const pace = paceBy(report);
+        const { openFile } = await loadReaders();
+        const file = await openFile(picked, destination, partOf(pace, 0, 0.3));
+
+        return file.questions.length > 0
+          ? { name: 'asking', file, answers: {} }
+          : previewing(file, {}, partOf(pace, 0.3, 1));
+      }),
+    answer: (file, answers) =>
+      perform('reading', file.name, report =>
+        previewing(file, answers, paceBy(report))
+      ),
+    confirm: preview =>
+      perform('importing', preview.file.name, async report => {
+        const arrivals = await preview.arrivals(
+          preview.matches,
+          partOf(paceBy(report), 0, 0.05)
+        );
+        const result = await storeImport(destination, preview, arrivals, {
+          onProgress: partOf(report, 0.05, 1)
+        });
+
+        return { name: 'imported', ...result };
+      }),
+    undo: past =>
+      perform('undoing', past.fileName, async onProgress => ({
+        name: 'undone',
+        ...(await undoImport(store, past, { onProgress }))
+      }))
+  };
+}

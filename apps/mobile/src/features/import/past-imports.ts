@@ -1,0 +1,22 @@
+import type { LocalValue } from '@/db/store.types';
+import { z } from 'zod';
+
+const pastImportSchema = z.object({
+  receipt: z.string(),
+  fileName: z.string(),
+  fileSize: z.number(),
+  date: z.string(),
+  workouts: z.number(),
+  sets: z.number(),
+  /** `adding` and `undoing` outlast a run only if it was cut short. */
+  state: z.enum(['adding', 'added', 'undoing'])
+});
+
+export type PastImport = z.output<typeof pastImportSchema>;
+
+/** What this device can undo, newest first. */
+export const PAST_IMPORTS: LocalValue<PastImport[]> = {
+  key: 'past-imports',
+  schema: z.array(pastImportSchema),
+  initial: []
+};
