@@ -4,6 +4,7 @@ import { findByUsername } from '@server/features/friends/members.repository';
 import { spend } from '@server/features/rate-limits/rate-limits.service';
 import { writeAsServer } from '@server/features/sync/server-write.service';
 import type { ServerWrite } from '@server/features/sync/sync.types';
+import { readAccount } from '@server/features/users/users.repository';
 
 /** Looks a username up, and writes under the counters of both people. */
 export async function writeWithNamed<Result>(
@@ -21,7 +22,9 @@ export async function writeWithNamed<Result>(
   }
 
   return writeAsServer(context, [userId, other.id], async write => {
-    // The account may have been deleted while this waited for its counter.
+    // Either account may have been deleted while this waited for its counter.
+    await readAccount(write.tx, userId);
+
     if ((await findByUsername(write.tx, username))?.id !== other.id) {
       throw new Refusal('username_unknown', 'username');
     }

@@ -10,8 +10,10 @@ import { sql, type SQL } from 'drizzle-orm';
 const { placeholder } = sql;
 const owner = placeholder('userId');
 const linkedAt = sql`(select ${users.linkedAt} from ${users} where ${users.id} = ${owner})`;
-// Even a private workout can change the bests of a shared one.
-const hasPosted = sql`exists (select from ${feedItems} where ${feedItems.userId} = ${owner})`;
+// Even a private workout can change the bests of a shared one. A mark counts
+// too: its review may be making the first item, which this statement cannot see.
+const hasPosted = sql`exists (select from ${feedItems} where ${feedItems.userId} = ${owner}
+  union all select from ${unreviewedWorkouts} where ${unreviewedWorkouts.userId} = ${owner})`;
 const touched = sql`${eachId('sessionIds')} touched (id)`;
 
 // A tick gets no further than one look at its session's key.
