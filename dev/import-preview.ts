@@ -51,8 +51,9 @@ async function preview(): Promise<object> {
 
   checkLogSize((await stat(path)).size);
 
+  const log = await openLog(await readFile(path));
   const reading = await readLog(
-    await openLog(await readFile(path)),
+    log,
     {
       weightUnit: flags.unit,
       distanceUnit: flags.distance,
@@ -73,6 +74,9 @@ async function preview(): Promise<object> {
 
   return {
     source: reading.source,
+    unit: log.questions.some(({ about }) => about === 'weightUnit')
+      ? flags.unit
+      : null,
     ...reading.totals,
     matchedSets: matches.reduce(
       (sum, { logged, match }) => sum + (match ? logged.sets : 0),

@@ -2,7 +2,7 @@ const { join } = require('node:path');
 
 const rootDir = join(__dirname, '../..');
 const UNBUILT_PACKAGES =
-  '@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@gorhom|lucide-react-native|victory-native|nativewind|d3-|internmap';
+  '@?react-native|@?expo|@react-navigation|standard-navigation|@shopify|@gorhom|lucide-react-native|victory-native|nativewind|d3-|internmap|@sindresorhus';
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(

@@ -17,6 +17,8 @@ import { showsValues } from '@ironcue/domain/import/tracking';
 import { LIMITS } from '@ironcue/domain/limits';
 import type { Exercise } from '@ironcue/domain/records/exercise';
 
+let builtInNames: NameIndex | undefined;
+
 async function indexNames(
   exercises: Exercise[],
   pace?: Pace
@@ -66,7 +68,7 @@ export async function proposeMatches(
   own: Exercise[],
   pace?: Pace
 ): Promise<ExerciseMatch[]> {
-  const catalogue = await indexNames(builtInExercises, pace);
+  const catalogue = (builtInNames ??= await indexNames(builtInExercises, pace));
   const owned = await indexNames(own, pace);
   const { get } = indexExercises(own);
   const taken = new Set(

@@ -63,7 +63,9 @@ function countOf(cell: string, { log }: ReadContext): number {
 
 function metresOf(draft: DraftSet, { log, answers }: ReadContext): number {
   const stated = draft.distanceUnit || (answers.distanceUnit ?? 'm');
-  const small = !/^(k|mi)/i.test(stated);
+  // `5.000` metres is a run, and `100.584` is 110 yards.
+  const small =
+    !/^(k|mi)/i.test(stated) && !/\.\d\d[1-9]$/.test(draft.distance);
   const read = readQuantity(draft.distance, log.decimalMark, small);
 
   if ('fault' in read || read.value === 0) {

@@ -84,10 +84,9 @@ function contentsOf(
     const before = sets.length;
 
     for (const [order, row] of draft.sets.entries()) {
-      const id = context.setIds.take(
-        `${base}.${order}`,
-        row.id && format.readName(row.id)
-      );
+      const id = format.statesIds
+        ? context.setIds.take(`${base}.${order}`, format.readName(row.id))
+        : `${base}.${order}`;
       const read = readSet(row, assisted, context);
 
       if (read) {

@@ -124,7 +124,7 @@ export function readDate(cell: string, style: DateStyle): WrittenDate | null {
     utc.getUTCDate() === day &&
     utc.getUTCMinutes() === Number(m);
 
-  if (!isReal || year < 1950 || year > 2999) {
+  if (!isReal || year <= 1900 || year >= 2999) {
     return null;
   }
 

@@ -5,6 +5,8 @@ import Papa from 'papaparse';
 export interface Header {
   layout: Layout;
   delimiter: string;
+  /** Whether a space follows each delimiter. */
+  spaced: boolean;
   line: number;
   /** Where the rows below it start in the text. */
   end: number;
@@ -14,8 +16,16 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED = 50;
 const LONGEST = 4000;
 
+/** A quoted cell is only seen as one right after its delimiter. */
+export function withoutPadding(text: string): string {
+  return text.replace(/("[^"]*")| {1,20}(?=")/g, '$1');
+}
+
 function cellsOf(line: string, delimiter: string): string[] {
-  const { data } = Papa.parse<string[]>(line.slice(0, LONGEST), { delimiter });
+  const { data } = Papa.parse<string[]>(
+    withoutPadding(line.slice(0, LONGEST)),
+    { delimiter }
+  );
 
   return (data[0] ?? []).map(cell => cell.trim());
 }
@@ -34,17 +44,9 @@ export function findHeader(text: string): Header {
       const layout = layoutOf(cellsOf(line, mark), cellsOf(below, mark));
 
       if (layout) {
-        // A quoted cell is only seen as one right after the delimiter.
-        const spaced = [line, below].every(
-          each => cellsOf(each, `${mark} `).length === layout.header.length
-        );
+        const spaced = line.includes(`${mark} `);
 
-        return {
-          layout,
-          delimiter: spaced ? `${mark} ` : mark,
-          line: index + 1,
-          end
-        };
+        return { layout, delimiter: mark, spaced, line: index + 1, end };
       }
     }
   }

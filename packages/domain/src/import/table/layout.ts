@@ -33,7 +33,8 @@ export interface Layout {
 
 const COMMON = byName<Field>(COLUMN_NAMES);
 const REQUIRED = ['date', 'exercise', 'weight', 'reps'] as const;
-const LEAST_KNOWN = 4;
+// A row of such a table is several sets, which no source writes.
+const COUNTS_SETS = /^(sets|s[eé]ries|sätze)$/i;
 const STRONG_ROW = /^\d[^|]{7,}\|[^|]*\|[^|]*\|[^|]+\|[^|]{1,2}(\|[\d.,]*){4}$/;
 
 function columnOf(name: string, index: number, source: Source): Column[] {
@@ -112,10 +113,13 @@ export function layoutOf(header: string[], below: string[]): Layout | null {
       header.slice(0, 9).every(name => /^\D+$/.test(name)) &&
       STRONG_ROW.test(below.slice(0, 9).join('|'));
     const found = (translated && inStrongOrder(header, known)) || known;
+    const has = (wanted: Field): boolean =>
+      found.some(({ field }) => field === wanted);
 
     if (
-      found.length >= LEAST_KNOWN &&
-      found.some(({ field }) => source.signs.includes(field))
+      REQUIRED.filter(has).length >= REQUIRED.length - 1 &&
+      source.signs.some(has) &&
+      (has('position') || !header.some(name => COUNTS_SETS.test(name)))
     ) {
       return checked(source, header, found);
     }

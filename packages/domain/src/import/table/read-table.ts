@@ -1,6 +1,9 @@
 import { FileRefusal } from '@ironcue/domain/import/notices';
 import type { Pace } from '@ironcue/domain/import/reading.types';
-import { findHeader } from '@ironcue/domain/import/table/header';
+import {
+  findHeader,
+  withoutPadding
+} from '@ironcue/domain/import/table/header';
 import type { Layout } from '@ironcue/domain/import/table/layout';
 import Papa from 'papaparse';
 
@@ -73,6 +76,7 @@ export async function readTable<Sink extends RowSink>(
     const rows: Papa.ParseStepResult<string[]>[] = [];
 
     text = (text + slice).slice(start);
+    text = header.spaced ? withoutPadding(text) : text;
     start = 0;
     Papa.parse<string[]>(text, {
       delimiter: header.delimiter,

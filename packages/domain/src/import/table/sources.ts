@@ -16,6 +16,7 @@ export interface Source {
   setNotes?: true;
   /** A row with no values is a set that was ticked. */
   emptySets?: true;
+  statesIds?: true;
 }
 
 function withLineBreaks(cell: string): string {
@@ -50,7 +51,8 @@ const IRONCUE: Source = {
   }),
   readName: asExported,
   readNote: asExported,
-  emptySets: true
+  emptySets: true,
+  statesIds: true
 };
 
 const HEVY: Source = {
