@@ -1,5 +1,6 @@
 import { createLogger } from '@server/lib/logger';
 import { startServer } from '@server/server';
+import { createChatModel } from '@server/services/chat-model';
 import { inboxGateway } from '@server/services/inbox-gateway';
 import { readSettings } from '@server/settings';
 import { createFakeClock } from '@test/fakes/clock';
@@ -12,16 +13,19 @@ export async function startTestServer({ env = {}, services = {} } = {}) {
   const database = await createTestDatabase();
   const clock = createFakeClock();
   const mailer = createFakeMailer();
-  const server = await startServer(
-    readSettings({ DATABASE_URL: database.url, PORT: '0', ...env }),
-    {
-      clock,
-      mailer,
-      push: inboxGateway,
-      logger: createLogger('error'),
-      ...services
-    }
-  );
+  const settings = readSettings({
+    DATABASE_URL: database.url,
+    PORT: '0',
+    ...env
+  });
+  const server = await startServer(settings, {
+    clock,
+    mailer,
+    model: createChatModel(settings),
+    push: inboxGateway,
+    logger: createLogger('error'),
+    ...services
+  });
 
   return {
     url: server.url,

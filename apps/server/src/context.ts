@@ -2,6 +2,7 @@ import type { Database } from '@server/db/client';
 import type { Clock } from '@ironcue/domain/clock';
 import type { TotalsCache } from '@server/features/totals/totals-cache.utils';
 import type { Mailer } from '@server/services/mailer';
+import type { ProgrammeModel } from '@server/services/programme-model';
 import type { PushGateway } from '@server/services/push-gateway';
 import type { Settings } from '@server/settings';
 import type { EventEmitter } from 'node:events';
@@ -12,6 +13,8 @@ export interface Services {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  /** Absent on a server that has none set up. */
+  model?: ProgrammeModel;
   push: PushGateway;
 }
 

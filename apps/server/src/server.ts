@@ -7,6 +7,7 @@ import { attachRealtime } from '@server/features/realtime/realtime.service';
 import { createTotalsCache } from '@server/features/totals/totals-cache.utils';
 import { closeHttp } from '@server/lib/shutdown';
 import type { Settings } from '@server/settings';
+import type { Router } from 'express';
 import { EventEmitter, once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -26,7 +27,7 @@ export interface RunningServer {
 export async function openServer(
   settings: Settings,
   services: Services,
-  webRoot?: string
+  pages?: Router
 ): Promise<Omit<RunningServer, 'url'> & { http: Server }> {
   const db = openDatabase(settings.DATABASE_URL, services.logger);
   const context: Context = {
@@ -40,7 +41,7 @@ export async function openServer(
   await migrateDatabase(db, MIGRATIONS);
 
   const authenticate = createAuthenticator(context);
-  const http = createServer(createApp(context, authenticate, webRoot));
+  const http = createServer(createApp(context, authenticate, pages));
   const realtime = await attachRealtime(http, context, authenticate);
 
   return {
@@ -57,13 +58,13 @@ export async function openServer(
   };
 }
 
-/** Migrates, then listens. With `webRoot` it serves the browser app too. */
+/** Migrates, then listens. `pages` answers the paths that are not the API's. */
 export async function startServer(
   settings: Settings,
   services: Services,
-  webRoot?: string
+  pages?: Router
 ): Promise<RunningServer> {
-  const { http, ...server } = await openServer(settings, services, webRoot);
+  const { http, ...server } = await openServer(settings, services, pages);
 
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
 

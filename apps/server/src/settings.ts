@@ -10,6 +10,14 @@ const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().default('Ironcue <ironcue@localhost>'),
+  AI_BASE_URL: z
+    .url({ protocol: /^https?$/ })
+    .overwrite(url => url.replace(/\/$/, ''))
+    .endsWith('/v1', 'It ends in /v1, such as http://127.0.0.1:8080/v1')
+    .optional(),
+  /** llama.cpp needs none; Ollama and vLLM do. */
+  AI_MODEL: z.string().optional(),
+  AI_API_KEY: z.string().optional(),
   /** How many proxies stand in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z

@@ -18,6 +18,8 @@ export const PROBLEMS = {
   bad_date: 'Use a real date, such as 2027-01-07.',
   bad_text: 'This text has a character that cannot be stored.',
   duplicate_id: 'Each exercise in a workout needs its own id.',
+  repeated_id: 'An earlier record has the same id.',
+  no_session: 'Its workout is missing or could not be read.',
   weight_range: `Weight must be 0 to ${LIMITS.weightKg} kg.`,
   reps_range: `Reps must be 0 to ${LIMITS.reps}.`,
   rep_span: 'The top of a rep range cannot be below its start.',

@@ -1,3 +1,4 @@
+import { serveWebApp } from '@server/lib/web-app';
 import { startServer } from '@server/server';
 import { startTestServer } from '@test/support/server';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
@@ -18,7 +19,11 @@ beforeAll(async () => {
   const api = await startTestServer({
     env: { CORS_ORIGINS: 'https://app.example.com/' }
   });
-  const web = await startServer(api.context.settings, api.context, root);
+  const web = await startServer(
+    api.context.settings,
+    api.context,
+    serveWebApp(root)
+  );
 
   url = web.url;
 

@@ -1,5 +1,6 @@
 import { Refusal } from '@ironcue/domain/problems';
-import type { Request } from 'express';
+import type { Request, Response } from 'express';
+import { finished } from 'node:stream';
 import type { z } from 'zod';
 
 /** Who a bearer token belongs to. */
@@ -34,12 +35,22 @@ interface Input<Params, Query, Body> {
   body: Body;
   /** The network address, for rate limits. */
   address: string;
+  /** For slow work: aborts once the caller has hung up. */
+  whileWaiting(): AbortSignal;
 }
 
 /** One declaration serves Express and the OpenAPI document. */
 export interface Route extends Contract {
   signedIn: boolean;
   run(request: Request, authenticate: Authenticate): Promise<unknown>;
+}
+
+function untilClosed(response: Response): AbortSignal {
+  const controller = new AbortController();
+
+  finished(response, () => controller.abort());
+
+  return controller.signal;
 }
 
 function readInput<Params, Query, Body>(
@@ -55,7 +66,8 @@ function readInput<Params, Query, Body>(
     params: contract.params?.parse(request.params) as Params,
     query: contract.query?.parse(request.query) as Query,
     body: contract.body?.parse(request.body) as Body,
-    address: request.ip ?? ''
+    address: request.ip ?? '',
+    whileWaiting: () => untilClosed(request.res!)
   };
 }
 

@@ -10,9 +10,13 @@ export type Lift = Pick<SetEntry, 'weight' | 'reps'>;
 // Far below any plate, far above the error of a unit conversion.
 const NOISE = 1e-6;
 
+export function oneRepMaxFactor(reps: number): number {
+  return 1 + reps / 30;
+}
+
 /** Null outside 1 to 12 reps, where the formula says little. */
 export function estimateOneRepMax({ weight, reps }: Lift): number | null {
-  return reps >= 1 && reps <= 12 ? weight * (1 + reps / 30) : null;
+  return reps >= 1 && reps <= 12 ? weight * oneRepMaxFactor(reps) : null;
 }
 
 export function isWorkingSet({ completed, kind }: SetEntry): boolean {
