@@ -1,25 +1,18 @@
 import { DEMO_USERS } from '@dev/server/demo/users';
 import type { MailCatcher } from '@dev/server/mail-catcher';
-import type { Settings } from '@server/settings';
-import cors from 'cors';
-import express from 'express';
-import { once } from 'node:events';
-import type { Server } from 'node:http';
+import type { StandInModel } from '@dev/server/stand-in-model';
+import { Router } from 'express';
 
-/** What the dev panel reads, on the port after the server's. */
-export async function startPanelApi(
-  { PORT, HOST, CORS_ORIGINS }: Settings,
-  { inbox }: MailCatcher
-): Promise<Server> {
-  const server = express()
-    .use(cors({ origin: CORS_ORIGINS }))
-    .get('/mail', (_request, response) => response.json(inbox))
-    .get('/demo-users', (_request, response) =>
+/** What the dev panel reads and sets. */
+export function panelApi({ inbox }: MailCatcher, model: StandInModel): Router {
+  return Router()
+    .get('/dev/mail', (_request, response) => response.json(inbox))
+    .get('/dev/demo-users', (_request, response) =>
       response.json(Object.values(DEMO_USERS))
     )
-    .listen(PORT + 1, HOST);
-
-  await once(server, 'listening');
-
-  return server;
+    .get('/dev/model', (_request, response) => response.json(model))
+    .put('/dev/model', (request, response) => {
+      model.timesOut = request.body.timesOut === true;
+      response.json(model);
+    });
 }

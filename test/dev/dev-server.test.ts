@@ -5,7 +5,6 @@ import { SET_KINDS } from '@ironcue/domain/records/set-entry';
 import { apiClient } from '@test/support/api-client';
 import { createTestDatabase } from '@test/support/database';
 import { freePort, runEntryPoint } from '@test/support/entry-point';
-import { randomInt } from 'node:crypto';
 import { Client } from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -21,14 +20,11 @@ async function aMissingDatabase() {
 }
 
 async function startDevServer(DATABASE_URL) {
-  // It needs two ports in a row: these are below the ones the system hands out.
-  const port = randomInt(20_000, 30_000);
-  const dev = runEntryPoint(MAIN, { DATABASE_URL, PORT: String(port) });
-
-  await dev.prints(/Open http:\/\/localhost:8081/);
-
-  const url = `http://127.0.0.1:${port}`;
-  const panel = apiClient(`http://127.0.0.1:${port + 1}`);
+  const dev = runEntryPoint(MAIN, { DATABASE_URL, PORT: '0' });
+  const [, url] = await dev.prints(
+    /Open http:\/\/localhost:8081 \(the API is at (\S+)\)/
+  );
+  const panel = apiClient(`${url}/dev`);
   const [lifter] = (await panel.get('/demo-users')).body;
   const { token, user } = (await apiClient(url).post('/auth/login', lifter))
     .body;

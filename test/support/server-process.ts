@@ -3,15 +3,14 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 /** The production entry point, from source, in a process of its own. Several can share a database. */
-export async function startServerProcess(databaseUrl: string) {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', 'apps/server/src/main.ts'],
-    {
-      env: { DATABASE_URL: databaseUrl, PORT: '0', TRUST_PROXY: '1' },
-      stdio: ['ignore', 'pipe', 'inherit']
-    }
-  );
+export async function startServerProcess(
+  databaseUrl: string,
+  { entry = 'apps/server/src/main.ts', env = {} } = {}
+) {
+  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
+    env: { DATABASE_URL: databaseUrl, PORT: '0', TRUST_PROXY: '1', ...env },
+    stdio: ['ignore', 'pipe', 'inherit']
+  });
   const exited = once(child, 'exit');
 
   async function kill() {

@@ -1,8 +1,10 @@
 import { startMailCatcher } from '@dev/server/mail-catcher';
 import { test as base, expect } from '@playwright/test';
 import { signIn } from '@test/e2e/support/controls';
+import { startModelServer } from '@test/fakes/model-server';
 import { createAccount } from '@test/support/api-client';
 import { startBuiltServer } from '@test/support/built-server';
+import { startServerProcess } from '@test/support/server-process';
 
 // The browser's own note of a refused or offline request, which tests cause on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
@@ -11,11 +13,30 @@ export const test = base.extend({
   server: [
     async ({}, provide) => {
       const mail = await startMailCatcher();
-      const server = await startBuiltServer({ SMTP_URL: mail.url });
+      const model = await startModelServer();
+      const server = await startBuiltServer({
+        SMTP_URL: mail.url,
+        AI_BASE_URL: model.url
+      });
 
-      await provide({ ...server, mail });
+      await provide({ ...server, mail, model });
+      model.close();
       await server.close();
       await mail.close();
+    },
+    { scope: 'worker' }
+  ],
+
+  /** A second server on the same database, with the dev entry's stand-ins and build. */
+  devServer: [
+    async ({ server }, provide) => {
+      const { url, kill } = await startServerProcess(server.databaseUrl, {
+        entry: 'test/support/dev-app-server.ts',
+        env: { BUILD_ROOT: process.env.BUILD_ROOT }
+      });
+
+      await provide({ url });
+      await kill();
     },
     { scope: 'worker' }
   ],
@@ -60,5 +81,9 @@ export const test = base.extend({
 
   /** The account's first device, on Today. */
   app: async ({ openDevice, account }, provide) =>
-    provide(await openDevice(account))
+    provide(await openDevice(account)),
+
+  /** The same through the dev entry, whose panel drives the stand-ins. */
+  devApp: async ({ openDevice, account, devServer }, provide) =>
+    provide(await openDevice(account, { baseURL: devServer.url }))
 });

@@ -1,32 +1,26 @@
 import { ErrorText } from '@/components/ui/field';
 import { ListRow, Ruled } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { Text } from '@/components/ui/text';
 import { attempt } from '@/components/ui/toast';
-import { Touchable } from '@/components/ui/touchable';
-import { signIn } from '@/features/auth/auth.repository';
-import { saveSignIn } from '@/features/auth/saved-sign-in.repository';
-import { ServicesContext } from '@/providers/services-context';
-import type { Services } from '@/services/services';
-import { ThemeProvider } from '@/theme/theme-provider';
+import type { LocalPush } from '@dev/mobile/local-push';
 import {
   fetchDemoUsers,
   fetchMail,
+  fetchModel,
+  setModel,
   type DemoUser
-} from '@dev/mobile/dev-server';
-import type { LocalPush } from '@dev/mobile/local-push';
+} from '@dev/mobile/panel/dev-server';
 import { QueryClient, useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { initialWindowMetrics } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 const client = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'always', refetchInterval: 1500, retry: false }
   }
 });
-
-const CLOSED_HEIGHT = 24 + (initialWindowMetrics?.insets.bottom ?? 0);
 
 function Entry({ title, text }: { title: string; text?: string }): ReactNode {
   return (
@@ -41,7 +35,7 @@ function Entry({ title, text }: { title: string; text?: string }): ReactNode {
   );
 }
 
-function Tools({
+export function ServerTools({
   push,
   onSignIn
 }: {
@@ -53,10 +47,11 @@ function Tools({
     client
   );
   const mail = useQuery({ queryKey: ['mail'], queryFn: fetchMail }, client);
+  const model = useQuery({ queryKey: ['model'], queryFn: fetchModel }, client);
   const calls = useQuery({ queryKey: ['push'], queryFn: push.calls }, client);
 
   return (
-    <ScrollView contentContainerClassName="px-4 pb-4">
+    <>
       <ErrorText>
         {users.isError ? 'The dev server does not answer.' : undefined}
       </ErrorText>
@@ -72,6 +67,15 @@ function Tools({
           ))}
         </Ruled>
       </Section>
+      <SwitchRow
+        title="AI model times out"
+        on={model.data?.timesOut ?? false}
+        onChange={timesOut =>
+          attempt(async () =>
+            client.setQueryData(['model'], await setModel({ timesOut }))
+          )
+        }
+      />
       <Section label="Caught mail">
         {mail.data?.length === 0 && <Text tone="quiet">None yet.</Text>}
         <Ruled>
@@ -88,44 +92,6 @@ function Tools({
           ))}
         </Ruled>
       </Section>
-    </ScrollView>
-  );
-}
-
-interface Props {
-  services: Services & { push: LocalPush };
-  onRelaunch(): void;
-}
-
-/** Sits below the app, open or closed, so it covers none of its controls. */
-export function DevPanel({ services, onRelaunch }: Props): ReactNode {
-  const [open, setOpen] = useState(false);
-
-  async function signInAs({ email, password }: DemoUser): Promise<void> {
-    await saveSignIn(services, await signIn(services.api, { email, password }));
-    setOpen(false);
-    onRelaunch();
-  }
-
-  return (
-    <View style={{ height: open ? '45%' : CLOSED_HEIGHT }}>
-      <ServicesContext value={services}>
-        <ThemeProvider>
-          <Touchable
-            aria-expanded={open}
-            className="h-6 items-center justify-center bg-fill"
-            onPress={() => setOpen(!open)}
-          >
-            <Text variant="label">Dev panel</Text>
-          </Touchable>
-          {open && (
-            <Tools
-              push={services.push}
-              onSignIn={user => attempt(() => signInAs(user))}
-            />
-          )}
-        </ThemeProvider>
-      </ServicesContext>
-    </View>
+    </>
   );
 }
