@@ -5,6 +5,7 @@ import { ClientsScreen } from '@/features/clients/screens/clients-screen';
 import { useHealthSync } from '@/features/health/hooks/use-health-sync';
 import { useHeartRateRecording } from '@/features/heart-rate/hooks/use-heart-rate-recording';
 import { HistoryScreen } from '@/features/history/screens/history-screen';
+import { useReadersPrefetch } from '@/features/import/hooks/use-readers-prefetch';
 import { useNotifications } from '@/features/inbox/hooks/use-notifications';
 import { LibraryScreen } from '@/features/library/screens/library-screen';
 import { useLiveCoaching } from '@/features/live/hooks/use-live-coaching';
@@ -28,6 +29,7 @@ export function HomeTabs(): ReactNode {
   const rail = useWideLayout();
 
   usePlotPrefetch();
+  useReadersPrefetch();
   useRestAlarm();
   useLiveCoaching();
   useNotifications();

@@ -7,6 +7,9 @@ export interface ApiRequest<Reply> {
   query?: Record<string, string | number | undefined>;
   body?: unknown;
   token?: string;
+  signal?: AbortSignal;
+  /** For a call that is meant to take long. */
+  timeoutMs?: number;
   /** A body that fails this schema is not ours, such as a Wi-Fi portal's page. */
   reply?: z.ZodType<Reply>;
 }

@@ -22,11 +22,7 @@ function refusalOf({ status, data, headers }: AxiosResponse): Error {
 }
 
 export function createHttpApi(baseUrl: string): Api {
-  const client = create({
-    baseURL: baseUrl,
-    timeout: TIMEOUT_MS,
-    validateStatus: null
-  });
+  const client = create({ baseURL: baseUrl, validateStatus: null });
 
   return {
     async request<Reply>({
@@ -35,6 +31,8 @@ export function createHttpApi(baseUrl: string): Api {
       query,
       body,
       token,
+      signal,
+      timeoutMs = TIMEOUT_MS,
       reply
     }: ApiRequest<Reply>) {
       const response = await client
@@ -43,6 +41,8 @@ export function createHttpApi(baseUrl: string): Api {
           url: path,
           params: query,
           data: body,
+          signal,
+          timeout: timeoutMs,
           headers: token ? { Authorization: `Bearer ${token}` } : {}
         })
         .catch((error: Error) => {

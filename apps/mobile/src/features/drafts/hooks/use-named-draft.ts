@@ -6,7 +6,8 @@ import { templateSchema } from '@ironcue/domain/records/template';
 import { useRef, useState } from 'react';
 
 interface Options<Draft> {
-  slot: DraftSlot<Draft>;
+  /** Null keeps the edits in memory only. */
+  slot: DraftSlot<Draft> | null;
   /** The stored record, as a draft. */
   saved: Draft;
   /** What was being edited when the app last closed. */
@@ -40,12 +41,18 @@ export function useNamedDraft<Draft extends { name: string }>({
   const issue = templateSchema.shape.name.safeParse(draft.name).error
     ?.issues[0];
 
+  async function keep(next: Draft | null): Promise<void> {
+    if (slot) {
+      await keepDraft(store, slot, next);
+    }
+  }
+
   function edit(change: (draft: Draft) => Draft): void {
     const next = change(latest.current ?? saved);
 
     latest.current = next;
     setEdited(next);
-    void attempt(() => keepDraft(store, slot, isUnsaved(next) ? next : null));
+    void attempt(() => keep(isUnsaved(next) ? next : null));
   }
 
   return {
@@ -61,6 +68,6 @@ export function useNamedDraft<Draft extends { name: string }>({
 
       return issue ? null : draft;
     },
-    forget: () => keepDraft(store, slot, null)
+    forget: () => keep(null)
   };
 }

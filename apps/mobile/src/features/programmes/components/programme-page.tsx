@@ -15,7 +15,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export function ProgrammePage(source: ProgrammeSource): ReactNode {
+export function ProgrammePage({
+  notice,
+  ...source
+}: ProgrammeSource & { notice?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { programmeId, stored, storedTemplates } = source;
   const open = useProgrammeDraft(source);
@@ -54,6 +57,7 @@ export function ProgrammePage(source: ProgrammeSource): ReactNode {
         />
       }
     >
+      {notice}
       <Field
         label={t('programmes.editor.name')}
         placeholder={t('programmes.editor.nameExample')}

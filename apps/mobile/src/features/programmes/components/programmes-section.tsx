@@ -4,6 +4,7 @@ import { ProgrammeRow } from '@/features/programmes/components/programme-row';
 import { useProgrammes } from '@/features/programmes/hooks/use-programmes';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,6 +39,15 @@ export function ProgrammesSection(): ReactNode {
         tone="ember-ink"
         trailing={null}
         onPress={() => navigation.navigate('ProgrammeEditor')}
+      />
+      <ListRow
+        aria-label={t('aiBuild.title')}
+        title={t('aiBuild.title')}
+        detail={empty ? t('aiBuild.offer') : undefined}
+        icon={Sparkles}
+        tone="ember-ink"
+        trailing={null}
+        onPress={() => navigation.navigate('AiBuild')}
       />
     </Section>
   );

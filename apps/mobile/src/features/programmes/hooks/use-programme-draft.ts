@@ -36,14 +36,11 @@ export interface ProgrammeSource {
   programmeId: string | null;
   stored: ProgrammeData | null;
   storedTemplates: Template[];
+  slot: DraftSlot<ProgrammeDraft> | null;
   kept: ProgrammeDraft | null;
 }
 
 export type OpenProgramme = NamedDraft<ProgrammeDraft>;
-
-function slotOf(programmeId: string | null): DraftSlot<ProgrammeDraft> {
-  return draftSlot('programme', programmeDraftSchema, programmeId);
-}
 
 /** Undefined until all of it is read. */
 export function useProgrammeSource(
@@ -53,23 +50,24 @@ export function useProgrammeSource(
   const id = programmeId ?? newId;
   const stored = useStoreQuery(programmeQuery(id));
   const storedTemplates = useStoreQuery(templatesQuery);
-  const kept = useStoreQuery(keptDraftQuery(slotOf(programmeId)));
+  const slot = draftSlot('programme', programmeDraftSchema, programmeId);
+  const kept = useStoreQuery(keptDraftQuery(slot));
 
   return stored === undefined || kept === undefined || !storedTemplates
     ? undefined
-    : { id, programmeId, stored, storedTemplates, kept };
+    : { id, programmeId, stored, storedTemplates, slot, kept };
 }
 
 export function useProgrammeDraft({
-  programmeId,
   stored,
   storedTemplates,
+  slot,
   kept
 }: ProgrammeSource): OpenProgramme {
   const saved = stored ?? BLANK;
 
   return useNamedDraft({
-    slot: slotOf(programmeId),
+    slot,
     saved: programmeDraftOf(saved),
     kept,
     isUnsaved: draft => changesAnything(draft, saved, storedTemplates)

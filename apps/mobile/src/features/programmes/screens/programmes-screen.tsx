@@ -11,8 +11,10 @@ import { findTemplates } from '@ironcue/domain/templates/listing';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 const SEARCH_FROM = 8;
 
@@ -41,11 +43,21 @@ export function ProgrammesScreen({
       scroll={false}
       header={<PageHeader title={t('programmes.title')} />}
       footer={
-        <Button
-          icon={Plus}
-          label={t('programmes.new')}
-          onPress={() => navigation.navigate('ProgrammeEditor')}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="outline"
+            className="grow px-3"
+            icon={Sparkles}
+            label={t('aiBuild.title')}
+            onPress={() => navigation.navigate('AiBuild')}
+          />
+          <Button
+            className="grow px-3"
+            icon={Plus}
+            label={t('programmes.new')}
+            onPress={() => navigation.navigate('ProgrammeEditor')}
+          />
+        </View>
       }
     >
       {searchable && (
