@@ -111,13 +111,13 @@ export function recapText({
   const figures = totals.map(({ label, value }) => `${label} ${value}`);
 
   return [
-    [name, date, joinDetails(...figures, bests)],
+    [name, date, joinDetails(...figures), bests],
     ...exercises.map(({ name, best, lines }) => [
       best ? t('sharing.withBest', { name }) : name,
       ...lines
     ]),
     [t('sharing.signature')]
   ]
-    .map(lines => lines.join('\n'))
+    .map(lines => lines.filter(Boolean).join('\n'))
     .join('\n\n');
 }

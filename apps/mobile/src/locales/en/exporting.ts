@@ -8,8 +8,9 @@ export const exporting = {
   writing: 'Preparing your file… {{percent}}%',
   done_one: 'The file has {{count, number}} workout.',
   done_other: 'The file has {{count, number}} workouts.',
-  unsynced: 'Other devices may have newer ones.',
-  trainingOnly: 'Coaching and friends are added only when online.',
+  unsynced: 'It may lack the latest from your other devices.',
+  trainingOnly:
+    'Assignments, comments and friends were left out. They need a connection.',
   failed:
     'Couldn’t make the file. Check that this device has free space, then try again.',
   behind: {

@@ -1,5 +1,7 @@
+import { Icon } from '@/components/ui/icon';
 import { ListRow, Ruled } from '@/components/ui/list-row';
 import { Meter } from '@/components/ui/meter';
+import { Text } from '@/components/ui/text';
 import type { ExportFormat } from '@/features/export/export.repository';
 import {
   useExport,
@@ -11,6 +13,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+const CAVEATS = ['unsynced', 'trainingOnly'] as const;
 const ICONS = { json: FileDown, csv: FileSpreadsheet };
 
 function detailOf(format: ExportFormat, state: ExportState): string {
@@ -22,13 +25,7 @@ function detailOf(format: ExportFormat, state: ExportState): string {
     case 'writing':
       return t('exporting.writing', { percent: state.percent });
     case 'done':
-      return [
-        t('exporting.done', { count: state.workouts }),
-        state.unsynced && t('exporting.unsynced'),
-        state.trainingOnly && t('exporting.trainingOnly')
-      ]
-        .filter(Boolean)
-        .join(' ');
+      return t('exporting.done', { count: state.workouts });
   }
 }
 
@@ -39,13 +36,23 @@ function ExportRow({ format }: { format: ExportFormat }): ReactNode {
   return (
     <View>
       <ListRow
-        icon={ICONS[format]}
         title={t(`exporting.${format}.title`)}
         detail={detailOf(format, state)}
-        trailing={null}
+        trailing={<Icon glyph={ICONS[format]} tone="quiet" />}
         aria-busy={busy}
         onPress={() => busy || start()}
       />
+      {state.stage === 'done' &&
+        CAVEATS.filter(caveat => state[caveat]).map(caveat => (
+          <Text
+            key={caveat}
+            variant="small"
+            tone="caution"
+            className="-mt-2 pb-2.5"
+          >
+            {t(`exporting.${caveat}`)}
+          </Text>
+        ))}
       {busy && (
         <Meter
           className="mb-3"

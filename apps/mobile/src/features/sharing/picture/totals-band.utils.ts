@@ -59,7 +59,10 @@ function bestsOf(text: string, y: number, pen: Pen): Shape[] {
 export function totalsBand(recap: Recap, pen: Pen): Band {
   const { totals, bests } = recap;
   const totalsHeight = totals.length > 1 ? 270 : 130;
-  const start = (HEIGHT - totalsHeight - (bests ? 112 : 0)) / 2;
+  const textHeight = totalsHeight + (bests ? 112 : 0);
+  const withFigures = Object.keys(recap.muscles).length > 0;
+  const height = withFigures ? HEIGHT : textHeight;
+  const start = (height - textHeight) / 2;
   const texts = totals.flatMap(({ label, value }, index) => {
     const { left, top, size, width } = PLACES[index]!;
     const style: Style = { size, weight: 'bold', tone: 'ink' };
@@ -75,11 +78,11 @@ export function totalsBand(recap: Recap, pen: Pen): Band {
   });
 
   return {
-    height: HEIGHT,
+    height,
     shapes: [
       ...texts,
       ...(bests ? bestsOf(bests, start + totalsHeight + 48, pen) : []),
-      ...figuresOf(recap, pen)
+      ...(withFigures ? figuresOf(recap, pen) : [])
     ]
   };
 }
