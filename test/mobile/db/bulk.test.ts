@@ -1,3 +1,4 @@
+import { packSamples } from '@ironcue/domain/heart-rate/chunk';
 import {
   anExercise,
   deleteSet,
@@ -124,7 +125,12 @@ describe('undoing', () => {
   });
 
   it('keeps the whole of a workout that was edited since', async () => {
-    const store = await imported();
+    const samples = [{ t: Date.parse(A.session.startedAt), bpm: 120 }];
+    const [data] = packSamples('a', samples);
+    const store = await imported([
+      ...arrivalsFor(A, B),
+      { ...DIP, resource: 'heart-rate-chunks', id: 'beats', data }
+    ]);
 
     await editSet(store, 'a.0', { reps: 9 });
 
@@ -133,6 +139,7 @@ describe('undoing', () => {
       kept: { sessions: 1 }
     });
     expect((await store.workouts.get('a')).sets).toHaveLength(2);
+    expect(await store.heartRate.samples('a')).toEqual(samples);
   });
 
   it('archives a new exercise unless it is in use, and a later import revives it', async () => {

@@ -133,3 +133,19 @@ it('follows an earlier choice of exercise on another device', async ({
   expect(added).toEqual({ sessions: 1, sets: 1 });
   expect(await heaviest(tablet.store, 'deadlift')).toBe(50);
 });
+
+it('adds only the exercise that a later export has gained mid-workout', async ({
+  server,
+  lifter
+}) => {
+  const { store, importLog } = await openImporter(server, lifter);
+
+  await importLog();
+
+  const { added } = await importLog(
+    THREE_DAYS.toSpliced(1, 0, ['2025-03-03', 'Deadlift (Barbell)', 180, 2])
+  );
+
+  expect(added).toEqual({ sets: 1 });
+  expect(await heaviest(store, 'deadlift')).toBe(180);
+});

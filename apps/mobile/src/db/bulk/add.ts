@@ -20,6 +20,10 @@ function parentsFirst(arrivals: Arrival[]): Located[] {
   ).flatMap(arrival => locate(arrival as Entry) ?? []);
 }
 
+function isHeartRate({ resource }: Pick<Entry, 'resource'>): boolean {
+  return resource === 'heart-rate-chunks';
+}
+
 function checked({ entry: { resource, id, updatedAt, data } }: Located): Entry {
   return {
     resource,
@@ -47,12 +51,15 @@ function linesOf(
   const session = fresh.find(({ resource }) => resource === 'sessions');
 
   if (!session) {
-    return fresh.map(({ resource, id, updatedAt }) => ({
-      key,
-      resource,
-      id,
-      stamp: updatedAt
-    }));
+    // Heart rate goes with its workout, which an undo may have to keep.
+    return fresh
+      .filter(entry => !isHeartRate(entry))
+      .map(({ resource, id, updatedAt }) => ({
+        key,
+        resource,
+        id,
+        stamp: updatedAt
+      }));
   }
 
   const stamp = [...bundle, ...fresh, ...dropped]
@@ -92,7 +99,10 @@ export async function add(
   const added: Counts = {};
   let done = 0;
 
-  await inBatches(parentsFirst(arrivals), async (batch, size) => {
+  async function write(
+    batch: Map<string, Located[]>,
+    size: number
+  ): Promise<void> {
     const offers = new Map<string, Entry[]>();
     const lines: Line[] = [];
 
@@ -121,7 +131,14 @@ export async function add(
 
     done += size;
     onProgress?.(done / arrivals.length);
-  });
+  }
+
+  await inBatches(
+    parentsFirst(arrivals.filter(each => !isHeartRate(each))),
+    write
+  );
+  // Only now can the store say which of their workouts are here.
+  await inBatches(parentsFirst(arrivals.filter(isHeartRate)), write);
 
   return added;
 }

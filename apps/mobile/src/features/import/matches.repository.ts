@@ -67,28 +67,43 @@ export async function rememberChoice(
   ]);
 }
 
-/** Where most of each name's sets went, among those that any device has imported. */
-async function readEarlierMatches(
+/** Those of a file's workouts that any device has imported before, by id. */
+export async function readOverlap(
   store: LocalStore,
   workouts: Workout[]
-): Promise<Map<string, string>> {
-  const inFile = new Map(workouts.map(each => [each.session.id, each.sets]));
-  const pairs: [key: string, exerciseId: string][] = [];
+): Promise<Map<string, Workout>> {
+  const overlap = new Map<string, Workout>();
 
-  async function compare(sessionId: string): Promise<void> {
-    const { sets = [] } = (await store.workouts.get(sessionId)) ?? {};
-    const stored = new Map(sets.map(set => [set.id, set.exerciseId]));
-
-    for (const { id, exerciseId: key } of inFile.get(sessionId) ?? []) {
-      const exerciseId = stored.get(id);
-
-      if (exerciseId) {
-        pairs.push([key, exerciseId]);
+  await inSlices(
+    workouts.map(({ session }) => session.id),
+    async ids => {
+      for (const stored of await Promise.all(ids.map(store.workouts.get))) {
+        if (stored) {
+          overlap.set(stored.session.id, stored);
+        }
       }
     }
-  }
+  );
 
-  await inSlices([...inFile.keys()], ids => Promise.all(ids.map(compare)));
+  return overlap;
+}
+
+/** Where most of each name's sets went. */
+function earlierMatches(
+  workouts: Workout[],
+  overlap: Map<string, Workout>
+): Map<string, string> {
+  const pairs = workouts.flatMap(({ session, sets }) => {
+    const stored = new Map(
+      overlap.get(session.id)?.sets.map(set => [set.id, set.exerciseId])
+    );
+
+    return sets.flatMap(({ id, exerciseId: key }): [string, string][] => {
+      const exerciseId = stored.get(id);
+
+      return exerciseId ? [[key, exerciseId]] : [];
+    });
+  });
 
   return new Map(
     [...groupBy(pairs, pair => pair.join('/')).values()]
@@ -101,10 +116,11 @@ async function readEarlierMatches(
 export async function withEarlierChoices(
   store: LocalStore,
   proposals: ExerciseMatch[],
-  workouts: Workout[]
+  workouts: Workout[],
+  overlap: Map<string, Workout>
 ): Promise<ExerciseMatch[]> {
   const choices = new Map<string, Choice>([
-    ...(await readEarlierMatches(store, workouts)),
+    ...earlierMatches(workouts, overlap),
     ...(await store.local.get(CHOICES))
   ]);
 

@@ -13,7 +13,7 @@ export const importing = {
   },
   guides: {
     title: 'Get the file from your app',
-    Strong: 'Profile › Settings › Export Workouts (Export Data on Android)',
+    Strong: 'Profile › Settings › Export Strong Data (Export Data on Android)',
     Hevy: 'Profile › Settings › Export & Import Data › Export Workouts',
     FitNotes: 'Settings › Spreadsheet Export › Workout Data',
     Ironcue:

@@ -16,6 +16,7 @@ export function MatchRow({ item, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { logged, match, custom } = item;
   const count = logged.sets;
+  const equipment = equipmentName((match ?? custom).equipment);
 
   return (
     <ListRow
@@ -26,7 +27,9 @@ export function MatchRow({ item, onPress }: Props): ReactNode {
         match
           ? joinDetails(
               t('importing.match.as', { count, name: match.name }),
-              match.ownerId ? t('library.own') : equipmentName(match.equipment)
+              match.ownerId
+                ? t('library.own')
+                : !match.name.includes(equipment) && equipment
             )
           : joinDetails(
               t('importing.match.asNew', { count }),

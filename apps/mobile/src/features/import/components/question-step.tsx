@@ -14,7 +14,7 @@ import { View } from 'react-native';
 
 const OPTIONS = {
   weightUnit: ['kg', 'lb'],
-  distanceUnit: ['km', 'mi', 'm'],
+  distanceUnit: ['km', 'mi', 'm', 'yd'],
   dateOrder: ['dayFirst', 'monthFirst']
 } as const;
 

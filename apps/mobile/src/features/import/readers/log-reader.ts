@@ -1,10 +1,12 @@
 import type { Destination, Reader } from '@/features/import/import.types';
 import {
+  readOverlap,
   readOwnExercises,
   withEarlierChoices
 } from '@/features/import/matches.repository';
 import { partOf } from '@/features/import/pace.utils';
 import { trainingArrivals } from '@/features/import/readers/arrivals';
+import { alignedWith } from '@ironcue/domain/import/alignment';
 import { proposeMatches } from '@ironcue/domain/import/matching';
 import { openLog } from '@ironcue/domain/import/open-log';
 import { readLog } from '@ironcue/domain/import/read-log';
@@ -32,10 +34,26 @@ export async function openLogReader(
         await readOwnExercises(store),
         partOf(pace, 0.7, 1)
       );
+      const ids = new Map(
+        proposals.map(({ logged, match, custom }) => [
+          logged.key,
+          (match ?? custom).id
+        ])
+      );
+      const overlap = await readOverlap(store, reading.workouts);
+      const workouts = reading.workouts.map(read => {
+        const stored = overlap.get(read.session.id);
+
+        // Ironcue's own CSV states its ids.
+        return stored && reading.source !== 'Ironcue'
+          ? alignedWith(stored, read, key => ids.get(key))
+          : read;
+      });
       const matches = await withEarlierChoices(
         store,
         proposals,
-        reading.workouts
+        workouts,
+        overlap
       );
 
       return {
@@ -46,7 +64,9 @@ export async function openLogReader(
         // Names without a match are the ones worth a look.
         matches: matches.sort((a, b) => Number(!b.match) - Number(!a.match)),
         arrivals: async (chosen, building) =>
-          trainingArrivals(await recordsOf(reading, chosen, building))
+          trainingArrivals(
+            await recordsOf({ ...reading, workouts }, chosen, building)
+          )
       };
     }
   };
