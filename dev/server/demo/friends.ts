@@ -104,7 +104,7 @@ export async function addFriends(target: DemoTarget): Promise<void> {
       reader,
       '/feed-items'
     )) {
-      if (userId !== reader.user.id && chance(sessionId, place) < 0.5) {
+      if (userId !== reader.user.id && chance(sessionId, place) < 0.75) {
         await send(reader, 'PUT', `/feed-items/${id}/like`);
       }
     }

@@ -1,5 +1,4 @@
 import type { LocalStore, LocalValue } from '@/db/store.types';
-import { serverKey } from '@/providers/server-query';
 import type { Api } from '@/services/api/api';
 import { pageOf } from '@ironcue/domain/api';
 import { feedItemSchema, type FeedItem } from '@ironcue/domain/social/feed';
@@ -9,8 +8,6 @@ const PAGE = 20;
 const pageSchema = pageOf(feedItemSchema);
 
 export type FeedPage = z.output<typeof pageSchema>;
-
-export const FEED_KEY = serverKey('feed');
 
 /** The first page as last read. */
 export const FEED_COPY: LocalValue<FeedItem[] | null> = {

@@ -1,7 +1,6 @@
 import type { LinkedPerson } from '@ironcue/domain/coaching/client';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
-import type { Transaction } from '@server/db/client';
 import { isLinked } from '@server/features/access/access.service';
 import type { LinkedClient } from '@server/features/access/access.types';
 import {
@@ -11,10 +10,7 @@ import {
 import { findNotYetDue } from '@server/features/assignments/assignments.repository';
 import { clearLinks, lockLinks } from '@server/features/links/links.repository';
 import { findToldOf } from '@server/features/notifications/notifications.repository';
-import {
-  writeWithin,
-  type Saved
-} from '@server/features/sync/server-write.service';
+import { writeWithin } from '@server/features/sync/server-write.service';
 import type { ServerWrite } from '@server/features/sync/sync.types';
 import { dateIn } from '@server/lib/local-date';
 
@@ -72,37 +68,23 @@ export async function endLinks(
   await clearLinks(write.tx, clientIds);
 }
 
-/** Parts a user from their trainer and their clients, or ends only the link of `clientId`. Counts the links. */
-export async function cutLinks(
-  context: Context,
-  tx: Transaction,
-  userId: string,
-  clientId?: string
-): Promise<Saved<number>> {
-  const links = await lockLinks(tx, userId, clientId);
-  const clientIds = links.map(link => link.clientId);
-  const everyone = [userId, ...clientIds, ...links.map(link => link.trainerId)];
-
-  return writeWithin(context, tx, everyone, async write => {
-    await endLinks(write, clientIds);
-
-    return links.length;
-  });
-}
-
 /** `userId` is the client or their trainer. */
 export async function unlink(
   context: Context,
   userId: string,
   clientId: string
 ): Promise<void> {
-  const { result: links, announce } = await context.db.transaction(tx =>
-    cutLinks(context, tx, userId, clientId)
-  );
+  const { announce } = await context.db.transaction(async tx => {
+    const [link] = await lockLinks(tx, userId, clientId);
 
-  if (links === 0) {
-    throw new Refusal('not_found');
-  }
+    if (!link) {
+      throw new Refusal('not_found');
+    }
+
+    return writeWithin(context, tx, [clientId, link.trainerId], write =>
+      endLinks(write, [clientId])
+    );
+  });
 
   announce();
 }

@@ -1,7 +1,6 @@
 import { carryOn } from '@/features/inbox/upkeep.utils';
 import {
   FEED_COPY,
-  FEED_KEY,
   keepFeedCopy,
   readFeedPage
 } from '@/features/social/feed.repository';
@@ -17,6 +16,8 @@ import {
   type UseInfiniteQueryResult
 } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+
+export const FEED_KEY = serverKey('feed');
 
 export interface Feed {
   /** The device's copy until the server has answered. */

@@ -1,6 +1,5 @@
 import { askToConfirm } from '@/components/ui/question';
 import { toast } from '@/components/ui/toast';
-import { FEED_KEY } from '@/features/social/feed.repository';
 import {
   acceptRequest,
   deleteBlock,
@@ -8,6 +7,7 @@ import {
   postBlock,
   postRequest
 } from '@/features/social/friends.repository';
+import { FEED_KEY } from '@/features/social/hooks/use-feed';
 import { nameOf } from '@/features/social/social-format.utils';
 import { useAccount } from '@/providers/account-context';
 import { serverKey } from '@/providers/server-query';

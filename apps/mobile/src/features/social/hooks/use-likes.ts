@@ -1,9 +1,6 @@
 import { attempt } from '@/components/ui/toast';
-import {
-  FEED_KEY,
-  sendLike,
-  type FeedPage
-} from '@/features/social/feed.repository';
+import { sendLike, type FeedPage } from '@/features/social/feed.repository';
+import { FEED_KEY } from '@/features/social/hooks/use-feed';
 import { haptic } from '@/lib/haptics';
 import { useAccount, useUser } from '@/providers/account-context';
 import { withLike, type FeedItem } from '@ironcue/domain/social/feed';
