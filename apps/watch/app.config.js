@@ -28,8 +28,15 @@ module.exports = {
   version: phone.version,
   icon: phone.icon,
   platforms: ['android'],
-  // The data layer joins only apps with the same package and signing key.
-  android: { package: phone.android.package },
+  android: {
+    // The data layer joins only apps with the same package and signing key.
+    package: phone.android.package,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE'
+    ]
+  },
   plugins: [withWearOs],
   experiments: { reactCompiler: true }
 };

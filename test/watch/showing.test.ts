@@ -106,6 +106,16 @@ it('keeps the workout while the phone app is closed, and drops it at sign-out', 
   expect(pair.link.sentBy.phone.at(-1)).not.toMatch(/maya|squat/i);
 });
 
+it('repeats a snapshot only when the reach has changed, since the watch may answer each one', async () => {
+  const pair = await startPair();
+  const before = pair.link.sentBy.phone.length;
+
+  await pair.setReach('near');
+  expect(pair.link.sentBy.phone).toHaveLength(before);
+  await pair.setReach('away');
+  expect(pair.link.sentBy.phone).toHaveLength(before + 1);
+});
+
 it('counts revisions on through another account and a clock set back', async () => {
   const pair = await startPair();
   const old = pair.link.sentBy.phone.at(-1)!;

@@ -42,12 +42,12 @@ export function WatchTools({ watch }: { watch: LocalWatchLink }): ReactNode {
       <View
         role="group"
         aria-label="Watch screen"
-        className="overflow-hidden border-4 border-line"
+        className="overflow-hidden"
         style={{ borderRadius: round ? BASE_SIZE : 32 }}
       >
         <WatchScreen watch={watchOn(watch)} dial={{ size: BASE_SIZE, round }} />
       </View>
-      <View className="max-w-48 flex-1">
+      <View className="flex-1">
         <SwitchRow
           title="In range"
           on={reach === 'near'}

@@ -5,8 +5,8 @@ import { useScale } from '@ironcue/watch/look';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-/** The characters of a figure that fit across the dial. */
-const FIGURE_LENGTH = 13;
+/** The characters that fit at full size. */
+const FITS = { name: 28, figure: 13 };
 
 interface Props extends ComponentProps<typeof DoneButton> {
   set: WatchSet;
@@ -19,8 +19,12 @@ export function CurrentSet({ set, ...button }: Props): ReactNode {
   return (
     <>
       <View style={{ flex: 1, justifyContent: 'center', width: 164 * scale }}>
-        <View style={{ paddingHorizontal: 12 * scale }}>
-          <Line role="heading" variant="name" numberOfLines={2}>
+        <View style={{ paddingHorizontal: 10 * scale }}>
+          <Line
+            role="heading"
+            variant={exercise.length > FITS.name ? 'small' : 'name'}
+            numberOfLines={2}
+          >
             {exercise}
           </Line>
         </View>
@@ -29,7 +33,7 @@ export function CurrentSet({ set, ...button }: Props): ReactNode {
         </Line>
         {effort !== '' && (
           <Line
-            variant={effort.length > FIGURE_LENGTH ? 'title' : 'figure'}
+            variant={effort.length > FITS.figure ? 'title' : 'figure'}
             numberOfLines={1}
             adjustsFontSizeToFit
           >

@@ -12,6 +12,7 @@ import {
 } from '@/features/watch/watch.repository';
 import type { Services } from '@/services/services';
 import { acknowledgements } from '@ironcue/domain/watch/ledger';
+import type { Reach } from '@ironcue/domain/watch/link';
 import {
   readCommands,
   type Pulse,
@@ -55,6 +56,7 @@ export function accompanyWatch(options: Options): Companion {
   const reported = new Set<string>();
   let pulse: Pulse | null = null;
   let sent: Content | undefined;
+  let reach: Reach | undefined;
   let due = false;
   let stopped = false;
 
@@ -123,9 +125,10 @@ export function accompanyWatch(options: Options): Companion {
         }
       }
     }),
-    watch.onReach(() => {
+    watch.onReach(next => {
       // A send can fail unnoticed while the link is coming up.
-      sent = undefined;
+      sent = next === reach ? sent : undefined;
+      reach = next;
       check();
     })
   ];
