@@ -65,7 +65,7 @@ function checkerOf(
     const { data, error } = schema.safeParse(fields);
 
     if (!id || ids.has(id)) {
-      return { field: 'id', problem: id ? 'invalid' : 'bad_id' };
+      return { field: 'id', problem: id ? 'repeated_id' : 'bad_id' };
     }
 
     if (!data) {
@@ -81,7 +81,7 @@ function checkerOf(
       const count = children.get(data.sessionId);
 
       if (count === undefined) {
-        return { field: 'sessionId', problem: 'not_found' };
+        return { field: 'sessionId', problem: 'no_session' };
       }
 
       if (list === 'sets' && count === LIMITS.sessionSets) {
