@@ -1,4 +1,3 @@
-import { Icon } from '@/components/ui/icon';
 import { ListRow, Ruled } from '@/components/ui/list-row';
 import { Meter } from '@/components/ui/meter';
 import { Text } from '@/components/ui/text';
@@ -38,7 +37,8 @@ function ExportRow({ format }: { format: ExportFormat }): ReactNode {
       <ListRow
         title={t(`exporting.${format}.title`)}
         detail={detailOf(format, state)}
-        trailing={<Icon glyph={ICONS[format]} tone="quiet" />}
+        icon={ICONS[format]}
+        trailing={null}
         aria-busy={busy}
         onPress={() => busy || start()}
       />
