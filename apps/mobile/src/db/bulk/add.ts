@@ -2,7 +2,13 @@ import { admit, type Admission } from '@/db/bulk/admission';
 import { countIn, inBatches } from '@/db/bulk/batches';
 import type { Arrival, Counts, Progress, Survey } from '@/db/bulk/bulk.types';
 import type { Line } from '@/db/bulk/receipts';
-import { workoutKey, workoutOf, type Bundle, type Entry } from '@/db/bundle';
+import {
+  isOf,
+  workoutKey,
+  workoutOf,
+  type Bundle,
+  type Entry
+} from '@/db/bundle';
 import type { Records } from '@/db/records';
 import { locate, type Located } from '@/db/replica';
 import { lastStampOf } from '@/db/stamps';
@@ -14,14 +20,27 @@ interface Options extends Progress {
   note?(lines: Line[]): Promise<void>;
 }
 
-function parentsFirst(arrivals: Arrival[]): Located[] {
-  return RESOURCES.flatMap(name =>
-    arrivals.filter(({ resource }) => resource === name)
-  ).flatMap(arrival => locate(arrival as Entry) ?? []);
+function isHeartRate({ resource }: Entry): boolean {
+  return resource === 'heart-rate-chunks';
 }
 
-function isHeartRate({ resource }: Pick<Entry, 'resource'>): boolean {
-  return resource === 'heart-rate-chunks';
+/** Heart rate has batches of its own, once the fate of its workouts is known. */
+async function parentsFirst(
+  arrivals: Arrival[],
+  task: (batch: Map<string, Located[]>, size: number) => Promise<void>
+): Promise<void> {
+  const located = RESOURCES.flatMap(name =>
+    arrivals.filter(({ resource }) => resource === name)
+  ).flatMap(arrival => locate(arrival as Entry) ?? []);
+
+  await inBatches(
+    located.filter(({ entry }) => !isHeartRate(entry)),
+    task
+  );
+  await inBatches(
+    located.filter(({ entry }) => isHeartRate(entry)),
+    task
+  );
 }
 
 function checked({ entry: { resource, id, updatedAt, data } }: Located): Entry {
@@ -33,14 +52,11 @@ function checked({ entry: { resource, id, updatedAt, data } }: Located): Entry {
   };
 }
 
-/** Kept under a key of its own, for a workout that is not here. */
-async function isOrphan(
-  records: Records,
-  { key, entry: { data } }: Located
-): Promise<boolean> {
-  const home = data && 'sessionId' in data ? workoutKey(data.sessionId) : key;
-
-  return home !== key && !workoutOf(await records.read(home));
+/** The key of the workout that these belong to, if they are heart rate. */
+function homeOf([first]: Located[]): string | null {
+  return first && isOf(first.entry, 'heart-rate-chunks') && first.entry.data
+    ? workoutKey(first.entry.data.sessionId)
+    : null;
 }
 
 function linesOf(
@@ -74,21 +90,25 @@ export async function survey(
   arrivals: Arrival[],
   now: string
 ): Promise<Survey> {
-  const found: Survey = { fresh: {}, deletedWorkouts: 0 };
+  const fresh: Counts = {};
+  const deleted = new Set<string | null>();
 
   async function look([key, items]: [string, Located[]]): Promise<void> {
     const offered = items.map(({ entry }) => entry);
     const admission = admit(await records.read(key), offered, now);
 
-    admission.fresh.forEach(({ resource }) => countIn(found.fresh, resource));
-    found.deletedWorkouts += Number(admission.deletedByHand);
+    if (admission.deletedByHand) {
+      deleted.add(key);
+    } else if (!deleted.has(homeOf(items))) {
+      admission.fresh.forEach(({ resource }) => countIn(fresh, resource));
+    }
   }
 
-  await inBatches(parentsFirst(arrivals), async batch => {
+  await parentsFirst(arrivals, async batch => {
     await Promise.all([...batch].map(look));
   });
 
-  return found;
+  return { fresh, deletedWorkouts: deleted.size };
 }
 
 export async function add(
@@ -99,16 +119,15 @@ export async function add(
   const added: Counts = {};
   let done = 0;
 
-  async function write(
-    batch: Map<string, Located[]>,
-    size: number
-  ): Promise<void> {
+  await parentsFirst(arrivals, async (batch, size) => {
     const offers = new Map<string, Entry[]>();
     const lines: Line[] = [];
 
     await Promise.all(
       [...batch].map(async ([key, items]) => {
-        if (items[0] && !(await isOrphan(records, items[0]))) {
+        const home = homeOf(items);
+
+        if (!home || workoutOf(await records.read(home))) {
           const bundle = await records.read(key);
           const offered = items.map(checked);
 
@@ -121,24 +140,17 @@ export async function add(
     // The receipt goes first, so that a kill leaves nothing that an undo misses.
     if (lines.length > 0) {
       await note?.(lines);
-      await records.edit([...offers.keys()], ({ key, before, put }) => {
-        const { fresh, dropped } = admit(before, offers.get(key) ?? [], now);
-
-        [...fresh, ...dropped].forEach(put);
-        fresh.forEach(({ resource }) => countIn(added, resource));
-      });
     }
 
+    await records.edit([...offers.keys()], ({ key, before, put }) => {
+      const { fresh, dropped } = admit(before, offers.get(key) ?? [], now);
+
+      [...fresh, ...dropped].forEach(put);
+      fresh.forEach(({ resource }) => countIn(added, resource));
+    });
     done += size;
     onProgress?.(done / arrivals.length);
-  }
-
-  await inBatches(
-    parentsFirst(arrivals.filter(each => !isHeartRate(each))),
-    write
-  );
-  // Only now can the store say which of their workouts are here.
-  await inBatches(parentsFirst(arrivals.filter(isHeartRate)), write);
+  });
 
   return added;
 }

@@ -14,7 +14,8 @@ const COUNTED = [
   ['exercises', 'importing.counts.exercises'],
   ['templates', 'importing.counts.templates'],
   ['programmes', 'importing.counts.programmes'],
-  ['body-stats', 'importing.counts.bodyStats']
+  ['body-stats', 'importing.counts.bodyStats'],
+  ['heart-rate-chunks', 'importing.counts.heartRate']
 ] as const;
 
 /** "3 workouts · 41 sets", or nothing when all are zero. */

@@ -13,21 +13,6 @@ import type { Answers, Pace } from '@ironcue/domain/import/reading.types';
 import type { Resource } from '@ironcue/domain/sync/resources';
 import { randomUUID } from 'expo-crypto';
 
-/** Stores nothing. */
-export async function previewImport(
-  store: LocalStore,
-  file: OpenedFile,
-  answers: Answers,
-  pace?: Pace
-): Promise<Preview> {
-  const contents = await file.read(answers, partOf(pace, 0, 0.7));
-  const survey = await store.bulk.survey(
-    await contents.arrivals(contents.matches, partOf(pace, 0.7, 0.9))
-  );
-
-  return { ...contents, ...survey, file, answers };
-}
-
 async function relist(
   { local }: LocalStore,
   receipt: string,
@@ -40,6 +25,37 @@ async function relist(
   await local.set(PAST_IMPORTS, next ? [next, ...others] : others);
 }
 
+async function findUnfinished(
+  { local }: LocalStore,
+  { name, size }: OpenedFile
+): Promise<PastImport | undefined> {
+  return (await local.get(PAST_IMPORTS)).find(
+    ({ state, fileName, fileSize }) =>
+      state === 'adding' && fileName === name && fileSize === size
+  );
+}
+
+/** Stores nothing of the file. */
+export async function previewImport(
+  store: LocalStore,
+  file: OpenedFile,
+  answers: Answers,
+  pace?: Pace
+): Promise<Preview> {
+  const contents = await file.read(answers, partOf(pace, 0, 0.7));
+  const survey = await store.bulk.survey(
+    await contents.arrivals(contents.matches, partOf(pace, 0.7, 0.9))
+  );
+  const begun = await findUnfinished(store, file);
+
+  // It was cut short after its last batch.
+  if (begun && Object.keys(survey.fresh).length === 0) {
+    await relist(store, begun.receipt, { ...begun, state: 'added' });
+  }
+
+  return { ...contents, ...survey, file, answers };
+}
+
 export async function storeImport(
   { store, clock }: Destination,
   { file, fresh }: Preview,
@@ -47,10 +63,7 @@ export async function storeImport(
   { onProgress }: Progress
 ): Promise<{ past: PastImport; added: Counts }> {
   // Completing an import that was cut short leaves one thing to undo.
-  const begun: PastImport = (await store.local.get(PAST_IMPORTS)).find(
-    ({ state, fileName, fileSize }) =>
-      state === 'adding' && fileName === file.name && fileSize === file.size
-  ) ?? {
+  const begun: PastImport = (await findUnfinished(store, file)) ?? {
     receipt: randomUUID(),
     fileName: file.name,
     fileSize: file.size,

@@ -143,7 +143,8 @@ export const importing = {
     programmes_one: '{{count, number}} programme',
     programmes_other: '{{count, number}} programmes',
     bodyStats_one: '{{count, number}} body stat',
-    bodyStats_other: '{{count, number}} body stats'
+    bodyStats_other: '{{count, number}} body stats',
+    heartRate: 'heart rate'
   },
   refusals: { ...FILE_REFUSALS, ...BACKUP_REFUSALS },
   reasons: ROW_REASONS
