@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+import { button, tab } from '@test/e2e/support/controls';
+
+export async function openImport(page: Page) {
+  await tab(page, 'Today').click();
+  await button(page, 'Settings').click();
+  await button(page, /^Import/).click();
+}
+
+export async function chooseFile(
+  page: Page,
+  name: string,
+  content: string | Buffer
+) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click()
+  ]);
+
+  await chooser.setFiles({
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(content)
+  });
+}
