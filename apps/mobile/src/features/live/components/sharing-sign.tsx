@@ -1,7 +1,9 @@
 import { Badge } from '@/components/ui/badge';
+import { IconButton } from '@/components/ui/button';
 import { askToConfirm } from '@/components/ui/question';
 import { attempt } from '@/components/ui/toast';
 import { Touchable } from '@/components/ui/touchable';
+import { useLinkState } from '@/features/heart-rate/hooks/use-monitor-link';
 import { useSharing } from '@/features/live/hooks/use-sharing';
 import type { Session } from '@ironcue/domain/records/session';
 import Eye from 'lucide-react-native/icons/eye';
@@ -20,6 +22,7 @@ const LOOKS = {
 export function SharingSign({ session }: { session: Session }): ReactNode {
   const { t } = useTranslation();
   const sharing = useSharing(session);
+  const besidePulse = useLinkState(({ phase }) => phase !== 'idle');
 
   if (!sharing || sharing.state === 'unwatched') {
     return null;
@@ -39,6 +42,18 @@ export function SharingSign({ session }: { session: Session }): ReactNode {
     if (confirmed) {
       await share(stopped);
     }
+  }
+
+  // Two badges would leave a small phone no room for the workout's name.
+  if (besidePulse) {
+    return (
+      <IconButton
+        compact
+        {...LOOKS[state]}
+        label={t(`live.sharing.${state}Name`)}
+        onPress={() => attempt(explain)}
+      />
+    );
   }
 
   return (
