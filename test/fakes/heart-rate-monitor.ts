@@ -3,6 +3,7 @@ import {
   type HeartRateMonitor,
   type LinkListener
 } from '@/services/monitor/heart-rate-monitor';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 export interface FakeConditions {
   on: boolean;
@@ -13,7 +14,7 @@ export interface FakeConditions {
 }
 
 export interface FakeMonitor extends HeartRateMonitor {
-  conditions(): FakeConditions;
+  conditions: StoreApi<FakeConditions>;
   set(change: Partial<FakeConditions>): void;
   send(bytes: number[]): void;
   attempts(): number;
@@ -32,18 +33,20 @@ function pulse(): number {
 }
 
 export function createFakeMonitor(): FakeMonitor {
-  let conditions: FakeConditions = {
+  const conditions = createStore<FakeConditions>(() => ({
     on: true,
     bluetooth: true,
     permitted: true,
     readings: 'good'
-  };
+  }));
   let link: { listener: LinkListener; end(): void } | undefined;
   let attempts = 0;
 
   function requireBluetooth(): void {
-    if (!conditions.permitted || !conditions.bluetooth) {
-      throw new BluetoothBlocked(conditions.permitted ? 'off' : 'denied');
+    const { permitted, bluetooth } = conditions.getState();
+
+    if (!permitted || !bluetooth) {
+      throw new BluetoothBlocked(permitted ? 'off' : 'denied');
     }
   }
 
@@ -52,6 +55,7 @@ export function createFakeMonitor(): FakeMonitor {
   }
 
   function beat(): void {
+    const { readings } = conditions.getState();
     const payloads = {
       good: [0x06, pulse()],
       noContact: [0x04, pulse()],
@@ -59,17 +63,23 @@ export function createFakeMonitor(): FakeMonitor {
       truncated: [0x07, pulse()]
     };
 
-    if (conditions.readings !== 'silent') {
-      send(payloads[conditions.readings]);
+    if (readings !== 'silent') {
+      send(payloads[readings]);
     }
   }
+
+  conditions.subscribe(({ on, bluetooth, permitted }) => {
+    if (!on || !bluetooth || !permitted) {
+      link?.end();
+    }
+  });
 
   return {
     finds: 'scan',
     async scan(onFound, signal) {
       requireBluetooth();
 
-      if (conditions.on) {
+      if (conditions.getState().on) {
         STRAPS.forEach(strap => onFound(strap));
       }
 
@@ -79,7 +89,7 @@ export function createFakeMonitor(): FakeMonitor {
       requireBluetooth();
       attempts += 1;
 
-      if (!conditions.on) {
+      if (!conditions.getState().on) {
         throw new Error('The monitor did not answer.');
       }
 
@@ -94,14 +104,10 @@ export function createFakeMonitor(): FakeMonitor {
       clearInterval(timer);
       link = undefined;
     },
-    conditions: () => conditions,
-    set(change) {
-      conditions = { ...conditions, ...change };
-
-      if (!conditions.on || !conditions.bluetooth || !conditions.permitted) {
-        link?.end();
-      }
-    },
+    // As if the user had allowed Bluetooth there.
+    openSettings: async () => conditions.setState({ permitted: true }),
+    conditions,
+    set: conditions.setState,
     send,
     attempts: () => attempts,
     isLinked: () => link !== undefined

@@ -5,8 +5,9 @@ import type {
   FakeConditions,
   FakeMonitor
 } from '@test/fakes/heart-rate-monitor';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 const SWITCHES = [
   ['on', 'Monitor on'],
@@ -23,12 +24,7 @@ const READINGS: Record<FakeConditions['readings'], string> = {
 };
 
 export function MonitorTools({ monitor }: { monitor: FakeMonitor }): ReactNode {
-  const [conditions, setConditions] = useState(monitor.conditions);
-
-  function set(change: Partial<FakeConditions>): void {
-    monitor.set(change);
-    setConditions(monitor.conditions());
-  }
+  const conditions = useStore(monitor.conditions);
 
   return (
     <View className="gap-2">
@@ -38,7 +34,7 @@ export function MonitorTools({ monitor }: { monitor: FakeMonitor }): ReactNode {
             key={name}
             title={title}
             on={conditions[name]}
-            onChange={on => set({ [name]: on })}
+            onChange={on => monitor.set({ [name]: on })}
           />
         ))}
       </Ruled>
@@ -47,7 +43,7 @@ export function MonitorTools({ monitor }: { monitor: FakeMonitor }): ReactNode {
         options={Object.keys(READINGS) as FakeConditions['readings'][]}
         labelOf={readings => READINGS[readings]}
         value={conditions.readings}
-        onChange={readings => set({ readings })}
+        onChange={readings => monitor.set({ readings })}
       />
     </View>
   );

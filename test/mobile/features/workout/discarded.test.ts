@@ -6,7 +6,9 @@ import { discarded } from '@ironcue/domain/lifecycle/finish';
 import { tickSet } from '@ironcue/domain/logging/set-edits';
 import { syncInTurn, withServer } from '@test/mobile/sync/support';
 import { aWorkout } from '@test/support/records';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
+
+vi.mock('expo-crypto', () => import('node:crypto'));
 
 const signUp = withServer();
 
