@@ -1,5 +1,6 @@
 import { openSheet } from '@/components/ui/sheet.store';
 import { Failed, LoadingRows } from '@/components/ui/states';
+import { loadChoices } from '@/features/sharing/load-choices';
 import type { Workout } from '@ironcue/domain/training/workout';
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
@@ -9,7 +10,7 @@ import { View } from 'react-native';
 // Unlike with `lazy`, a download that failed can be tried again.
 const CODE = {
   queryKey: ['code', 'sharing'],
-  queryFn: () => import('@/features/sharing/components/share-choices'),
+  queryFn: loadChoices,
   networkMode: 'always',
   staleTime: Infinity,
   retry: false
