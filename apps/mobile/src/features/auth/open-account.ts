@@ -75,6 +75,12 @@ export async function openAccount(
   });
 
   refreshQueriesOnNews(connection, queryClient);
+  connection.on('disconnect', reason => {
+    // The server hangs up on a sign-in that has ended; a request confirms it.
+    if (reason === 'io server disconnect') {
+      void sync.syncNow();
+    }
+  });
 
   return {
     api: withToken(api, token, onUnauthorized),

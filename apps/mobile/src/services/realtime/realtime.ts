@@ -1,9 +1,10 @@
 import type { DeviceEvents, Requests } from '@ironcue/domain/live/protocol';
+import type { Socket } from 'socket.io-client';
 
 export interface RealtimeEvents extends DeviceEvents {
   /** Also after each reconnection, when events may have been missed. */
   connect(): void;
-  disconnect(): void;
+  disconnect(reason: Socket.DisconnectReason): void;
 }
 
 export interface RealtimeConnection {
