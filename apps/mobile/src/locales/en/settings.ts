@@ -59,6 +59,7 @@ export const settings = {
     client: 'Your trainer stops seeing your training at once.',
     trainer:
       'Your clients are unlinked, and what you assigned for after today is cancelled. They keep their history, past assignments and your comments, without your name.',
+    forgot: 'Forgot it? Sign out, then reset it.',
     copy: 'Keep a copy first',
     action: 'Delete my account',
     question: {

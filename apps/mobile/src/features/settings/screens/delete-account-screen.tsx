@@ -34,6 +34,7 @@ export function DeleteAccountScreen(): ReactNode {
       <PasswordField
         control={form.control}
         name="password"
+        hint={t('settings.deletion.forgot')}
         onSubmitEditing={form.submit}
       />
       <SubmitButton

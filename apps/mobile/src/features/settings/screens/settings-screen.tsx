@@ -15,6 +15,7 @@ import { SyncSettings } from '@/features/settings/components/sync-settings';
 import { CoachingSettings } from '@/features/trainer/components/coaching-settings';
 import type { ScreenProps } from '@/lib/routes';
 import Constants from 'expo-constants';
+import FileUp from 'lucide-react-native/icons/file-up';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,6 +49,7 @@ export function SettingsScreen({
       <PrivacySettings />
       <RowGroup label={t('settings.data')}>
         <ListRow
+          icon={FileUp}
           title={t('settings.import')}
           detail={t('settings.importDetail')}
           onPress={() => navigation.navigate('Import')}
