@@ -96,9 +96,18 @@ function checkIos({ read, linked }: NativeProjects, watch: boolean): void {
 }
 
 for (const watch of [false, true]) {
-  withNativeProjects({ IRONCUE_WATCH: watch ? '1' : '' }, projects => {
+  const settings = { IRONCUE_WATCH: watch ? '1' : '' };
+
+  withNativeProjects('apps/mobile', settings, projects => {
     checkAndroid(projects, watch);
     checkIos(projects, watch);
     console.log(`iOS and Android, ${watch ? 'with' : 'without'} the watch: ok`);
   });
 }
+
+withNativeProjects('apps/watch', {}, ({ read }) => {
+  holds(read(MANIFEST), ['android.hardware.type.watch']);
+  // Wear OS links only apps that have the same id.
+  holds(read('android/app/build.gradle'), ["applicationId 'app.ironcue'"]);
+  console.log('Wear OS: ok');
+});

@@ -17,7 +17,7 @@ export interface NativeProjects {
   linked(platform: 'ios' | 'android'): string[];
 }
 
-const APPS = ['apps/mobile', 'apps/watch'];
+const APPS = ['apps/mobile', 'apps/watch'] as const;
 const NOT_SOURCE = ['node_modules', 'dist', '.expo', 'ios', 'android'];
 
 /** Prebuild rewrites package.json, so it gets a copy with the same layout. */
@@ -38,13 +38,14 @@ function copyApps(root: string): void {
   }
 }
 
-/** Generates both native projects offline, in a folder that is removed afterwards. */
+/** Generates an app's native projects offline, in a folder that is removed afterwards. */
 export function withNativeProjects(
+  app: (typeof APPS)[number],
   settings: Record<string, string>,
   inspect: (projects: NativeProjects) => void
 ): void {
   const root = mkdtempSync(join(tmpdir(), 'ironcue-prebuild-'));
-  const cwd = join(root, 'apps/mobile');
+  const cwd = join(root, app);
 
   function run(tool: string, ...args: string[]): string {
     return execFileSync(resolve('node_modules/.bin', tool), args, {
