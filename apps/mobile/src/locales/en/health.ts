@@ -34,7 +34,8 @@ export const health = {
   write: {
     title: 'Save workouts',
     denied: 'Ironcue isn’t allowed to save workouts, so this is off.',
-    noHeartRate: 'Workouts are saved without heart rate, which isn’t allowed.',
+    noHeartRate:
+      'Ironcue isn’t allowed to save heart rate, so workouts go without it.',
     quota: '{{store}} is limiting requests. Saving continues at {{time}}.',
     failed:
       '{{store}} didn’t take the latest change. It’s safe in Ironcue, which tries again at {{time}}.'
@@ -45,7 +46,7 @@ export const health = {
       'From other apps, with heart rate. They appear in History and never count as bests.',
     denied: 'Ironcue isn’t allowed to read workouts, so this is off.',
     noHeartRate:
-      'Workouts are imported without heart rate, which isn’t allowed.',
+      'Ironcue isn’t allowed to read heart rate, so workouts come without it.',
     quota: '{{store}} is limiting requests. The import continues at {{time}}.',
     failed: '{{store}} couldn’t be read. Ironcue tries again at {{time}}.'
   },
