@@ -11,7 +11,7 @@ const LONE_SAMPLE_MS = 1000;
 type HeartRateSummary = Pick<Session, 'hrAvg' | 'hrMax'>;
 
 /** Leaves out what a strap went on sending after a forgotten workout's end. */
-export function samplesDuring(
+function samplesDuring(
   { startedAt, endedAt }: Pick<Session, 'startedAt' | 'endedAt'>,
   samples: Sample[]
 ): Sample[] {
