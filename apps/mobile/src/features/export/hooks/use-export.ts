@@ -23,10 +23,13 @@ export type ExportState =
 const SYNC_WAIT_MS = 5000;
 
 async function catchUp(sync: SyncEngine): Promise<SyncState> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
   await Promise.race([
     sync.syncNow(),
-    new Promise(resolve => setTimeout(resolve, SYNC_WAIT_MS))
+    new Promise(resolve => (timer = setTimeout(resolve, SYNC_WAIT_MS)))
   ]);
+  clearTimeout(timer);
 
   return sync.state();
 }
