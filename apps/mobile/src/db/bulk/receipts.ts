@@ -1,5 +1,5 @@
 import type { InTurn } from '@/db/records';
-import type { Values } from '@/db/values';
+import { allWritten, type Values } from '@/db/values';
 import type { Resource } from '@ironcue/domain/sync/resources';
 
 const RECEIPT_KEYS = 'receipts/';
@@ -52,9 +52,11 @@ export function createReceipts(values: Values, inTurn: InTurn): Receipts {
       ];
     },
     async discard(receipt) {
-      for (const key of await pagesOf(receipt)) {
-        await inTurn(() => values.write(key, undefined));
-      }
+      const pages = await pagesOf(receipt);
+
+      await inTurn(() =>
+        allWritten(pages.map(key => values.write(key, undefined)))
+      );
     }
   };
 }
