@@ -1,33 +1,38 @@
+import { groupBy } from '@ironcue/domain/collections';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
-import { isPosted, type FeedSummary } from '@ironcue/domain/social/feed';
+import type { FeedSummary } from '@ironcue/domain/social/feed';
 import type { TrackingOf } from '@ironcue/domain/training/performance';
-import { BEST_KINDS, beats, scoreOf } from '@ironcue/domain/training/scores';
+import {
+  BEST_KINDS,
+  beats,
+  scoreOf,
+  type Scored
+} from '@ironcue/domain/training/scores';
 import { summarise } from '@ironcue/domain/training/summary';
 import type { Workout } from '@ironcue/domain/training/workout';
 
-/**
- * By session id, for those that are posted among a run of finished workouts,
- * oldest first. `earlier` holds the lifts that counted before the run. An
- * exercise's first showing beats nothing, so it adds nothing to `pbCount`.
- */
-export function feedSummaries(
-  run: Workout[],
-  earlier: SetEntry[],
-  trackingOf: TrackingOf
-): Map<string, FeedSummary> {
-  const records = new Map<string, number>();
-  const summaries = new Map<string, FeedSummary>();
+export type LoggedLift = Scored & Pick<SetEntry, 'sessionId' | 'exerciseId'>;
 
-  /** Returns how many standing records fell. */
-  function raiseRecords(sets: SetEntry[]): number {
+/**
+ * How many standing records each workout beat, by session id, from lifts in
+ * their workouts' order. An exercise's first showing beats none.
+ */
+export function countBests(
+  lifts: LoggedLift[],
+  trackingOf: TrackingOf
+): Map<string, number> {
+  const records = new Map<string, number>();
+  const counts = new Map<string, number>();
+
+  for (const [id, own] of groupBy(lifts, lift => lift.sessionId)) {
     const stood = new Map<string, boolean>();
 
-    for (const set of sets) {
-      const tracking = trackingOf(set.exerciseId);
+    for (const lift of own) {
+      const tracking = trackingOf(lift.exerciseId);
 
       for (const kind of BEST_KINDS) {
-        const key = `${kind} ${set.exerciseId}`;
-        const score = scoreOf(set, kind, tracking);
+        const key = `${kind} ${lift.exerciseId}`;
+        const score = scoreOf(lift, kind, tracking);
 
         if (score !== null && beats(score, records.get(key), kind, tracking)) {
           stood.set(key, stood.get(key) ?? records.has(key));
@@ -36,26 +41,19 @@ export function feedSummaries(
       }
     }
 
-    return [...stood.values()].filter(Boolean).length;
+    counts.set(id, [...stood.values()].filter(Boolean).length);
   }
 
-  raiseRecords(earlier);
+  return counts;
+}
 
-  for (const workout of run) {
-    const { session } = workout;
-    const pbCount =
-      session.origin === 'external' ? 0 : raiseRecords(workout.sets);
+export function feedSummaryOf(
+  workout: Workout,
+  pbCount: number,
+  trackingOf: TrackingOf
+): FeedSummary {
+  const { volumeKg, sets, durationSeconds } = summarise(workout, trackingOf);
+  const durationMin = Math.round(durationSeconds / 60);
 
-    if (isPosted(session)) {
-      const { volumeKg, sets, durationSeconds } = summarise(
-        workout,
-        trackingOf
-      );
-      const durationMin = Math.round(durationSeconds / 60);
-
-      summaries.set(session.id, { volumeKg, sets, durationMin, pbCount });
-    }
-  }
-
-  return summaries;
+  return { volumeKg, sets, durationMin, pbCount };
 }

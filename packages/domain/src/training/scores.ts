@@ -7,6 +7,8 @@ export type BestKind = (typeof BEST_KINDS)[number];
 
 export type Lift = Pick<SetEntry, 'weight' | 'reps'>;
 
+export type Scored = Lift & Pick<SetEntry, 'kind' | 'completed'>;
+
 // Far below any plate, far above the error of a unit conversion.
 const NOISE = 1e-6;
 
@@ -19,7 +21,7 @@ export function estimateOneRepMax({ weight, reps }: Lift): number | null {
   return reps >= 1 && reps <= 12 ? weight * oneRepMaxFactor(reps) : null;
 }
 
-export function isWorkingSet({ completed, kind }: SetEntry): boolean {
+export function isWorkingSet({ completed, kind }: Scored): boolean {
   return completed && kind !== 'warmup';
 }
 
@@ -34,7 +36,7 @@ export function wasAchieved({
 
 /** What a set scores towards one kind of best, or null if it does not count. */
 export function scoreOf(
-  set: SetEntry,
+  set: Scored,
   kind: BestKind,
   tracking: Tracking
 ): number | null {

@@ -23,7 +23,7 @@ const { id, userId, sessionId, localDate, summary, createdAt } = feedItems;
 /**
  * A page can hold only the authors whose newest items are the newest of all. So
  * it takes one item from each author's index, then a page from those few, and
- * reads the same however much they have shared.
+ * reads no more rows however much they have shared.
  */
 function pageIds(readerId: string, limit: number, after?: Place): SQL {
   const older = after

@@ -23,6 +23,28 @@ export async function savePosts(
   return Boolean(rowCount);
 }
 
+/** For the items among `counts`, which is by session id. Returns whether any changed. */
+export async function saveBestCounts(
+  db: Executor,
+  userId: string,
+  counts: Record<string, number>
+): Promise<boolean> {
+  const { summary, sessionId } = feedItems;
+  const count = sql`${JSON.stringify(counts)}::jsonb -> ${sessionId}`;
+  const { rowCount } = await db
+    .update(feedItems)
+    .set({ summary: sql`jsonb_set(${summary}, '{pbCount}', ${count})` })
+    .where(
+      and(
+        eq(feedItems.userId, userId),
+        sql`${sessionId} = any(${sql.param(Object.keys(counts))})`,
+        sql`${summary} -> 'pbCount' <> ${count}`
+      )
+    );
+
+  return Boolean(rowCount);
+}
+
 /** All of a user's items, or those of `sessionIds`. Returns the session ids that had one. */
 export async function deletePosts(
   db: Executor,

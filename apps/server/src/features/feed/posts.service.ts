@@ -1,57 +1,54 @@
 import type { Session } from '@ironcue/domain/records/session';
 import { isPosted, postedAt } from '@ironcue/domain/social/feed';
-import { feedSummaries } from '@ironcue/domain/social/summaries';
+import { countBests, feedSummaryOf } from '@ironcue/domain/social/summaries';
 import { loadExercises } from '@server/features/exercises/exercises.service';
 import { findReaderIds } from '@server/features/feed/feed.repository';
-import { deletePosts, savePosts } from '@server/features/feed/posts.repository';
-import { findLikeNotices } from '@server/features/friends/notices.repository';
+import { findContenders } from '@server/features/feed/lifts.repository';
 import {
-  findEarlierLifts,
-  type Mark
-} from '@server/features/reviews/reviews.repository';
+  deletePosts,
+  saveBestCounts,
+  savePosts
+} from '@server/features/feed/posts.repository';
+import { findLikeNotices } from '@server/features/friends/notices.repository';
+import type { Mark } from '@server/features/reviews/reviews.repository';
 import type { ServerWrite } from '@server/features/sync/sync.types';
-import { findFinishedSince } from '@server/features/workouts/workouts.repository';
+import { findSharedIds } from '@server/features/workouts/workouts.repository';
 import { withSets } from '@server/features/workouts/workouts.service';
 
-/** Works out every item from `since` on, as a change can move the bests of any later workout. */
-async function postSince(
+/** Posts the changed workouts, and recounts the bests of every item from `since` on. */
+async function post(
   { tx, now }: ServerWrite,
   userId: string,
+  changed: Session[],
   since: string
 ): Promise<boolean> {
-  const later = await findFinishedSince(tx, userId, since);
-  const posted = later.filter(isPosted);
-  const [first] = posted;
+  const laterIds = await findSharedIds(tx, userId, since);
 
-  if (!first) {
+  if (laterIds.length === 0) {
     return false;
   }
 
-  const run = await withSets(
-    tx,
-    userId,
-    later
-      .slice(0, later.findLastIndex(isPosted) + 1)
-      .filter(({ startedAt }) => startedAt >= first.startedAt)
-  );
-  const earlier = await findEarlierLifts(
-    tx,
-    { userId },
-    { session: first, sets: run.flatMap(({ sets }) => sets) }
-  );
   const { trackingOf } = await loadExercises(tx, { userId });
-  const summaries = feedSummaries(run, earlier, trackingOf);
+  const bests = countBests(
+    await findContenders(tx, userId, laterIds),
+    trackingOf
+  );
+  const counts = Object.fromEntries(
+    laterIds.map(id => [id, bests.get(id) ?? 0])
+  );
+  const posts = (await withSets(tx, userId, changed)).map(workout => {
+    const { session } = workout;
 
-  return savePosts(
-    tx,
-    userId,
-    posted.map(session => ({
+    return {
       sessionId: session.id,
       localDate: session.localDate,
-      summary: summaries.get(session.id)!,
+      summary: feedSummaryOf(workout, counts[session.id]!, trackingOf),
       createdAt: postedAt(session, now)
-    }))
-  );
+    };
+  });
+  const saved = await savePosts(tx, userId, posts);
+
+  return (await saveBestCounts(tx, userId, counts)) || saved;
 }
 
 async function takeDown(
@@ -75,7 +72,8 @@ export async function reviewPosts(
   marks: Mark[],
   finished: Session[]
 ): Promise<void> {
-  const posted = new Set(finished.filter(isPosted).map(({ id }) => id));
+  const posted = finished.filter(isPosted);
+  const postedIds = new Set(posted.map(({ id }) => id));
   const [since] = [
     ...finished.map(({ startedAt }) => startedAt),
     ...marks.flatMap(mark => mark.since?.toISOString() ?? [])
@@ -83,9 +81,9 @@ export async function reviewPosts(
   const removed = await takeDown(
     write,
     userId,
-    marks.map(({ sessionId }) => sessionId).filter(id => !posted.has(id))
+    marks.map(({ sessionId }) => sessionId).filter(id => !postedIds.has(id))
   );
-  const saved = since && (await postSince(write, userId, since));
+  const saved = since && (await post(write, userId, posted, since));
 
   if (removed || saved) {
     (await findReaderIds(write.tx, userId)).forEach(write.tell);

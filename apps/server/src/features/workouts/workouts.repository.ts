@@ -94,19 +94,24 @@ export function findFinishedSessions(
   );
 }
 
-export function findFinishedSince(
+/** Of every session with `shared` on, or only those that start from `since`. */
+export async function findSharedIds(
   db: Executor,
   userId: string,
-  since: string
-): Promise<Session[]> {
-  return findSessions(
-    db,
-    { userId },
-    and(
-      eq(sessions.state, 'finished'),
-      gte(sessions.startedAt, new Date(since))
-    )
-  );
+  since?: string
+): Promise<string[]> {
+  const rows = await db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        eq(sessions.shared, true),
+        since ? gte(sessions.startedAt, new Date(since)) : undefined
+      )
+    );
+
+  return rows.map(({ id }) => id);
 }
 
 /** The sessions started from these assignments, earliest first. */
