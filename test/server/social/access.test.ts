@@ -8,6 +8,10 @@ import {
 } from '@test/server/coaching/support';
 import { block, it, post } from '@test/server/social/support';
 import { ask, befriend, feedOf } from '@test/support/friends';
+import { apiClient } from '@test/support/api-client';
+import { askForCode } from '@test/support/mail';
+import { changeOf } from '@test/support/records';
+import { withSync } from '@test/support/sync';
 import { expect } from 'vitest';
 
 const OUTSIDERS = {
@@ -185,4 +189,37 @@ it('leaves others no trace of someone whose ties are cut, but keeps their blocks
     ].flat()
   ).toEqual([]);
   expect((await blocker.get('/blocked-users')).body.items).toHaveLength(1);
+});
+
+it('unshares for good when an unconfirmed address is reset, and keeps a waiting edit', async ({
+  server,
+  ana
+}) => {
+  const { email } = ana;
+  const ahead = new Date(Date.now() + 30_000).toISOString();
+  const workouts = [
+    await post(ana),
+    await post(ana, [{}], { privacyAt: ahead })
+  ];
+  const { cursor } = await ana.pull();
+  const waiting = workouts.map(({ session }) =>
+    changeOf('sessions', { ...session, name: 'Legs' })
+  );
+  const { body } = await server.anonymous.post('/auth/reset/confirm', {
+    email,
+    code: await askForCode(server, '/auth/reset', email),
+    password: 'a brand new password'
+  });
+  const owner = withSync(apiClient(server.url, body.token));
+
+  expect((await owner.pull(cursor)).changes).toMatchObject(
+    Array(2).fill({ resource: 'sessions', data: { shared: false } })
+  );
+
+  await owner.push(...waiting);
+
+  expect(await feedOf(owner)).toEqual([]);
+  expect((await owner.get('/sessions')).body.items).toMatchObject(
+    Array(2).fill({ name: 'Legs', shared: false })
+  );
 });
