@@ -62,5 +62,7 @@ CREATE INDEX "friendships_from" ON "friendships" USING btree ("from_id","to_id")
 CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_id","from_id");--> statement-breakpoint
 CREATE INDEX "heart_rate_chunks_revision" ON "heart_rate_chunks" USING btree ("user_id","revision") WHERE "heart_rate_chunks"."revision" is not null;--> statement-breakpoint
 CREATE INDEX "heart_rate_chunks_session" ON "heart_rate_chunks" USING btree ("user_id","session_id","id") WHERE "heart_rate_chunks"."session_id" is not null;--> statement-breakpoint
+CREATE INDEX "sessions_discarded" ON "sessions" USING btree ("user_id","id") WHERE "sessions"."state" = 'discarded';--> statement-breakpoint
+CREATE INDEX "tombstones_sessions" ON "tombstones" USING btree ("user_id","id") WHERE "tombstones"."resource" = 'sessions';--> statement-breakpoint
 CREATE INDEX "users_deleted" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_from" ON "notifications" USING btree ("from_id","user_id");
