@@ -61,6 +61,9 @@ export const sessions = pgTable(
     index('sessions_active')
       .on(table.userId)
       .where(sql`${table.state} = 'active'`),
+    index('sessions_discarded')
+      .on(table.userId, table.id)
+      .where(sql`${table.state} = 'discarded'`),
     checkOneOf('sessions_state', table.state, state.options),
     checkOneOf('sessions_origin', table.origin, origin.unwrap().options),
     check('sessions_end', gte(table.endedAt, table.startedAt)),

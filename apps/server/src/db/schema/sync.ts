@@ -1,7 +1,9 @@
 import { INSTANT, ownerIndex, recordColumns } from '@server/db/record-table';
 import { users } from '@server/db/schema/users';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
+  index,
   pgTable,
   primaryKey,
   text,
@@ -29,6 +31,9 @@ export const tombstones = pgTable(
       name: 'tombstones_key',
       columns: [table.userId, table.resource, table.id]
     }),
-    ownerIndex('tombstones_revision', table.userId, table.revision)
+    ownerIndex('tombstones_revision', table.userId, table.revision),
+    index('tombstones_sessions')
+      .on(table.userId, table.id)
+      .where(sql`${table.resource} = 'sessions'`)
   ]
 );
