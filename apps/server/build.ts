@@ -4,7 +4,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 const { metafile } = await build({
-  entryPoints: ['src/main.ts', 'src/nightly.ts'],
+  entryPoints: ['src/main.ts', 'src/nightly.ts', 'src/after-restore.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

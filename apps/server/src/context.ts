@@ -25,6 +25,8 @@ export interface ServerEvents {
   signInsEnded: [{ signInIds: string[] }];
   /** The user may now be signed in nowhere. */
   signedOut: [{ userId: string }];
+  /** Those too that the database has no trace of, having been restored. */
+  allSignInsEnded: [];
 }
 
 export interface Context extends Services {

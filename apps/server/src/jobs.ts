@@ -34,8 +34,13 @@ export async function startJobs(
   });
 
   boss.on('error', err => logger.warn({ err }, 'job queue failed'));
+  // pg-boss never awaits the statement that ends a job, so losing the database
+  // during a job would end the process.
+  process.on('unhandledRejection', err =>
+    logger.error({ err }, 'background work failed')
+  );
 
-  await inTurns(db, async () => {
+  await inTurns(context, async () => {
     await boss.start();
 
     for (const { name, cron } of JOBS) {

@@ -29,7 +29,7 @@ export async function openServer(
   services: Services,
   pages?: Router
 ): Promise<Omit<RunningServer, 'url'> & { http: Server }> {
-  const db = openDatabase(settings.DATABASE_URL, services.logger);
+  const db = openDatabase(settings, services.logger);
   const context: Context = {
     ...services,
     db,
@@ -38,7 +38,7 @@ export async function openServer(
     totalsCache: createTotalsCache()
   };
 
-  await migrateDatabase(db, MIGRATIONS);
+  await migrateDatabase(context, MIGRATIONS);
 
   const authenticate = createAuthenticator(context);
   const http = createServer(createApp(context, authenticate, pages));

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 
+const DAY_SECONDS = 86_400;
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
     error:
       'Set it to a PostgreSQL address: postgres://user:password@host/database'
   }),
+  /** In seconds. */
+  DATABASE_TIMEOUT: z.coerce.number().int().min(1).max(DAY_SECONDS).default(15),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -55,4 +59,9 @@ export function readSettings(
   }
 
   return result.data;
+}
+
+/** For migrations and commands, whose statements may cover whole tables. */
+export function forLongWork(settings: Settings): Settings {
+  return { ...settings, DATABASE_TIMEOUT: DAY_SECONDS };
 }

@@ -1,5 +1,7 @@
 import { reclaimLostConnections } from '@server/lib/pool';
+import type { Settings } from '@server/settings';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { Socket } from 'node:net';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 
@@ -7,10 +9,31 @@ export type Database = NodePgDatabase & { $client: Pool };
 
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
-export function openDatabase(address: string, logger: Logger): Database {
+/**
+ * Not pg's `query_timeout`, which can return a connection to the pool in the
+ * middle of a transaction. Later writes on it would never be committed.
+ */
+function closingWhenSilent(ms: number): Socket {
+  const socket = new Socket();
+
+  return socket.setTimeout(ms, () =>
+    socket.destroy(new Error('The database did not answer in time.'))
+  );
+}
+
+export function openDatabase(settings: Settings, logger: Logger): Database {
+  const ms = settings.DATABASE_TIMEOUT * 1000;
   const pool = new Pool({
-    connectionString: address,
-    connectionTimeoutMillis: 10_000
+    connectionString: settings.DATABASE_URL,
+    connectionTimeoutMillis: Math.min(ms, 10_000),
+    // An unused connection is silent too, so it has to go first.
+    idleTimeoutMillis: Math.min((ms * 2) / 3, 10_000),
+    stream: () => closingWhenSilent(ms),
+    // PostgreSQL gives up as well, or a server that is cut off would keep its locks.
+    onConnect: client =>
+      client.query(
+        `set statement_timeout = ${ms}; set idle_in_transaction_session_timeout = ${ms}`
+      )
   });
 
   // A dropped connection with no listener would end the process.

@@ -1,24 +1,61 @@
+import type { Context } from '@server/context';
 import { openDatabase } from '@server/db/client';
 import { socketAttachments } from '@server/db/schema/socket-attachments';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { getTableName } from 'drizzle-orm';
 import { once } from 'node:events';
-import type { Logger } from 'pino';
+import type { PoolClient } from 'pg';
 
 interface SocketAdapter {
   adapter: ReturnType<typeof createAdapter>;
   close(): Promise<void>;
 }
 
-/** Carries Socket.IO's events between servers, on a pool that requests don't share. */
+/**
+ * The adapter reconnects when `LISTEN` fails and again when that connection
+ * ends. It would hear every event twice, and in the end fill its pool.
+ */
+function reconnectOnlyOnce(client: PoolClient): void {
+  const ignoreEnd = (): unknown => client.removeAllListeners('end');
+
+  client
+    .once('error', ignoreEnd)
+    .once('drain', () => client.off('error', ignoreEnd));
+}
+
+/**
+ * Carries Socket.IO's events between servers, on a pool that requests don't
+ * share. `onRejoined` runs when it hears again after a failure.
+ */
 export async function openSocketAdapter(
-  address: string,
-  logger: Logger
+  { settings, logger }: Context,
+  onRejoined: () => void
 ): Promise<SocketAdapter> {
-  const pool = openDatabase(address, logger).$client;
+  const pool = openDatabase(settings, logger).$client;
+  const timeoutMs = settings.DATABASE_TIMEOUT * 1000;
+  let cutOff = false;
+  let rejoinedAt = -Infinity;
+
+  pool.on('acquire', reconnectOnlyOnce).on('connect', client => {
+    client.on('error', () => (cutOff = true));
+    client.on('notification', () => {
+      // Spaced out, since catching up adds to the load of a failing database.
+      if (cutOff && performance.now() - rejoinedAt > timeoutMs) {
+        cutOff = false;
+        rejoinedAt = performance.now();
+        onRejoined();
+      }
+    });
+  });
+
   const adapter = createAdapter(pool, {
     tableName: getTableName(socketAttachments),
-    errorHandler: err => logger.warn({ err }, 'socket event not passed on')
+    // A server hears its own, so a listening connection is silent only when dead.
+    heartbeatInterval: Math.min(timeoutMs / 3, 5000),
+    errorHandler(err) {
+      cutOff = true;
+      logger.warn({ err }, 'socket event not passed on');
+    }
   });
 
   // Closed before it has its connection, the adapter would keep that one too.

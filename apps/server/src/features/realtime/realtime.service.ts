@@ -7,7 +7,10 @@ import { createHub } from '@server/features/live/hub.service';
 import { serveLive } from '@server/features/live/live.service';
 import type { Signal } from '@server/features/live/live.types';
 import { createAnnouncer } from '@server/features/realtime/announcer.utils';
-import type { PeerEvents } from '@server/features/realtime/realtime.types';
+import type {
+  DeviceSocket,
+  PeerEvents
+} from '@server/features/realtime/realtime.types';
 import { createThrottle } from '@server/features/realtime/requests.service';
 import { describeError } from '@server/lib/errors';
 import type { Authenticate, Caller } from '@server/lib/route';
@@ -37,10 +40,10 @@ export async function attachRealtime(
   context: Context,
   authenticate: Authenticate
 ): Promise<Realtime> {
-  const { events, logger, settings } = context;
+  const { events, logger } = context;
   const { adapter, close: closeAdapter } = await openSocketAdapter(
-    settings.DATABASE_URL,
-    logger
+    context,
+    catchUp
   );
   const io = new Server<object, DeviceEvents, PeerEvents, Caller>(http, {
     adapter,
@@ -75,6 +78,22 @@ export async function attachRealtime(
     userIds.forEach(userId => hub.signals.emit(userId));
   }
 
+  async function checkSignIn(socket: DeviceSocket): Promise<void> {
+    await authenticate(tokenOf(socket)).catch((error: unknown) =>
+      // Closing only the transport has the device come back soon.
+      error instanceof Refusal ? socket.disconnect(true) : socket.conn.close()
+    );
+  }
+
+  /** Makes up for whatever this server failed to hear or to tell. */
+  function catchUp(): void {
+    if (!closed) {
+      io.emit('changed');
+      hub.signals.eventNames().forEach(userId => hub.signals.emit(userId));
+      io.sockets.sockets.forEach(checkSignIn);
+    }
+  }
+
   io.on('signals', hearSignals).on('changed', hearChanged);
 
   io.use(async (socket, next) => {
@@ -107,7 +126,7 @@ export async function attachRealtime(
       signInRoom(socket.data.signInId)
     ]);
     // A sign-in that ended during the handshake found no socket in its room.
-    await authenticate(tokenOf(socket)).catch(() => socket.disconnect(true));
+    await checkSignIn(socket);
   });
 
   function disconnect(...[{ signInIds }]: ServerEvents['signInsEnded']): void {
@@ -117,9 +136,14 @@ export async function attachRealtime(
     }
   }
 
+  function disconnectAll(): void {
+    io.disconnectSockets(true);
+  }
+
   events
     .on('recordsChanged', announcer.add)
     .on('signInsEnded', disconnect)
+    .on('allSignInsEnded', disconnectAll)
     .on('signedOut', hub.signal);
 
   return {
@@ -128,6 +152,7 @@ export async function attachRealtime(
       events
         .off('recordsChanged', announcer.add)
         .off('signInsEnded', disconnect)
+        .off('allSignInsEnded', disconnectAll)
         .off('signedOut', hub.signal);
       announcer.flush();
       closed = true;

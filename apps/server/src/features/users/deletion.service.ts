@@ -5,8 +5,8 @@ import { deleteInvites } from '@server/features/invites/invites.repository';
 import { cutTies } from '@server/features/links/ties.service';
 import { forgetCounts } from '@server/features/rate-limits/rate-limits.service';
 import {
-  readAccount,
-  updateAccount
+  markDeleted,
+  readAccount
 } from '@server/features/users/users.repository';
 
 /** Ends all that anyone could see or use of the account. Its rows wait for the purge. */
@@ -16,7 +16,7 @@ export async function deleteAccount(
   password: string,
   address: string
 ): Promise<void> {
-  const { db, clock, events } = context;
+  const { db, clock, events, logger } = context;
   const { email } = await readAccount(db, userId);
   const { cut, signInIds } = await withPassword(
     context,
@@ -27,20 +27,14 @@ export async function deleteAccount(
 
       await deleteInvites(tx, userId);
       await forgetCounts(tx, email);
-      await updateAccount(tx, userId, {
-        deletedAt: clock.now(),
-        // Unique, and not an address that anyone could sign in with.
-        email: userId,
-        passwordHash: '',
-        displayName: null,
-        username: null,
-        role: 'lifter'
-      });
+      await markDeleted(tx, [userId], clock.now());
 
       return { cut, signInIds: await deleteSignInsOf(tx, userId) };
     }
   );
 
+  // The only trace that outlives a restore from an earlier backup.
+  logger.info({ userId }, 'account deleted');
   events.emit('signInsEnded', { signInIds });
   events.emit('signedOut', { userId });
   cut.announce();

@@ -2,7 +2,7 @@ import { Refusal } from '@ironcue/domain/problems';
 import type { Database, Transaction } from '@server/db/client';
 import type { Executor } from '@server/db/prepared';
 import { users } from '@server/db/schema/users';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
 /** A user's row, password hash included: never a reply. */
@@ -83,4 +83,26 @@ export function updateAccount(
     .where(standing(id))
     .returning()
     .then(callerAmong, refuseTaken('newEmail'));
+}
+
+/** Leaves the rest to the purge. Returns how many of them were still standing. */
+export async function markDeleted(
+  tx: Transaction,
+  ids: string[],
+  deletedAt: Date
+): Promise<number> {
+  const { rowCount } = await tx
+    .update(users)
+    .set({
+      deletedAt,
+      // Unique, and not an address that anyone could sign in with.
+      email: sql`${users.id}`,
+      passwordHash: '',
+      displayName: null,
+      username: null,
+      role: 'lifter'
+    })
+    .where(and(inArray(users.id, ids), isNull(users.deletedAt)));
+
+  return rowCount ?? 0;
 }
