@@ -1,6 +1,24 @@
 import type { Database, Transaction } from '@server/db/client';
 import { syncCounters } from '@server/db/schema/sync';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+
+/**
+ * A restore makes the table anew, with another oid. So the epoch has changed
+ * before a device can pull an old record over the newer one that it holds.
+ */
+export const currentEpoch = sql<string>`concat(${syncCounters.epoch}, '.', ${syncCounters}.tableoid)`;
+
+/** Does nothing if another request has ended that epoch already. */
+export async function endEpoch(
+  db: Database,
+  userId: string,
+  epoch: string
+): Promise<void> {
+  await db
+    .update(syncCounters)
+    .set({ epoch: sql`default` })
+    .where(and(eq(syncCounters.userId, userId), eq(currentEpoch, epoch)));
+}
 
 /**
  * Until the transaction ends, no one else writes these users' records. It makes

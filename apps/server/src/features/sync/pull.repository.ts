@@ -11,6 +11,7 @@ import {
   valueOf,
   type RecordTable
 } from '@server/features/records/tables.repository';
+import { currentEpoch } from '@server/features/sync/counter.repository';
 import { eq, sql, type SQL } from 'drizzle-orm';
 
 export interface ChangePage {
@@ -91,7 +92,7 @@ export async function readChanges(
   const [row] = await prepared(db, `pull ${heartRate} heart rate`, () =>
     db
       .select({
-        epoch: syncCounters.epoch,
+        epoch: currentEpoch,
         syncedAt: syncCounters.syncedAt,
         latest: syncCounters.revision,
         leftOut:

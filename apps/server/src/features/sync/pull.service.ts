@@ -1,6 +1,7 @@
 import type { HeartRatePull, PullReply } from '@ironcue/domain/sync/protocol';
 import type { Context } from '@server/context';
 import {
+  endEpoch,
   noteSync,
   withCountersLocked
 } from '@server/features/sync/counter.repository';
@@ -38,8 +39,11 @@ export async function pullChanges(
   const [epoch, after = 0] = readCursor(cursor, positionSchema) ?? [];
   let page = await pageAfter(after);
 
-  // A cursor beyond the counter was given out before a restore, too.
-  if (after > 0 && (epoch !== page.epoch || after > page.latest)) {
+  if (epoch === page.epoch && after > page.latest) {
+    // The database has gone back in time, as to a disk snapshot.
+    await endEpoch(db, userId, epoch);
+    page = await pageAfter(0);
+  } else if (after > 0 && epoch !== page.epoch) {
     page = await pageAfter(0);
   }
 

@@ -4,6 +4,7 @@ import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import { syncCounters, tombstones } from '@server/db/schema/sync';
 import type { RecordTable } from '@server/features/records/tables.repository';
+import { currentEpoch } from '@server/features/sync/counter.repository';
 import type { Position } from '@server/features/totals/totals.types';
 import { eq, sql, type SQL } from 'drizzle-orm';
 
@@ -13,7 +14,11 @@ export async function findPosition(
   userId: string
 ): Promise<Position | undefined> {
   const [position] = await db
-    .select({ epoch: syncCounters.epoch, revision: syncCounters.revision })
+    .select({
+      // Going back to a disk snapshot changes no epoch, but it restarts PostgreSQL.
+      epoch: sql<string>`concat(${currentEpoch}, pg_postmaster_start_time())`,
+      revision: syncCounters.revision
+    })
     .from(syncCounters)
     .where(eq(syncCounters.userId, userId));
 
