@@ -1,7 +1,10 @@
+import { withRetries } from '@server/services/mail-retries';
 import type { Mailer } from '@server/services/mailer';
 import type { Settings } from '@server/settings';
 import { createTransport } from 'nodemailer';
 import type { Logger } from 'pino';
+
+const TIMEOUT_MS = 30_000;
 
 export function createSmtpMailer(
   { SMTP_URL, MAIL_FROM }: Settings,
@@ -15,11 +18,15 @@ export function createSmtpMailer(
     return { send: () => Promise.resolve() };
   }
 
-  const transport = createTransport(SMTP_URL);
+  // By default it would wait ten minutes for a server that has gone silent.
+  const transport = createTransport({
+    url: SMTP_URL,
+    connectionTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS
+  });
 
-  return {
-    async send(mail) {
-      await transport.sendMail({ ...mail, from: MAIL_FROM });
-    }
-  };
+  return withRetries(
+    mail => transport.sendMail({ ...mail, from: MAIL_FROM }),
+    logger
+  );
 }
