@@ -1,3 +1,4 @@
+import { befriend } from '@test/support/friends';
 import { packSamples } from '@ironcue/domain/heart-rate/chunk';
 import { apiClient, pushAll } from '@test/support/api-client';
 import { arrivalsOf, restored } from '@test/support/backups';
@@ -34,11 +35,6 @@ async function fill(account) {
   ]);
 
   return workout;
-}
-
-async function befriend(a, b) {
-  await a.post('/friendships', { username: b.user.username });
-  await b.post('/friendships', { username: a.user.username });
 }
 
 it('restores into another account, and tells no friend or trainer', async ({
@@ -117,6 +113,8 @@ it('gives a trainer their own words and ties, and nothing private of others', as
   await befriend(trainer, lifter);
   await pest.post('/friendships', { username: trainer.user.username });
   await trainer.post('/blocked-users', { username: pest.user.username });
+  // Hidden from whoever blocked them, in an export too.
+  await pest.post('/friendships', { username: trainer.user.username });
   await fill(lifter);
   await trainer.post(`/sessions/session/comments?userId=${lifter.user.id}`, {
     text: 'Good depth'

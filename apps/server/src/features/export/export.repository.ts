@@ -6,6 +6,7 @@ import type { Database, Transaction } from '@server/db/client';
 import { feedItems, feedLikes } from '@server/db/schema/feed';
 import { blockedUsers, friendships } from '@server/db/schema/friendships';
 import { users } from '@server/db/schema/users';
+import { shownFriendships } from '@server/features/access/friend-access.repository';
 import {
   dataOf,
   TABLES,
@@ -95,8 +96,7 @@ function listsOf(tx: Transaction, userId: string): Snapshot {
           ) as data
           from ${friendships}
           join ${users} on ${users.id} in (${friendships.fromId}, ${friendships.toId})
-          where ${userId} in (${friendships.fromId}, ${friendships.toId})
-            and ${users.id} <> ${userId}
+          where ${shownFriendships(userId)} and ${users.id} <> ${userId}
           order by ${friendships.createdAt}`
       ),
       blockedUsers: pagesOf(
