@@ -1,6 +1,7 @@
 import { partsOf, recordsOf, workoutKey, workoutOf } from '@/db/bundle';
 import type { CustomExercises } from '@/db/custom-exercises';
 import type { Revision } from '@/db/draft';
+import { followCatalogue } from '@/db/history/built-in-tracking';
 import { createIndexValues } from '@/db/history/index-values';
 import {
   ASSIGNMENT_SHELVES,
@@ -21,7 +22,7 @@ const NOTE_KEY = 'notes/stale-history';
 export interface HistoryIndex extends Follower {
   history: History;
   finishOf: FinishOf;
-  /** Finishes whatever a kill or a full disk cut short. */
+  /** Finishes whatever a kill or a full disk cut short, and follows a new release's catalogue. */
   catchUp(): Promise<void>;
   rebuild(sessionIds: string[]): Promise<void>;
 }
@@ -86,7 +87,12 @@ export function createHistoryIndex(
     history,
     finishOf: async id =>
       (await index.read<Row>(ASSIGNMENT_SHELVES + id))[0]?.sessionId,
-    catchUp,
+    async catchUp() {
+      await catchUp();
+      await followCatalogue(values, async exerciseIds =>
+        refresh({ sessionIds: await sessionsWith(exerciseIds), shelves: [] })
+      );
+    },
     async rebuild(sessionIds) {
       await index.clear();
       await refresh({ sessionIds, shelves: [] });
