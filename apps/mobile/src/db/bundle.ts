@@ -12,6 +12,8 @@ export interface Entry<Name extends Resource = Resource> extends Version<
   unsent?: {
     /** The record's last stamp that the server accepted. */
     acceptedAt: string | null;
+    /** Stamps of the unsent versions before it. The server has one if only its reply was lost. */
+    replaced?: string[];
     /** Why the server refused it, while it is set aside. */
     error?: ApiErrorBody;
   };

@@ -86,7 +86,7 @@ function markUnsent(draft: Draft): void {
 function requeue(draft: Draft): void {
   for (const { unsent, ...entry } of draft.before) {
     if (unsent?.error) {
-      draft.put({ ...entry, unsent: { acceptedAt: unsent.acceptedAt } });
+      draft.put({ ...entry, unsent: { ...unsent, error: undefined } });
     }
   }
 }

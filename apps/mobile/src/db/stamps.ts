@@ -4,6 +4,7 @@ import type { InTurn } from '@/db/records';
 import type { Values } from '@/db/values';
 import type { Clock } from '@ironcue/domain/clock';
 import { idSchema } from '@ironcue/domain/fields';
+import { LIMITS } from '@ironcue/domain/limits';
 import {
   RESOURCE_SCHEMAS,
   type Resource
@@ -12,6 +13,7 @@ import { replaceEqualDeep } from '@tanstack/query-core';
 
 const OFFSET_KEY = 'sync/clock-offset';
 const TOLERANCE_MS = 250;
+const REPLACED_KEPT = 20;
 
 export interface Stamps {
   /** Stores the user's change, unless it changes nothing. Null deletes. For `proposedAt`, see `Workouts.update`. */
@@ -51,6 +53,33 @@ function withPrivacyStamp(entry: Entry, held: Entry | undefined): Entry {
   return { ...entry, data: { ...entry.data, privacyAt } };
 }
 
+function markAfter(held: Entry | undefined): Entry['unsent'] {
+  if (!held?.unsent) {
+    return { acceptedAt: held ? lastStampOf(held) : null };
+  }
+
+  const { acceptedAt, replaced = [] } = held.unsent;
+
+  return {
+    acceptedAt,
+    replaced: [...replaced, held.updatedAt].slice(-REPLACED_KEPT)
+  };
+}
+
+/** The latest stamp that the server may have for an earlier version of this change. */
+function stampToBeat({ unsent }: Entry, now: number): string | null {
+  const acceptable = (unsent?.replaced ?? []).filter(
+    stamp => Date.parse(stamp) <= now + LIMITS.clockAheadMs
+  );
+
+  return (
+    acceptable
+      .concat(unsent?.acceptedAt ?? [])
+      .sort()
+      .at(-1) ?? null
+  );
+}
+
 export async function openStamps(
   values: Values,
   inTurn: InTurn,
@@ -58,10 +87,9 @@ export async function openStamps(
 ): Promise<Stamps> {
   let offsetMs = (await values.read<number>(OFFSET_KEY)) ?? 0;
 
-  function stampAfter(
-    last: string | null,
-    now = clock.now().getTime() + offsetMs
-  ): string {
+  const serverNow = (): number => clock.now().getTime() + offsetMs;
+
+  function stampAfter(last: string | null, now = serverNow()): string {
     return new Date(
       last ? Math.max(now, Date.parse(last) + 1) : now
     ).toISOString();
@@ -78,7 +106,7 @@ export async function openStamps(
           id: idSchema.parse(id),
           updatedAt: stampAfter(last, earliest),
           data: input && RESOURCE_SCHEMAS[resource].parse(input),
-          unsent: { acceptedAt: held?.unsent ? held.unsent.acceptedAt : last }
+          unsent: markAfter(held)
         },
         held
       );
@@ -88,7 +116,7 @@ export async function openStamps(
       }
     },
     restamp(entry) {
-      const updatedAt = stampAfter(entry.unsent?.acceptedAt ?? null);
+      const updatedAt = stampAfter(stampToBeat(entry, serverNow()));
 
       return isOf(entry, 'sessions') &&
         entry.data?.privacyAt &&
