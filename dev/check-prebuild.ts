@@ -8,6 +8,8 @@ import { deepEqual, equal, match } from 'node:assert/strict';
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const ACTIVITY = 'android/app/src/main/java/app/ironcue/MainActivity.kt';
+const LAUNCHER_ICON =
+  'android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml';
 const INFO = 'ios/Ironcue/Info.plist';
 const XCODE_PROJECT = 'ios/Ironcue.xcodeproj/project.pbxproj';
 const HEALTH_KIT = '../../node_modules/react-native-health';
@@ -60,8 +62,11 @@ function checkAndroid({ read, linked }: NativeProjects, watch: boolean): void {
     'ACCESS_COARSE_LOCATION" android:maxSdkVersion="30"',
     'ACCESS_FINE_LOCATION" android:maxSdkVersion="30"',
     'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
-    'android.intent.action.VIEW_PERMISSION_USAGE'
+    'android.intent.action.VIEW_PERMISSION_USAGE',
+    'android:scheme="ironcue"',
+    '@drawable/notification_icon'
   ]);
+  holds(read(LAUNCHER_ICON), ['<foreground', '<monochrome']);
   holds(read(ACTIVITY), ['ironcue://app/privacy']);
   holds(read('android/gradle.properties'), ['android.minSdkVersion=26']);
   holds(libraries, ['react-native-ble-plx', 'react-native-health-connect']);
@@ -80,7 +85,10 @@ function checkIos({ read, linked }: NativeProjects, watch: boolean): void {
     );
   }
 
-  holds(read(INFO), ['<string>bluetooth-central</string>']);
+  holds(read(INFO), [
+    '<string>bluetooth-central</string>',
+    '<string>ironcue</string>'
+  ]);
   match(
     read('ios/Ironcue/Ironcue.entitlements'),
     /<key>com\.apple\.developer\.healthkit<\/key>\s*<true\/>/
@@ -107,6 +115,7 @@ for (const watch of [false, true]) {
 
 withNativeProjects('apps/watch', {}, ({ read }) => {
   holds(read(MANIFEST), ['android.hardware.type.watch']);
+  holds(read(LAUNCHER_ICON), ['<foreground']);
   // Wear OS links only apps that have the same id.
   holds(read('android/app/build.gradle'), ["applicationId 'app.ironcue'"]);
   console.log('Wear OS: ok');

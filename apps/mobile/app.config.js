@@ -18,6 +18,11 @@ module.exports = withWatch({
   ios: { bundleIdentifier: 'app.ironcue', supportsTablet: true },
   android: {
     package: 'app.ironcue',
+    adaptiveIcon: {
+      foregroundImage: asset('adaptive-icon.png'),
+      monochromeImage: asset('adaptive-icon.png'),
+      backgroundColor: colors.dark.ember
+    },
     permissions: [
       // Without it, Android 12 and later may delay the end-of-rest notification.
       'android.permission.SCHEDULE_EXACT_ALARM',
@@ -28,7 +33,7 @@ module.exports = withWatch({
       'android.permission.health.WRITE_HEART_RATE'
     ]
   },
-  web: { output: 'single', favicon: asset('icon.png') },
+  web: { output: 'single', favicon: asset('favicon.png') },
   plugins: [
     [
       'expo-audio',
@@ -43,12 +48,19 @@ module.exports = withWatch({
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     'expo-font',
     'expo-localization',
-    ['expo-notifications', { sounds: [asset('rest_over.wav')] }],
+    [
+      'expo-notifications',
+      {
+        icon: asset('notification-icon.png'),
+        color: colors.light.ember,
+        sounds: [asset('rest_over.wav')]
+      }
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       {
-        image: asset('icon.png'),
+        image: asset('splash.png'),
         imageWidth: 96,
         backgroundColor: colors.light.page,
         dark: { backgroundColor: colors.dark.page }

@@ -31,6 +31,7 @@ module.exports = {
   android: {
     // The data layer joins only apps with the same package and signing key.
     package: phone.android.package,
+    adaptiveIcon: phone.android.adaptiveIcon,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
