@@ -13,6 +13,13 @@ export function saveProfile({ storage }: Device, user: User): Promise<void> {
   return storage.device.set(profileKey(user.id), JSON.stringify(user));
 }
 
+export function forgetProfile(
+  { storage }: Device,
+  userId: string
+): Promise<void> {
+  return storage.device.remove(profileKey(userId));
+}
+
 // The user's id and the token are one value, so that no crash and no other
 // browser tab can pair one account's queue with another's token.
 async function readToken({
@@ -51,6 +58,6 @@ export async function forgetSignIn(
 
   if (saved?.token === token) {
     await device.tokens.clear();
-    await device.storage.device.remove(profileKey(saved.userId));
+    await forgetProfile(device, saved.userId);
   }
 }

@@ -1,8 +1,11 @@
 import { eraseDeletedAccounts } from '@/features/auth/account-turns';
-import { markForErasure } from '@/features/auth/erasure.repository';
+import {
+  cancelErasure,
+  loadUnlessDeleted,
+  markForErasure
+} from '@/features/auth/erasure.repository';
 import {
   forgetSignIn,
-  loadSignIn,
   saveSignIn
 } from '@/features/auth/saved-sign-in.repository';
 import type { SignInControl } from '@/features/auth/sign-in-context';
@@ -24,7 +27,7 @@ export function useSavedSignIn(): Pick<State, 'signedIn'> &
   const deletion = useRef<Promise<void>>(undefined);
 
   useEffect(() => {
-    loadSignIn(services).then(
+    loadUnlessDeleted(services).then(
       saved => setState({ signedIn: saved }),
       () => setState({ signedIn: null })
     );
@@ -56,6 +59,7 @@ export function useSavedSignIn(): Pick<State, 'signedIn'> &
     signedIn,
     endedFor,
     async enter(next) {
+      await cancelErasure(services, next.user.id);
       await saveSignIn(services, next);
       deletion.current = undefined;
       setState({ signedIn: next });
