@@ -84,7 +84,7 @@ it('sends heart rate every few seconds, and never shows a stale one', async () =
   const before = pair.link.sentBy.phone.length;
 
   for (let bpm = 120; bpm < 130; bpm++) {
-    pair.companion.showBpm(bpm);
+    pair.hear(bpm);
     await settle();
     pair.pass(1);
   }
@@ -92,6 +92,21 @@ it('sends heart rate every few seconds, and never shows a stale one', async () =
   expect(pair.link.sentBy.phone.length - before).toBe(4);
   expect(pair.face().bpm).toBe(129);
   pair.pass(7);
+  expect(pair.face().bpm).toBeNull();
+});
+
+it('keeps a steady heart rate live without a timer', async () => {
+  const pair = await startPair();
+
+  for (let second = 0; second < 20; second++) {
+    pair.pass(1);
+    pair.hear(120);
+    await settle();
+    expect(pair.face().bpm).toBe(120);
+  }
+
+  pair.hear(null);
+  await settle();
   expect(pair.face().bpm).toBeNull();
 });
 

@@ -12,6 +12,7 @@ import { createLocalWatchLink } from '@test/fakes/watch-link';
 import { workoutNamed } from '@test/mobile/db/support';
 import { randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
+import { createStore } from 'zustand/vanilla';
 
 export const START = Date.parse('2026-03-02T17:10:00.000Z');
 
@@ -42,6 +43,8 @@ export async function startPair(sets: object[] = [{}, {}, {}], session = {}) {
   const storage = createFakeStorage();
   const services = { watch: link, storage, tokens: createFakeTokens(), clock };
   const unsaved: unknown[] = [];
+  const sync = createStore(() => ({ lastSyncedAt: USER.createdAt }));
+  const monitor = createStore(() => ({ reading: null }));
 
   async function openPhone(ownerId: string) {
     const store = await openStore({
@@ -58,6 +61,8 @@ export async function startPair(sets: object[] = [{}, {}, {}], session = {}) {
     const companion = accompanyWatch({
       services,
       store,
+      sync: { state: sync.getState, subscribe: sync.subscribe },
+      monitor,
       ownerId,
       units: 'kg',
       exerciseOf: id => currentExercises(store).get(id)!,
@@ -87,6 +92,9 @@ export async function startPair(sets: object[] = [{}, {}, {}], session = {}) {
     clock,
     times,
     unsaved,
+    sync,
+    hear: (bpm: number | null) =>
+      monitor.setState({ reading: bpm && { t: times.now, bpm } }),
     face: () => faceOf(pair.watch.state.getState().wrist, 0, watchClock.now()),
     sets: async () => (await pair.store.workouts.get('legs'))!.sets,
     ticked: async () =>

@@ -163,6 +163,30 @@ it('keeps a tick for its own account while another is signed in', async () => {
   expect(await pair.ticked()).toEqual(['legs.0']);
 });
 
+it.each([
+  ['logs it once the workout has synced', true],
+  ['lets it go if the first sync brings no such workout', false]
+])('keeps a tick through a reinstall, and %s', async (_, onServer) => {
+  const pair = await tickedOutOfRange();
+  const workout = await pair.store.workouts.get('legs');
+
+  await pair.signOut();
+  await pair.store.close();
+  await pair.storage.eraseAccount('maya');
+  pair.sync.setState({ lastSyncedAt: null });
+  await pair.restartPhone();
+  await pair.setReach('near');
+  expect(pair.face().unsent).toBe(1);
+
+  if (onServer) {
+    await pair.store.workouts.create(workout);
+  }
+
+  pair.sync.setState({ lastSyncedAt: at(60) });
+  await settle();
+  expect(pair.face()).toMatchObject({ unsent: 0, setsDone: onServer ? 1 : 0 });
+});
+
 it('does not revive a deleted workout', async () => {
   const pair = await tickedOutOfRange();
 

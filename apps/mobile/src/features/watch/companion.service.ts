@@ -1,5 +1,6 @@
 import type { LocalStore } from '@/db/store.types';
 import { loadSignIn } from '@/features/auth/saved-sign-in.repository';
+import type { MonitorLink } from '@/features/heart-rate/monitor-link.service';
 import {
   readWatchWorkout,
   SHOWN_TOPICS,
@@ -11,6 +12,7 @@ import {
   takeCommand
 } from '@/features/watch/watch.repository';
 import type { Services } from '@/services/services';
+import type { SyncEngine } from '@/sync/sync.types';
 import { acknowledgements } from '@ironcue/domain/watch/ledger';
 import type { Reach } from '@ironcue/domain/watch/link';
 import {
@@ -28,13 +30,14 @@ type Content = Omit<Snapshot, 'revision' | 'sentAtMs'>;
 interface Options extends Wording {
   services: Pick<Services, 'watch' | 'storage' | 'tokens' | 'clock'>;
   store: LocalStore;
+  sync: Pick<SyncEngine, 'state' | 'subscribe'>;
+  monitor: Pick<MonitorLink, 'subscribe'>;
   ownerId: string;
   /** Once for each tick that could not be kept. It is tried again. */
   onUnsaved(error: unknown): void;
 }
 
-export interface Companion {
-  showBpm(bpm: number | null): void;
+interface Companion {
   /** Clears the watch, if the account has signed out. */
   stop(): Promise<void>;
 }
@@ -50,7 +53,7 @@ function inTurn(work: () => Promise<void>): Promise<void> {
 
 /** Keeps a paired watch showing the active workout, and logs its ticks. */
 export function accompanyWatch(options: Options): Companion {
-  const { services, store, ownerId, onUnsaved } = options;
+  const { services, store, sync, monitor, ownerId, onUnsaved } = options;
   const { watch, clock } = services;
   const inbox = new Map<string, SetDone>();
   const reported = new Set<string>();
@@ -70,11 +73,21 @@ export function accompanyWatch(options: Options): Companion {
     }
   }
 
+  /** After a reinstall, a tick's workout may still be on its way from the server. */
+  async function isEarly({ sessionId }: SetDone): Promise<boolean> {
+    return (
+      sync.state().lastSyncedAt === null &&
+      !(await store.workouts.get(sessionId))
+    );
+  }
+
   async function emptyInbox(): Promise<void> {
     for (const [id, command] of inbox) {
       try {
-        await takeCommand(store, command, clock.now());
-        inbox.delete(id);
+        if (!(await isEarly(command))) {
+          await takeCommand(store, command, clock.now());
+          inbox.delete(id);
+        }
       } catch (error) {
         if (!stopped && !reported.has(id)) {
           reported.add(id);
@@ -116,6 +129,17 @@ export function accompanyWatch(options: Options): Companion {
         check();
       }
     }),
+    sync.subscribe(() => inbox.size > 0 && check()),
+    // The readings set the pace, since Android stops timers behind a locked screen.
+    monitor.subscribe(({ reading }) => {
+      const before = pulse;
+
+      pulse = nextPulse(before, reading?.bpm ?? null, clock.now());
+
+      if (pulse !== before) {
+        check();
+      }
+    }),
     watch.onText(text => {
       // Another account's ticks wait on the watch until it signs in again.
       for (const command of readCommands(text)) {
@@ -134,15 +158,6 @@ export function accompanyWatch(options: Options): Companion {
   ];
 
   return {
-    showBpm(bpm) {
-      const before = pulse;
-
-      pulse = nextPulse(before, bpm, clock.now());
-
-      if (pulse !== before) {
-        check();
-      }
-    },
     stop() {
       stopped = true;
       subscriptions.forEach(unsubscribe => unsubscribe());
