@@ -42,3 +42,16 @@ test('keeps the feed over a restart offline, and takes back a like that could no
   await screen.findByText(/^Can’t reach the server/);
   await waitFor(() => expect(like).toBeChecked());
 });
+
+test('shows no volume for a workout without weights', async () => {
+  const { backend } = await openApp();
+
+  backend.routes['GET /feed-items'] = () => ({
+    items: [{ ...item, summary: { ...item.summary, volumeKg: 0 } }],
+    nextCursor: null
+  });
+  await openSocial();
+
+  expect(screen.getByText('Sets')).toBeOnTheScreen();
+  expect(screen.queryByText('Volume')).toBeNull();
+});

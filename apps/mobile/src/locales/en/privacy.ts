@@ -21,8 +21,8 @@ export const privacy = {
   friends: {
     title: 'What friends see',
     text: [
-      'Anyone who knows your username can send you a request. Friends see your name and a summary of each workout you share: its name, date, duration, volume, number of sets and bests.',
-      'They never see your notes, body stats or heart rate. Unsharing or unfriending takes a summary back.'
+      'Anyone who knows your username can send you a request. Friends see your name and a summary of each workout you share: its date, duration, volume, number of sets and bests.',
+      'They never see a workout’s name, exercises or notes, your body stats or your heart rate. Unsharing or unfriending takes a summary back.'
     ]
   },
   health: {

@@ -50,6 +50,14 @@ export function FeedCard({
     day: formatRecentDate(item.localDate, today)
   });
   const liked = item.likes.includes(reader.id);
+  const figures = [
+    { label: t('summary.duration'), value: formatTimeSpan(durationMin * 60) },
+    { label: t('summary.sets'), value: formatNumber(sets) },
+    volumeKg > 0 && {
+      label: t('summary.volume'),
+      value: formatWeight(volumeKg, reader.units, 0)
+    }
+  ].filter(figure => figure !== false);
 
   return (
     <Card role="article" aria-label={`${who}, ${when}`} className="gap-0 p-0">
@@ -72,19 +80,7 @@ export function FeedCard({
         )}
       </View>
       <View className="pb-4">
-        <FigureRow
-          figures={[
-            {
-              label: t('summary.duration'),
-              value: formatTimeSpan(durationMin * 60)
-            },
-            { label: t('summary.sets'), value: formatNumber(sets) },
-            {
-              label: t('summary.volume'),
-              value: formatWeight(volumeKg, reader.units, 0)
-            }
-          ]}
-        />
+        <FigureRow figures={figures} />
       </View>
       <Hairline />
       <View className="flex-row items-center gap-1 px-1 py-0.5">

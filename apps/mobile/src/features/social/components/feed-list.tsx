@@ -47,7 +47,7 @@ export function FeedList({ ref, feed, circle }: Props): ReactNode {
       ref={ref}
       data={items}
       keyExtractor={({ id }) => id}
-      contentContainerStyle={{ padding: 16, paddingBottom: 4 }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingVertical: 4 }}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={feed.showOlder}
       onEndReachedThreshold={1}

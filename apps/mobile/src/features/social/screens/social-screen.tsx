@@ -82,7 +82,9 @@ export function SocialScreen(): ReactNode {
     >
       <Staleness feed={feed} />
       {feed.items ? (
-        <FeedList ref={list} feed={feed} circle={circle} />
+        <View className="flex-1 pt-3">
+          <FeedList ref={list} feed={feed} circle={circle} />
+        </View>
       ) : (
         <AwaitingServer query={feed.query} className="p-4" />
       )}
