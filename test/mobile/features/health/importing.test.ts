@@ -4,46 +4,28 @@ import {
   saveToHealth,
   switchOn
 } from '@/features/health/health.service';
+import { achievementsQuery } from '@/features/progress/progress.repository';
 import { QuotaExceeded } from '@/services/health/health-store';
-import { createFakeHealthStore } from '@test/fakes/health-store';
-import { editSession } from '@test/mobile/db/support';
+import { editSession, workoutNamed } from '@test/mobile/db/support';
 import {
+  at,
+  DAY,
   finish,
   phoneWith,
   reopen,
+  run,
+  sessionsOf,
   span,
-  train
+  storeOf,
+  train,
+  WHOLE
 } from '@test/mobile/features/health/support';
 import { syncInTurn, withServer } from '@test/mobile/sync/support';
+import { link } from '@test/support/coaching';
+import { befriend, feedOf } from '@test/support/friends';
 import { expect, it } from 'vitest';
 
-const DAY = 1440;
-const WHOLE = { whole: true };
 const signUp = withServer();
-
-function run(daysAgo: number, fields = {}) {
-  const start = -daysAgo * DAY;
-
-  return { ...span(start, start + 40), hrAvg: 141.6, hrMax: 170, ...fields };
-}
-
-function storeOf(workouts: object[], options = {}) {
-  const health = createFakeHealthStore(options);
-
-  health.record(...workouts);
-
-  return health;
-}
-
-async function sessionsOf({ store: { history, workouts } }) {
-  const months = await Promise.all((await history.months()).map(history.month));
-
-  return Promise.all(
-    months
-      .flat()
-      .map(async ({ sessionId }) => (await workouts.get(sessionId)).session)
-  );
-}
 
 it('imports every page, with heart rate, as unshared external workouts', async () => {
   const runs = Array.from({ length: 45 }, (_, day) => run(day + 1));
@@ -64,7 +46,7 @@ it('imports every page, with heart rate, as unshared external workouts', async (
 });
 
 it('then asks only for what is new, however long ago that took place', async () => {
-  const phone = await phoneWith(storeOf([run(1), run(2)]));
+  const phone = await phoneWith(storeOf([run(3), run(4)]));
 
   await importFromHealth(phone);
   phone.health.record(run(400));
@@ -83,6 +65,71 @@ it('leaves out its own writes and a watch’s recording of a logged workout', as
   await saveToHealth(phone);
   await importFromHealth(phone);
   expect(await sessionsOf(phone)).toMatchObject([{ id: 'legs' }, span(45, 80)]);
+});
+
+it('leaves out a recording that a watch ended before Finish was tapped', async () => {
+  const phone = await phoneWith(storeOf([span(3, 48), run(1)]));
+
+  await train(phone);
+  phone.clock.set(at(49));
+  expect(await importFromHealth(phone, WHOLE)).toBe(1);
+});
+
+it('leaves out a recording of what another device has just logged', async () => {
+  const { tablet, ...lifter } = await signUp();
+  const phone = {
+    ...lifter.phone,
+    sync: { syncNow: lifter.phone.syncOnce },
+    health: storeOf([run(9)])
+  };
+
+  await switchOn(phone, 'read');
+  await importFromHealth(phone);
+  await train(tablet);
+  await finish(tablet);
+  await tablet.syncOnce();
+  phone.health.record(span(3, 52));
+  expect(await importFromHealth(phone)).toBe(0);
+});
+
+it('counts an import for nothing and shows it to nobody, even with sets and shared', async () => {
+  const { server, account, ...lifter } = await signUp();
+  const phone = { ...lifter.phone, health: storeOf([run(1)]) };
+  const { store } = phone;
+  const trainer = await server.createAccount({ role: 'trainer' });
+  const friend = await server.createAccount();
+  const query = `?userId=${account.user.id}`;
+
+  async function seen() {
+    const listed = async (by, path) => (await by.get(path + query)).body.items;
+
+    await phone.syncOnce();
+
+    return [
+      [...(await store.history.standings())],
+      (await achievementsQuery.read(store)).filter(one => one.unlockedBy),
+      await listed(account, '/personal-bests'),
+      await listed(account, '/achievements'),
+      await listed(trainer, '/sessions'),
+      await listed(trainer, '/sets'),
+      await feedOf(friend)
+    ].map(({ length }) => length > 0);
+  }
+
+  await link(trainer, account, { shareHistory: true });
+  await befriend(account, friend);
+  await switchOn(phone, 'read');
+  await importFromHealth(phone);
+
+  const [{ id }] = await sessionsOf(phone);
+
+  await store.workouts.update(id, ({ session }) => ({
+    session: { ...session, shared: true },
+    sets: workoutNamed(id).sets
+  }));
+  expect(await seen()).toEqual(Array(7).fill(false));
+  await editSession(store, id, { origin: 'logged' });
+  expect(await seen()).toEqual(Array(7).fill(true));
 });
 
 it('makes one of two apps’ recordings, and neither returns once it is deleted', async () => {
@@ -128,7 +175,7 @@ it('makes one on two devices, and keeps what was edited or deleted meanwhile', a
 
 it('waits longer after each spent quota, and goes on where it was', async () => {
   const error = new QuotaExceeded();
-  const health = storeOf([run(1), run(2), run(3)], {
+  const health = storeOf([run(3), run(4), run(5)], {
     fault: { error, after: 3 }
   });
   const first = await phoneWith(health);

@@ -2,6 +2,7 @@ import { switchOn } from '@/features/health/health.service';
 import { packSamples } from '@ironcue/domain/heart-rate/chunk';
 import { finished } from '@ironcue/domain/lifecycle/finish';
 import { createFakeClock } from '@test/fakes/clock';
+import { createFakeHealthStore } from '@test/fakes/health-store';
 import { createFakeStorage } from '@test/fakes/storage';
 import { openTestStore, started, tick } from '@test/mobile/db/support';
 
@@ -14,6 +15,33 @@ export function at(minutes: number) {
 
 export function span(from: number, to: number) {
   return { startedAt: at(from), endedAt: at(to) };
+}
+
+export const DAY = 1440;
+export const WHOLE = { whole: true };
+
+export function run(daysAgo: number, fields = {}) {
+  const start = -daysAgo * DAY;
+
+  return { ...span(start, start + 40), hrAvg: 141.6, hrMax: 170, ...fields };
+}
+
+export function storeOf(workouts: object[], options = {}) {
+  const health = createFakeHealthStore(options);
+
+  health.record(...workouts);
+
+  return health;
+}
+
+export async function sessionsOf({ store: { history, workouts } }) {
+  const months = await Promise.all((await history.months()).map(history.month));
+
+  return Promise.all(
+    months
+      .flat()
+      .map(async ({ sessionId }) => (await workouts.get(sessionId)).session)
+  );
 }
 
 export async function reopen({ health, storage, clock }) {

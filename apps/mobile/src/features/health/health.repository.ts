@@ -27,6 +27,13 @@ const writtenSchema = z.object({
   content: z.string().nullable()
 });
 
+const recordingSchema = z.object({
+  id: z.string(),
+  startedAt: z.string(),
+  endedAt: z.string()
+});
+
+export type Recording = z.output<typeof recordingSchema>;
 export type Trouble = z.output<typeof troubleSchema>;
 export type LastImport = z.output<typeof lastImportSchema>;
 export type Written = z.output<typeof writtenSchema>;
@@ -50,6 +57,9 @@ export const TROUBLE = {
 };
 
 export const LAST_IMPORT = slot('last-import', lastImportSchema);
+
+/** Other apps' workouts whose heart rate may still be arriving. */
+export const RECENT = slot('recent', z.array(recordingSchema));
 
 export function writtenSlot(sessionId: string): LocalValue<Written | null> {
   return slot(`written/${sessionId}`, writtenSchema);

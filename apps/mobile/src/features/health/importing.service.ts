@@ -2,6 +2,11 @@ import type { Arrival } from '@/db/bulk/bulk.types';
 import type { LocalStore } from '@/db/store.types';
 import { LAST_IMPORT, ON_SINCE } from '@/features/health/health.repository';
 import type { HealthContext } from '@/features/health/health.types';
+import {
+  addLateHeartRate,
+  noteRecent,
+  readRecent
+} from '@/features/health/late-heart-rate.service';
 import type { Grant } from '@/services/health/health-store';
 import { groupBy } from '@ironcue/domain/collections';
 import { monthOf, shiftDate } from '@ironcue/domain/dates';
@@ -40,8 +45,26 @@ async function isInHistory(
     });
 }
 
-async function isNew(store: LocalStore, group: Recordings): Promise<boolean> {
-  if (await isInHistory(store, group[0])) {
+async function isInProgress(
+  { store, clock }: HealthContext,
+  session: ExternalSession
+): Promise<boolean> {
+  const startedAt = (await store.workouts.active())?.session.startedAt;
+  const endedAt = clock.now().toISOString();
+
+  return startedAt ? isSameWorkout(session, { startedAt, endedAt }) : false;
+}
+
+async function isNew(
+  context: HealthContext,
+  group: Recordings
+): Promise<boolean> {
+  const { store } = context;
+
+  if (
+    (await isInProgress(context, group[0])) ||
+    (await isInHistory(store, group[0]))
+  ) {
     return false;
   }
 
@@ -54,22 +77,26 @@ async function isNew(store: LocalStore, group: Recordings): Promise<boolean> {
 }
 
 async function add(
-  { health, store }: HealthContext,
+  context: HealthContext,
   groups: Recordings[],
   grant: Grant
-): Promise<number> {
+): Promise<{ added: number; known: ExternalSession[] }> {
+  const { health, store } = context;
   const arrivals: Arrival[] = [];
+  const known: ExternalSession[] = [];
 
   try {
     for (const group of groups) {
       const [session] = group;
       const measurable = grant.heartRate && session.endedAt > session.startedAt;
 
-      if (await isNew(store, group)) {
+      if (await isNew(context, group)) {
         const heartRate =
           measurable && believable(await health.heartRate(session));
 
         arrivals.push(arrivalOf({ ...session, ...heartRate }));
+      } else {
+        known.push(...group);
       }
     }
   } catch (error) {
@@ -78,7 +105,7 @@ async function add(
     throw error;
   }
 
-  return (await store.bulk.add(arrivals)).sessions ?? 0;
+  return { added: (await store.bulk.add(arrivals)).sessions ?? 0, known };
 }
 
 /** Resolves with the number added. `whole` looks at everything, not only at what is new. */
@@ -90,14 +117,11 @@ export async function importWorkouts(
   const { health, store, sync, clock } = context;
   const last = whole ? null : await store.local.get(LAST_IMPORT);
   const from = last?.cursor ?? null;
+  const recent = await readRecent(context);
+  const known: ExternalSession[] = [];
   let cursor = from;
   let found = false;
   let added = 0;
-
-  if (!last) {
-    // A new device must first know what History holds.
-    await sync.syncNow();
-  }
 
   for (let more = true; more;) {
     const page = await health.workouts(cursor);
@@ -106,17 +130,27 @@ export async function importWorkouts(
     const newestFirst = groupRecordings([...byId.values()]).reverse();
     const months = groupBy(newestFirst, ([first]) => monthOf(first.localDate));
 
+    if (!found && sessions.length > 0) {
+      // Another device may have logged one of these workouts.
+      await sync.syncNow();
+      found = true;
+    }
+
+    await noteRecent(context, [...byId.values()]);
+
     for (const groups of months.values()) {
       if (!(await store.local.get(ON_SINCE.read))) {
         return added;
       }
 
-      added += await add(context, groups, grant);
+      const month = await add(context, groups, grant);
+
+      added += month.added;
+      known.push(...month.known);
       // The phone's storage answers at once, so taps need this pause.
       await new Promise(resolve => setTimeout(resolve));
     }
 
-    found ||= sessions.length > 0;
     ({ cursor, more } = page);
   }
 
@@ -126,6 +160,11 @@ export async function importWorkouts(
     cursor: health.kind === 'appleHealth' && !found ? from : cursor,
     found: found || (last?.found ?? false)
   });
+
+  // Last, so that it cannot spend the quota that the workouts need.
+  if (grant.heartRate) {
+    await addLateHeartRate(context, recent, whole ? known : []);
+  }
 
   return added;
 }
