@@ -1,12 +1,14 @@
 // No compiler for either language runs here, so this checks syntax and shapes, not types.
 import { readCommands, readSnapshot } from '@ironcue/domain/watch/protocol';
 import messages from '@test/watch/messages.json';
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { expect, it } from 'vitest';
 import { Language, Parser } from 'web-tree-sitter';
 
-const { resolve } = createRequire(import.meta.url);
+const load = createRequire(import.meta.url);
+const { resolve } = load;
 const SOURCES = ['apps/watch/apple', 'apps/watch/modules'].flatMap(folder =>
   readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter(name => /\.(swift|kt)$/.test(name))
@@ -68,6 +70,29 @@ function misfits(value, type = 'missing', path = type): string[] {
 it.each(SOURCES)('parses %s', path => {
   expect(parse(path).hasError).toBe(false);
   expect(parse(path, ')').hasError).toBe(true);
+});
+
+it('adds the privacy link to Expo’s MainActivity once, beside no second override', async () => {
+  const plugin = load('../../apps/mobile/plugins/with-health-rationale');
+  const { mainActivity } = plugin({ scheme: 'ironcue' }).mods.android;
+  const edited = async (contents: string) =>
+    (await mainActivity({ mods: {}, modResults: { contents }, modRequest: {} }))
+      .modResults.contents;
+  const template = execFileSync('tar', [
+    '-xzOf',
+    resolve('expo/template.tgz'),
+    'package/android/app/src/main/java/com/helloworld/MainActivity.kt'
+  ]).toString();
+  const activity = await edited(template);
+
+  expect(activity).toContain('"ironcue://app/privacy"');
+  expect(
+    new Parser().setLanguage(kotlin).parse(activity).rootNode.hasError
+  ).toBe(false);
+  expect(await edited(activity)).toBe(activity);
+  await expect(edited(`${template}fun onNewIntent() {}`)).rejects.toThrow(
+    'no onNewIntent'
+  );
 });
 
 it('reads the sample snapshots whole, in TypeScript and by the Swift model', () => {

@@ -1,5 +1,8 @@
 // Health Connect's "privacy policy" link starts MainActivity with an action and
 // no address, which React Native ignores. This turns it into a link to Privacy.
+// Every Android build has this Kotlin, so it keeps to forms that the build compiles
+// anyway: the calls of React Native's IntentModule.kt and the override of
+// expo-dev-launcher's AuthActivity.kt.
 const { withMainActivity } = require('expo/config-plugins');
 
 const CALL = 'linkRationaleToPrivacy(intent)';
@@ -26,16 +29,20 @@ module.exports = function withHealthRationale(config) {
   return withMainActivity(config, activity => {
     const { contents } = activity.modResults;
 
-    if (!ON_CREATE.test(contents)) {
-      throw new Error('MainActivity has no onCreate for the privacy link.');
+    if (contents.includes(CALL)) {
+      return activity;
     }
 
-    if (!contents.includes(CALL)) {
-      activity.modResults.contents = contents.replace(
-        ON_CREATE,
-        opening => `${members(config.scheme)}\n${opening}    ${CALL}\n`
+    if (!ON_CREATE.test(contents) || contents.includes('fun onNewIntent')) {
+      throw new Error(
+        'The privacy link needs a MainActivity with onCreate and no onNewIntent.'
       );
     }
+
+    activity.modResults.contents = contents.replace(
+      ON_CREATE,
+      opening => `${members(config.scheme)}\n${opening}    ${CALL}\n`
+    );
 
     return activity;
   });
