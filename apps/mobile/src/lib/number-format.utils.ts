@@ -11,8 +11,6 @@ import {
 } from '@ironcue/domain/units';
 import { t } from 'i18next';
 
-export { formatClock };
-
 const NUMBER = new Intl.NumberFormat(LOCALE, { maximumFractionDigits: 3 });
 
 export function formatNumber(value: number): string {

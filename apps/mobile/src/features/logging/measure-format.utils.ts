@@ -1,5 +1,5 @@
 import { problemText } from '@/lib/failure.utils';
-import { formatClock } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import type { Measure, Tracked } from '@ironcue/domain/logging/measures';
 import {
   distanceUnitOf,

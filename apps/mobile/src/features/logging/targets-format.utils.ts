@@ -1,10 +1,10 @@
 import {
-  formatClock,
   formatDistance,
   formatNumber,
   formatWeight,
   joinDetails
 } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import type { Tracked } from '@ironcue/domain/logging/measures';
 import type { Targets } from '@ironcue/domain/records/plan';
 import { distanceUnitOf, type Units } from '@ironcue/domain/units';

@@ -1,6 +1,7 @@
 import type { ValueScale } from '@/components/chart/chart-layout.utils';
 import { bestLabel } from '@/features/library/best-format.utils';
-import { formatClock, formatNumber } from '@/lib/number-format.utils';
+import { formatNumber } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import type { TrendView } from '@ironcue/domain/progress/trends';
 import type { Exercise } from '@ironcue/domain/records/exercise';
 import {

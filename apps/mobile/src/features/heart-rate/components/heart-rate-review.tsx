@@ -8,7 +8,7 @@ import {
   useSamples
 } from '@/features/heart-rate/hooks/use-samples';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
-import { formatClock } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import type { Sample } from '@ironcue/domain/heart-rate/chunk';
 import { effortsOf } from '@ironcue/domain/heart-rate/efforts';
 import {

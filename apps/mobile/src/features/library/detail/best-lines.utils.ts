@@ -1,9 +1,6 @@
 import { bestLabel, formatBest } from '@/features/library/best-format.utils';
-import {
-  formatClock,
-  formatDistance,
-  formatSet
-} from '@/lib/number-format.utils';
+import { formatDistance, formatSet } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import type { Exercise } from '@ironcue/domain/records/exercise';
 import { bestsOf } from '@ironcue/domain/training/bests';
 import type { Performance } from '@ironcue/domain/training/performance';

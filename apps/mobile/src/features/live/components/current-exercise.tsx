@@ -6,12 +6,12 @@ import { Text } from '@/components/ui/text';
 import { NextSetControls } from '@/features/live/components/next-set-controls';
 import type { Monitor } from '@/features/live/live.types';
 import {
-  formatClock,
   formatNumber,
   formatSet,
   joinDetails
 } from '@/lib/number-format.utils';
 import { useClock } from '@/lib/use-clock';
+import { formatClock } from '@ironcue/domain/clock';
 import { effortsOf, type Effort } from '@ironcue/domain/heart-rate/efforts';
 import { placeIn, type Place } from '@ironcue/domain/live/place';
 import { restSecondsLeft, type Room } from '@ironcue/domain/live/room';

@@ -8,7 +8,7 @@ import {
 } from '@/features/logging/row-control';
 import { rowsJustShifted } from '@/features/logging/row-shift.store';
 import { watchRow } from '@/features/logging/unsaved-entries.store';
-import { formatClock } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import { measuresOf, type Measure } from '@ironcue/domain/logging/measures';
 import { untickSet } from '@ironcue/domain/logging/set-edits';
 import { t } from 'i18next';

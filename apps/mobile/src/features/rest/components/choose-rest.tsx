@@ -3,7 +3,7 @@ import { Chip } from '@/components/ui/chip';
 import { Labelled } from '@/components/ui/field';
 import { openSheet } from '@/components/ui/sheet.store';
 import { Stepper } from '@/components/ui/stepper';
-import { formatClock } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import { LIMITS } from '@ironcue/domain/limits';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';

@@ -7,7 +7,7 @@ import {
 } from '@/features/rest/components/rest-buttons';
 import { useCountdown } from '@/features/rest/hooks/use-rest';
 import { useUpNext } from '@/features/rest/hooks/use-up-next';
-import { formatClock } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import { shareLeft } from '@ironcue/domain/lifecycle/rest';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';

@@ -8,7 +8,7 @@ import {
   SkipRestButton
 } from '@/features/rest/components/rest-buttons';
 import { useCountdown } from '@/features/rest/hooks/use-rest';
-import { formatClock } from '@/lib/number-format.utils';
+import { formatClock } from '@ironcue/domain/clock';
 import { shareLeft } from '@ironcue/domain/lifecycle/rest';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import { formatClock } from '@/lib/number-format.utils';
 import { useClock } from '@/lib/use-clock';
+import { formatClock } from '@ironcue/domain/clock';
 import type { ReactNode } from 'react';
 
 /** For inside a Text: each second renders nothing but these digits. */
