@@ -90,6 +90,7 @@ test('a new lifter links at first run, past bad codes and a taken username', asy
 
   await button(page, 'Get started').click();
   await expect(text(page, 'Dana')).toBeVisible();
+  await expect(text(page, /from now on, heart rate included/)).toBeVisible();
   await toggle(page, 'Allow live monitoring').click();
   await button(sheet(page), 'Link').click();
   await expect(text(page, 'That username is taken.')).toBeVisible();

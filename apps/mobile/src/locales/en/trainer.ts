@@ -13,7 +13,7 @@ export const trainer = {
   link: {
     title: 'Link with this trainer?',
     always:
-      'They can assign you workouts, and see and comment on the workouts you do from now on. The rest is up to you, here or later in Settings.',
+      'They can assign you workouts, and see and comment on the workouts you do from now on, heart rate included. The rest is up to you, here or later in Settings.',
     action: 'Link'
   },
   linked: 'You’re linked with your trainer',
@@ -28,7 +28,8 @@ export const trainer = {
     },
     allowLive: {
       title: 'Allow live monitoring',
-      detail: 'They can watch as you train, and suggest changes.'
+      detail:
+        'They can watch your sets and heart rate as you train, and suggest changes.'
     }
   },
   unlink: {
