@@ -46,6 +46,8 @@ describe('a name', () => {
     'Dumbbell Squat (Barbell)',
     'Paused Overhead Press',
     'Shrug',
+    'Chest Supported Row',
+    'Hip Extension',
     'Barbell',
     '💪'
   ])('%s has no match', async name => {

@@ -92,6 +92,17 @@ describe('a file saved another way', () => {
     expect(pace).toHaveBeenLastCalledWith(1);
   });
 
+  it('gives the same records with each row saved as one cell', async () => {
+    const rows = strong(
+      { title: 'Legs, heavy' },
+      { title: 'Legs, heavy', order: 2 }
+    );
+
+    expect(await records(Papa.unparse(rows.map(row => [row])))).toEqual(
+      await records(rows)
+    );
+  });
+
   it('does not guess whether 1,250 has a decimal comma', async () => {
     expect((await read(strong({ weight: '1,250' }))).skipped).toMatchObject([
       { reason: 'unclear_number' }
@@ -114,6 +125,11 @@ describe('dates', () => {
     '18/11/2025 18:30',
     '11/18/25 6:30\u202fPM',
     '18.11.2025 18.30',
+    '18 Nov 2025, 6.30 pm',
+    '2025-11-18 6:30:00 nachm.',
+    '18 Νοε 2025, 6:30 μ.μ.',
+    '18 Kas 2025 ÖS 6:30',
+    '18 nov. 2025 à 18 h 30',
     'Nov 18, 2025, 6:30 p. m.',
     'mar. 18 nov. 2025 à 18h30',
     '18 de nov. de 2025, 18:30',
@@ -164,7 +180,7 @@ describe('dates', () => {
 describe('ids and stamps', () => {
   afterEach(() => vi.unstubAllEnvs());
 
-  it('do not depend on the zone, the unit, the language or dropped seconds', async () => {
+  it('do not depend on the zone, the unit, the language, the title or dropped seconds', async () => {
     const ids = await idsIn(strong({}));
 
     vi.stubEnv('TZ', 'Pacific/Auckland');
@@ -173,6 +189,7 @@ describe('ids and stamps', () => {
       await idsIn(
         strong({
           date: '24.03.2025 18:30',
+          title: 'Beine',
           exercise: 'Kniebeuge',
           weight: 220
         }),
@@ -190,7 +207,7 @@ describe('ids and stamps', () => {
       .toMatchInlineSnapshot(`
       [
         "i-22wli2kzpep8k",
-        "i202503241830-lejhik.0.0",
+        "i202503241830.0.0",
         "2025-03-23T10:00:00.000Z",
       ]
     `);
@@ -211,6 +228,15 @@ describe('ids and stamps', () => {
 
     expect(later.map(id => earlier.includes(id))).toEqual([false, true, false]);
   });
+
+  it.each(['2025-03-24', '2025-03-24 00:00:00'])(
+    'follow the title on %s, which has no time',
+    async date => {
+      const [, second] = await idsIn(strong({ date }, { date, title: 'Arms' }));
+
+      expect(await idsIn(strong({ date, title: 'Arms' }))).toEqual([second]);
+    }
+  );
 
   it('differ for identical rows and for two workouts in one minute', async () => {
     const file = strong({}, {}, { date: '2025-03-24 18:30:50' });

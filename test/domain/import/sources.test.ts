@@ -101,12 +101,42 @@ describe('Strong', () => {
     ['1 Std. 5 Min.', 65],
     ['3600', 60],
     ['1:05', 65],
-    ['2d 1h', 2940],
     ['', 0]
   ])('reads the duration “%s”', async (duration, minutes) => {
     const { workouts, changed } = await read(strong({ duration }));
 
     expect([minutesOf(workouts[0].session), changed]).toEqual([minutes, []]);
+  });
+
+  it('gives no duration to a workout left running, unless its sets took that long', async () => {
+    const { workouts, changed } = await read(
+      strong(
+        { duration: '2d 1h' },
+        {
+          date: '2025-03-29 08:00',
+          duration: '9h',
+          exercise: 'Hiking',
+          seconds: 30_000
+        }
+      )
+    );
+
+    expect(workouts.map(({ session }) => minutesOf(session))).toEqual([0, 540]);
+    expect(changed).toEqual([{ line: 2, reason: 'left_open', value: '2d 1h' }]);
+  });
+
+  it('names a column that it cannot place, where that first holds something', async () => {
+    const { workouts, changed } = await read([
+      'Datum;Trainingsname;Dauer (Sek.);Übung;Gewicht (kg);Wdh.;Bemerkung;Leer',
+      '24.03.2025 18:30;Beine;3600;Squat;100;5;;',
+      '24.03.2025 18:30;Beine;3600;Squat;100;5;Gürtel;',
+      '24.03.2025 18:30;Beine;3600;Squat;100;5;Schwer;'
+    ]);
+
+    expect(minutesOf(workouts[0].session)).toBe(60);
+    expect(changed).toEqual([
+      { line: 3, reason: 'unknown_column', value: 'Bemerkung' }
+    ]);
   });
 
   it('joins rows that take turns, and starts a block when the numbers do', async () => {

@@ -40,13 +40,16 @@ export class Drafts implements RowSink {
   readonly layout: Layout;
   readonly workouts = new Map<string, DraftWorkout>();
   readonly skipped: RowNotice[] = [];
+  readonly changed: RowNotice[] = [];
   readonly decimalMarks = new Set<DecimalMark | undefined>();
   readonly examples = new Map<Question['about'], string>();
   private readonly exercises = new Map<string, DraftBlock['exercise']>();
+  private readonly unreported: Set<number>;
   private latest: DraftWorkout | undefined;
 
   constructor(layout: Layout) {
     this.layout = layout;
+    this.unreported = new Set(layout.unknown);
   }
 
   add(cells: string[], line: number): void {
@@ -66,6 +69,19 @@ export class Drafts implements RowSink {
       this.skipped.push({ line, reason: 'no_date', value: '' });
     } else {
       this.place(row, exercise);
+      this.reportUnknown(cells, line);
+    }
+  }
+
+  /** Once for each column, where it first holds something. */
+  private reportUnknown(cells: string[], line: number): void {
+    for (const index of this.unreported) {
+      if (cells[index]?.trim()) {
+        const value = this.layout.header[index] || `#${index + 1}`;
+
+        this.changed.push({ line, reason: 'unknown_column', value });
+        this.unreported.delete(index);
+      }
     }
   }
 

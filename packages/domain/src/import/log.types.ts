@@ -62,6 +62,7 @@ export interface Log {
   /** Oldest first, if the file was in its app's order. */
   drafts: DraftWorkout[];
   skipped: RowNotice[];
+  changed: RowNotice[];
 }
 
 /** What the steps of one reading share. */

@@ -39,6 +39,9 @@ export const ROW_REASONS = {
     '“{{value}}” doesn’t fit a set, so it’s in the exercise’s note.',
   text_cut: 'A name or note was too long. This end is left off: “{{value}}”',
   bad_duration: 'The workout’s length, “{{value}}”, couldn’t be read.',
+  left_open:
+    'The workout was left running (“{{value}}”), so it has no duration here.',
+  unknown_column: 'The “{{value}}” column isn’t a known one, so it’s left out.',
   workout_split: `A workout holds ${LIMITS.sessionExercises} exercises and ${LIMITS.sessionSets} sets, so another starts here.`
 } as const;
 

@@ -19,11 +19,8 @@ export function checkLogSize(bytes: number): void {
 export async function openLog(bytes: Uint8Array, pace?: Pace): Promise<Log> {
   checkLogSize(bytes.length);
 
-  const { layout, workouts, skipped, decimalMarks, examples } = await readTable(
-    bytes,
-    found => new Drafts(found),
-    pace
-  );
+  const { layout, workouts, skipped, changed, decimalMarks, examples } =
+    await readTable(bytes, found => new Drafts(found), pace);
 
   if (workouts.size === 0 && skipped.length === 0) {
     throw new FileRefusal('no_sets');
@@ -45,6 +42,7 @@ export async function openLog(bytes: Uint8Array, pace?: Pace): Promise<Log> {
     decimalMark: marks.length === 1 ? marks[0] : undefined,
     dates: { order, months: monthsNamedIn(dates) },
     drafts: layout.source.newestFirst ? drafts.reverse() : drafts,
-    skipped
+    skipped,
+    changed
   };
 }

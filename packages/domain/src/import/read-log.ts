@@ -50,7 +50,7 @@ export async function readLog(
     sessionIds: new Ids(),
     setIds: new Ids(),
     skipped: [...log.skipped],
-    changed: []
+    changed: [...log.changed]
   };
   const exercises = new Map<string, LoggedExercise>();
   const workouts: Workout[] = [];

@@ -161,11 +161,12 @@ export function* readWorkout(
     note: noteOf([...draft.notes], draft.line, context)
   });
 
+  // A title can change between exports, so it counts only for want of a time.
+  const key =
+    timing.minute ?? `${timing.localDate}-${digestOf(keyOf(title)).slice(-6)}`;
+
   for (const [part, drafts] of partsOf(draft.blocks).entries()) {
-    const id = context.sessionIds.take(
-      `i${timing.minute}-${digestOf(keyOf(title)).slice(-6)}`,
-      readName(draft.workoutId)
-    );
+    const id = context.sessionIds.take(`i${key}`, readName(draft.workoutId));
     const { blocks, sets } = contentsOf(drafts, id, context);
 
     if (part > 0) {

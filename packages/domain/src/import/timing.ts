@@ -2,12 +2,16 @@ import { readDuration } from '@ironcue/domain/import/cells/durations';
 import { readDate } from '@ironcue/domain/import/cells/written-dates';
 import type {
   DraftWorkout,
+  Log,
   ReadContext
 } from '@ironcue/domain/import/log.types';
 
+// Beyond the time of its own sets, such as a day's hike.
+const LONGEST_SECONDS = 6 * 3600;
+
 export interface Timing {
-  /** As written, to the minute: a spreadsheet drops the seconds when it saves. */
-  minute: string;
+  /** As written, without the seconds, which a spreadsheet drops. Null for a date alone. */
+  minute: string | null;
   localDate: string;
   startedAt: string;
   endedAt: string;
@@ -19,6 +23,19 @@ export interface Timing {
  */
 export function stampOf(localDate: string): string {
   return new Date(`${localDate}T00:00:00+14:00`).toISOString();
+}
+
+/** The other apps' clocks run until Finish is tapped, which can be days later. */
+function wasLeftOpen(draft: DraftWorkout, seconds: number, log: Log): boolean {
+  if (seconds <= LONGEST_SECONDS || log.source === 'Ironcue') {
+    return false;
+  }
+
+  const timed = draft.blocks
+    .flatMap(({ sets }) => sets)
+    .map(set => readDuration(set.seconds, 'set', log.decimalMark) || 0);
+
+  return seconds > timed.reduce((sum, each) => sum + each, LONGEST_SECONDS);
 }
 
 /** When a workout took place, or why its rows are skipped. */
@@ -49,18 +66,23 @@ export function timingOf(
   const instant = (ms: number): string =>
     new Date(Math.min(ms, now.getTime())).toISOString();
 
-  if (!(length >= 0)) {
+  const fault =
+    length >= 0
+      ? wasLeftOpen(draft, length / 1000, log) && 'left_open'
+      : 'bad_duration';
+
+  if (fault) {
     changed.push({
       line: draft.line,
-      reason: 'bad_duration',
+      reason: fault,
       value: draft.end || draft.duration
     });
   }
 
   return {
-    minute: date.clock.slice(0, 16).replace(/\D/g, ''),
+    minute: date.hasTime ? date.clock.slice(0, 16).replace(/\D/g, '') : null,
     localDate,
     startedAt: instant(start),
-    endedAt: instant(start + (length > 0 ? length : 0))
+    endedAt: instant(start + (fault ? 0 : length))
   };
 }

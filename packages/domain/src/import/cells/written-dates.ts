@@ -11,13 +11,18 @@ export interface DateStyle {
 export interface WrittenDate {
   /** What the file's clock showed, as `2025-03-04T18:30:00`. */
   clock: string;
+  /** False for a date alone, which some programs write with 00:00. */
+  hasTime: boolean;
   /** In the device's zone, unless the file names one. */
   epochMs: number;
 }
 
 const YEAR_LAST = /^\D{0,12}(\d\d?) ?([-/.]) ?(\d\d?) ?\2 ?\d\d/;
 const TIME =
-  /t?(\d\d?)[:h](\d\d)(?::(\d\d(?:\.\d+)?))? ?(?:([ap])\.? ?m\b\.?)? ?(z$|(?:utc|gmt)?[-+]\d\d?:?(?:\d\d)?$|utc$|gmt$)?/;
+  /t?(\d\d?)(?::| ?h ?)(\d\d)(?::(\d\d(?:\.\d+)?))? ?(z$|(?:utc|gmt)?[-+]\d\d?:?(?:\d\d)?$|utc$|gmt$)?/;
+// Morning, then afternoon, as Europe's 12-hour clocks mark them.
+const HALF_DAY =
+  /([\d ])(?:a\.? ?m|vorm|fm|ap|dop|öö|π\.?μ|дп|(p\.? ?m|nachm|em|ip|odp|ös|μ\.?μ|пп))\.?(?=[ ,+-]|$)/;
 const DOTTED_TIME = / (\d\d?)\.(\d\d)(?:\.(\d\d))?$/;
 const SPREADSHEET_DAYS = /^[3-6]\d{4}([.,]\d+)?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -103,18 +108,21 @@ export function readDate(cell: string, style: DateStyle): WrittenDate | null {
     return null;
   }
 
-  const text = cell
+  const lowered = cell
     .normalize('NFKC')
     .replace(SPREADSHEET_DAYS, spreadsheetDate)
-    .toLowerCase()
+    .toLowerCase();
+  const [half, , afternoon] = HALF_DAY.exec(lowered) ?? [];
+  const text = lowered
+    .replace(HALF_DAY, (_, before: string) => before.trim())
     .replace(DOTTED_TIME, (_, h, m, s = '00') => ` ${h}:${m}:${s}`);
-  const [, h = '12', m = '0', s = '0', half, zone] = TIME.exec(text) ?? [];
+  const [time, h = '12', m = '0', s = '0', zone] = TIME.exec(text) ?? [];
   const [written = NaN, month = NaN, day = NaN] = yearMonthDay(
     text.replace(TIME, ' '),
     style
   );
   const year = written < 100 ? written + (written < 70 ? 2000 : 1900) : written;
-  const hour = half ? (Number(h) % 12) + (half === 'p' ? 12 : 0) : Number(h);
+  const hour = half ? (Number(h) % 12) + (afternoon ? 12 : 0) : Number(h);
   const ms = Math.round(Number(s) * 1000);
   const parts = [year, month - 1, day, hour, Number(m), 0, ms] as const;
   const utc = new Date(Date.UTC(...parts));
@@ -130,6 +138,7 @@ export function readDate(cell: string, style: DateStyle): WrittenDate | null {
 
   return {
     clock: utc.toISOString().slice(0, 19),
+    hasTime: time !== undefined && hour + Number(m) > 0,
     epochMs: zone
       ? utc.getTime() - offsetMs(zone)
       : new Date(...parts).getTime()

@@ -21,13 +21,22 @@ export function withoutPadding(text: string): string {
   return text.replace(/("[^"]*")| {1,20}(?=")/g, '$1');
 }
 
+/** A spreadsheet that expects another delimiter saves each whole row as one cell. */
+export function unwrapped(cells: string[], delimiter: string): string[] {
+  const [only] = cells;
+
+  return cells.length === 1 && only?.includes(delimiter) && !only.includes('\n')
+    ? Papa.parse<string[]>(only, { delimiter }).data[0]!
+    : cells;
+}
+
 function cellsOf(line: string, delimiter: string): string[] {
   const { data } = Papa.parse<string[]>(
     withoutPadding(line.slice(0, LONGEST)),
     { delimiter }
   );
 
-  return (data[0] ?? []).map(cell => cell.trim());
+  return unwrapped(data[0] ?? [], delimiter).map(cell => cell.trim());
 }
 
 /** Looks past a title or any other lines above the table. */

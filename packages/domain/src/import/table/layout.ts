@@ -1,5 +1,5 @@
 import { wordsOf } from '@ironcue/domain/catalogue/words';
-import { byName } from '@ironcue/domain/import/cells/text';
+import { byName, keyOf } from '@ironcue/domain/import/cells/text';
 import {
   DISTANCE_UNITS,
   WEIGHT_UNITS
@@ -29,6 +29,8 @@ export interface Layout {
   columns: Partial<Record<Field, Column>>;
   /** A row may leave off cells past this many. */
   leastCells: number;
+  /** Where the columns are that mean nothing to us. */
+  unknown: number[];
 }
 
 const COMMON = byName<Field>(COLUMN_NAMES);
@@ -45,7 +47,7 @@ function columnOf(name: string, index: number, source: Source): Column[] {
   const measured =
     (WEIGHT_UNITS.has(last) && 'weight') ||
     (DISTANCE_UNITS.has(last) && 'distance') ||
-    (/^s(ecs?|econds)?$/.test(last) && 'seconds');
+    (/^s(e[cgk]s?|econds)?$/.test(last) && 'seconds');
   const field =
     named(words.join('')) ??
     (measured && named(words.slice(0, -1).join('') || measured));
@@ -99,8 +101,13 @@ function checked(source: Source, header: string[], found: Column[]): Layout {
   }
 
   const needed = REQUIRED.map(field => columns[field]!.index + 1);
+  const unknown = [...header.keys()].filter(
+    at =>
+      found.every(({ index }) => index !== at) &&
+      !source.columns.has(keyOf(header[at]!))
+  );
 
-  return { source, header, columns, leastCells: Math.max(...needed) };
+  return { source, header, columns, leastCells: Math.max(...needed), unknown };
 }
 
 /** Null if `header` is no source's header. `below` is the row after it. */

@@ -2,6 +2,7 @@ import { FileRefusal } from '@ironcue/domain/import/notices';
 import type { Pace } from '@ironcue/domain/import/reading.types';
 import {
   findHeader,
+  unwrapped,
   withoutPadding
 } from '@ironcue/domain/import/table/header';
 import type { Layout } from '@ironcue/domain/import/table/layout';
@@ -92,7 +93,7 @@ export async function readTable<Sink extends RowSink>(
         throw new FileRefusal('broken_quotes', { line });
       }
 
-      sink.add(data, line);
+      sink.add(unwrapped(data, header.delimiter), line);
       line += lines;
       start = meta.cursor;
     }

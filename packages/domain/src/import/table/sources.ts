@@ -72,7 +72,8 @@ const HEVY: Source = {
 const FITNOTES: Source = {
   name: 'FitNotes',
   signs: ['category'],
-  columns: new Map(),
+  // On iOS it says which measures a row has, which its values show too.
+  columns: byName({ ignored: 'Kind' }),
   readName: cleanText,
   readNote: cleanText,
   setNotes: true
