@@ -1,3 +1,4 @@
+import { pastImportsQuery } from '@/features/import/past-imports';
 import { shiftDate } from '@ironcue/domain/dates';
 import { editSession, heaviest, started } from '@test/mobile/db/support';
 import { openImporter } from '@test/mobile/features/import/support';
@@ -60,6 +61,76 @@ it('imports again, in another unit, past another device’s undo', async ({
   expect(await march(phone)).toHaveLength(3);
   expect(await heaviest(phone.store)).toBe(120);
   expect(phone.store.customExercises()).toMatchObject([{ archived: false }]);
+});
+
+async function importAndUndo(server, lifter) {
+  const phone = await openImporter(server, lifter);
+  const { past } = await phone.importLog(THREE_DAYS, 'lb');
+
+  await inTurn(phone);
+  await phone.flow.undo(past);
+  await inTurn(phone);
+}
+
+it('outlasts an undo that the device had not pulled', async ({
+  server,
+  lifter
+}) => {
+  await importAndUndo(server, lifter);
+
+  const tablet = await openImporter(server, lifter);
+  const { past } = await tablet.importLog(THREE_DAYS, 'kg');
+  const weights = async () =>
+    (await lifter.get('/sets')).body.items
+      .map(set => set.weight)
+      .sort((a, b) => a - b);
+
+  tablet.network.setOnline(true);
+  await expect
+    .poll(weights, { timeout: 10_000 })
+    .toEqual([40, 45, 80, 100, 110, 120]);
+  expect(await march(tablet)).toHaveLength(3);
+  expect(await pastImportsQuery.read(tablet.store)).toMatchObject([
+    { status: 'added' }
+  ]);
+
+  await tablet.flow.undo(past);
+  expect(await march(tablet)).toEqual([]);
+});
+
+it('says so if that undo wins because the app was closed first', async ({
+  server,
+  lifter
+}) => {
+  await importAndUndo(server, lifter);
+
+  const { importLog, close, storage } = await openImporter(server, lifter);
+
+  await importLog();
+  await close();
+
+  const tablet = await openImporter(server, lifter, { storage });
+
+  await inTurn(tablet);
+  expect(await pastImportsQuery.read(tablet.store)).toMatchObject([
+    { status: 'undoneElsewhere' }
+  ]);
+});
+
+it('does not bring back what this device undid before it synced', async ({
+  server,
+  lifter
+}) => {
+  const phone = await openImporter(server, lifter);
+  const { past } = await phone.importLog();
+  const survey = vi.spyOn(phone.store.bulk, 'survey');
+  const add = vi.spyOn(phone.store.bulk, 'add');
+
+  await phone.flow.undo(past);
+  phone.network.setOnline(true);
+  await vi.waitFor(() => expect(survey).toHaveResolved(), 10_000);
+
+  expect(add).not.toHaveBeenCalled();
 });
 
 it('keeps a whole workout that an offline device renamed before the undo', async ({

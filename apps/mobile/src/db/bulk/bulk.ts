@@ -1,7 +1,7 @@
 import { add, survey } from '@/db/bulk/add';
 import type { Bulk } from '@/db/bulk/bulk.types';
 import { createReceipts } from '@/db/bulk/receipts';
-import { undo } from '@/db/bulk/undo';
+import { isUndone, undo } from '@/db/bulk/undo';
 import type { InTurn, Records } from '@/db/records';
 import type { Values } from '@/db/values';
 import type { Clock } from '@ironcue/domain/clock';
@@ -27,6 +27,7 @@ export function createBulk({ values, inTurn, records, clock }: Parts): Bulk {
 
         return add(records, arrivals, { now: now(), note, onProgress });
       }),
+    isUndone: async receipt => isUndone(records, await receipts.read(receipt)),
     undo: (receipt, options) =>
       oneAtATime.runExclusive(async () => {
         const lines = await receipts.read(receipt);

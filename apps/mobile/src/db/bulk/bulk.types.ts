@@ -46,4 +46,6 @@ export interface Bulk {
     options?: Progress & { receipt?: string }
   ): Promise<Counts>;
   undo(receipt: string, options: UndoOptions): Promise<Undone>;
+  /** Whether another device's undo of the same workouts has removed them. */
+  isUndone(receipt: string): Promise<boolean>;
 }

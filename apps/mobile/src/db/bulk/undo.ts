@@ -1,5 +1,5 @@
 import { countIn, inBatches } from '@/db/bulk/batches';
-import { isRemoved, justPast } from '@/db/bulk/bulk-stamps';
+import { isRemoved, isUntouched, justPast } from '@/db/bulk/bulk-stamps';
 import type { Undone, UndoOptions } from '@/db/bulk/bulk.types';
 import type { Line } from '@/db/bulk/receipts';
 import { isOf, type Entry } from '@/db/bundle';
@@ -7,6 +7,8 @@ import type { Draft } from '@/db/draft';
 import type { Records } from '@/db/records';
 import { lastStampOf } from '@/db/stamps';
 import { RESOURCES } from '@ironcue/domain/sync/resources';
+
+const SAMPLED_WORKOUTS = 10;
 
 function removalOf(held: Entry): Entry {
   return justPast(
@@ -37,6 +39,24 @@ function takeBack(
   draft.put(removalOf(held));
 
   return 'removed';
+}
+
+/** Judged by its oldest workouts, which overlapping exports share. */
+export async function isUndone(
+  records: Records,
+  lines: Line[]
+): Promise<boolean> {
+  const workouts = lines.filter(({ resource }) => resource === 'sessions');
+
+  for (const { key, stamp } of workouts.slice(0, SAMPLED_WORKOUTS)) {
+    const held = (await records.read(key)).find(each => isOf(each, 'sessions'));
+
+    if (held && isRemoved(held) && isUntouched(held, stamp)) {
+      return true;
+    }
+  }
+
+  return false;
 }
 
 /** Children first. Safe to repeat after a kill. */

@@ -4,6 +4,7 @@ import type { History, Standing } from '@/db/store.types';
 import { isOwnFinish } from '@ironcue/domain/coaching/assignment';
 import { compareText, groupBy } from '@ironcue/domain/collections';
 import { monthOf } from '@ironcue/domain/dates';
+import { withoutHealthCopies } from '@ironcue/domain/health/copies';
 import {
   byStart,
   countedPerformances,
@@ -164,7 +165,8 @@ export function readShelves(index: IndexValues): History {
   return {
     months: async () =>
       (await index.read<Line<true>>('months')).map(([month]) => month),
-    month: month => index.read(`month/${month}`),
+    month: async month =>
+      withoutHealthCopies(await index.read(`month/${month}`)),
     async performances(exerciseId) {
       const years = await index.read<Line<Standing>>(`years/${exerciseId}`);
       const shelves = await Promise.all(

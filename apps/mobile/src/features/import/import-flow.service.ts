@@ -1,3 +1,5 @@
+import type { Arrival } from '@/db/bulk/bulk.types';
+import { leaveForLater } from '@/db/values';
 import { causeOf } from '@/features/import/import-format.utils';
 import {
   previewImport,
@@ -14,13 +16,12 @@ import type {
 import { loadReaders } from '@/features/import/load-readers';
 import { paceBy, partOf } from '@/features/import/pace.utils';
 import type { PastImport } from '@/features/import/past-imports';
+import { catchUp, untilSynced } from '@/features/import/sync-waits.utils';
 import type { PickedFile } from '@/services/files/files';
 import type { SyncEngine } from '@/sync/sync.types';
 import type { Answers, Pace } from '@ironcue/domain/import/reading.types';
 import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
-const CATCH_UP_MS = 2000;
 
 export interface ImportFlow {
   steps: StoreApi<Step>;
@@ -34,11 +35,12 @@ export interface ImportFlow {
 
 export function createImportFlow(
   destination: Destination,
-  sync: Pick<SyncEngine, 'syncNow'>
+  sync: SyncEngine
 ): ImportFlow {
   const { store } = destination;
   const steps = createStore<Step>(() => ({ name: 'choosing' }));
   let turn = 0;
+  let undos = 0;
 
   function show(step: Step): void {
     turn += 1;
@@ -79,16 +81,22 @@ export function createImportFlow(
     }
   }
 
-  /** Another device's import or undo changes what is new. A slow network is not waited for. */
-  function catchUp(): Promise<void> {
-    return new Promise(resolve => {
-      const timer = setTimeout(resolve, CATCH_UP_MS);
+  /** An undo that this device had not pulled outranks the import, until it is added past it. */
+  async function outlastUndo(
+    arrivals: Arrival[],
+    { receipt }: PastImport
+  ): Promise<void> {
+    const undosBefore = undos;
 
-      void sync.syncNow().then(() => {
-        clearTimeout(timer);
-        resolve();
-      });
-    });
+    await untilSynced(sync);
+
+    const { fresh } = await store.bulk.survey(
+      arrivals.filter(({ resource }) => resource === 'sessions')
+    );
+
+    if (fresh.sessions && undos === undosBefore) {
+      await store.bulk.add(arrivals, { receipt });
+    }
   }
 
   async function previewing(
@@ -96,7 +104,7 @@ export function createImportFlow(
     answers: Answers,
     pace: Pace
   ): Promise<Step> {
-    await catchUp();
+    await catchUp(sync);
 
     return {
       name: 'previewing',
@@ -131,12 +139,18 @@ export function createImportFlow(
           onProgress: partOf(report, 0.05, 1)
         });
 
+        outlastUndo(arrivals, result.past).catch(leaveForLater);
+
         return { name: 'imported', ...result };
       }),
     undo: past =>
-      perform('undoing', past.fileName, async onProgress => ({
-        name: 'undone',
-        ...(await undoImport(store, past, { onProgress }))
-      }))
+      perform('undoing', past.fileName, async onProgress => {
+        undos += 1;
+
+        return {
+          name: 'undone',
+          ...(await undoImport(store, past, { onProgress }))
+        };
+      })
   };
 }

@@ -1,4 +1,4 @@
-import type { LocalValue } from '@/db/store.types';
+import type { LocalValue, StoreQuery } from '@/db/store.types';
 import { z } from 'zod';
 
 const pastImportSchema = z.object({
@@ -19,4 +19,24 @@ export const PAST_IMPORTS: LocalValue<PastImport[]> = {
   key: 'past-imports',
   schema: z.array(pastImportSchema),
   initial: []
+};
+
+interface ListedImport {
+  past: PastImport;
+  status: PastImport['state'] | 'undoneElsewhere';
+}
+
+export const pastImportsQuery: StoreQuery<ListedImport[]> = {
+  key: ['past-imports'],
+  topics: [`local:${PAST_IMPORTS.key}`, 'history'],
+  read: async ({ local, bulk }) =>
+    Promise.all(
+      (await local.get(PAST_IMPORTS)).map(async past => ({
+        past,
+        status:
+          past.state === 'added' && (await bulk.isUndone(past.receipt))
+            ? 'undoneElsewhere'
+            : past.state
+      }))
+    )
 };

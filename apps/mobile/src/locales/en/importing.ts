@@ -15,14 +15,16 @@ export const importing = {
     title: 'Get the file from your app',
     Strong: 'Profile › Settings › Export Strong Data (Export Data on Android)',
     Hevy: 'Profile › Settings › Export & Import Data › Export Workouts',
-    FitNotes: 'Settings › Spreadsheet Export › Workout Data',
+    FitNotes: 'Settings › Spreadsheet Export › Workout Data (on Android)',
     Ironcue:
       'Export from Settings. JSON restores all your training; CSV holds the workouts alone.'
   },
   past: {
     title: 'Imported on this device',
     adding: 'Stopped partway. Choose the file again to finish.',
-    undoing: 'Only partly undone. Undo again to finish.'
+    undoing: 'Only partly undone. Undo again to finish.',
+    undoneElsewhere:
+      'Undone on another device. Choose the file again to bring it back.'
   },
   work: {
     reading: 'Reading the file',

@@ -30,7 +30,7 @@ export function SessionRow({ summary, when, onPress }: Props): ReactNode {
       title={workoutName(summary)}
       detail={joinDetails(
         when,
-        formatTimeSpan(durationSeconds),
+        durationSeconds > 0 && formatTimeSpan(durationSeconds),
         sets > 0 && t('counts.sets', { count: sets }),
         volumeKg > 0 && formatWeight(volumeKg, units, 0)
       )}

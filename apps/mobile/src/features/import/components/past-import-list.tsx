@@ -4,27 +4,28 @@ import { ListRow, Ruled } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { useUndoImport } from '@/features/import/hooks/use-undo-import';
 import { formatCounts } from '@/features/import/import-format.utils';
-import { PAST_IMPORTS, type PastImport } from '@/features/import/past-imports';
+import {
+  pastImportsQuery,
+  type PastImport
+} from '@/features/import/past-imports';
 import { formatRecentDate } from '@/lib/date-format.utils';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useToday } from '@/lib/use-clock';
-import { useLocalValue } from '@/providers/store-query';
+import { useStoreQuery } from '@/providers/store-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 export function PastImportList(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const [imports] = useLocalValue(PAST_IMPORTS);
+  const imports = useStoreQuery(pastImportsQuery) ?? [];
   const undo = useUndoImport();
 
-  function detailOf({ state, workouts, sets, date }: PastImport): string {
-    return state === 'added'
-      ? joinDetails(
-          formatCounts({ sessions: workouts, sets }),
-          formatRecentDate(date, today)
-        )
-      : t(`importing.past.${state}`);
+  function detailOf({ workouts, sets, date }: PastImport): string {
+    return joinDetails(
+      formatCounts({ sessions: workouts, sets }),
+      formatRecentDate(date, today)
+    );
   }
 
   if (imports.length === 0) {
@@ -35,12 +36,16 @@ export function PastImportList(): ReactNode {
     <Section label={t('importing.past.title')}>
       <Card variant="rows">
         <Ruled>
-          {imports.map(past => (
+          {imports.map(({ past, status }) => (
             <ListRow
               key={past.receipt}
               title={past.fileName}
-              detail={detailOf(past)}
-              detailTone={past.state === 'added' ? 'quiet' : 'caution'}
+              detail={
+                status === 'added'
+                  ? detailOf(past)
+                  : t(`importing.past.${status}`)
+              }
+              detailTone={status === 'added' ? 'quiet' : 'caution'}
               trailing={
                 <Button
                   compact

@@ -31,6 +31,11 @@ export function WorkoutTotals({
     { label: t('summary.sets'), value: formatNumber(sets) },
     { label: t('summary.volume'), value: formatWeight(volumeKg, units, 0) }
   ];
+
+  if (origin === 'imported' && durationSeconds === 0) {
+    return <Figures figures={lifting} />;
+  }
+
   // A health store holds no sets, and zeros would read as a workout left undone.
   const timedOnly = origin === 'external' && sets === 0;
 

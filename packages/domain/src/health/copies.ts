@@ -1,0 +1,45 @@
+import { isSameWorkout, type Span } from '@ironcue/domain/health/span';
+import type { WorkoutSummary } from '@ironcue/domain/training/summary';
+
+const MINUTE_MS = 60_000;
+
+function spanOf({ startedAt, durationSeconds }: WorkoutSummary): Span {
+  const end = new Date(Date.parse(startedAt) + durationSeconds * 1000);
+
+  return { startedAt, endedAt: end.toISOString() };
+}
+
+function isRecordingOf(
+  workout: WorkoutSummary,
+  recording: WorkoutSummary
+): boolean {
+  if (workout.sets === 0 || workout.localDate !== recording.localDate) {
+    return false;
+  }
+
+  if (workout.durationSeconds > 0) {
+    return isSameWorkout(spanOf(workout), spanOf(recording));
+  }
+
+  const apart = Date.parse(recording.startedAt) - Date.parse(workout.startedAt);
+
+  // A file may give only the start. FitNotes, which has no names, gives not even that.
+  return workout.name !== '' && Math.abs(apart) < MINUTE_MS;
+}
+
+/**
+ * Leaves out a health store's bare recording of a workout whose sets arrived
+ * later. It is not deleted, so it is back if their import is undone.
+ */
+export function withoutHealthCopies(
+  summaries: WorkoutSummary[]
+): WorkoutSummary[] {
+  const kept = summaries.filter(
+    summary =>
+      summary.origin !== 'external' ||
+      summary.sets > 0 ||
+      !summaries.some(workout => isRecordingOf(workout, summary))
+  );
+
+  return kept.length < summaries.length ? kept : summaries;
+}
