@@ -31,10 +31,10 @@ export async function createAccounts(db: Client) {
         select * from unnest($1::uuid[], $2::text[], $3::text[]) given (id, name, hash)
       ), made as (
         insert into users (id, email, password_hash, display_name, role, trainer_id,
-          linked_at, share_history, share_body_stats, created_at)
+          linked_at, allow_live, share_history, share_body_stats, created_at)
         select id, id || '@example.com', '', name,
           case when id = $4 then 'trainer' else 'client' end, nullif($4, id),
-          case when id <> $4 then timestamptz '2020-01-01' end, true, true, '2020-01-01'
+          case when id <> $4 then timestamptz '2020-01-01' end, true, true, true, '2020-01-01'
         from given
       )
       insert into sign_ins (user_id, token_hash, created_at) select id, hash, now() from given`,

@@ -1,6 +1,6 @@
 import { ApiError } from '@/services/api/api';
 import { shiftDate } from '@ironcue/domain/dates';
-import type { Account } from '@test/simulation/accounts';
+import { drain } from '@test/simulation/network';
 import { pickFrom, send, type World } from '@test/simulation/world';
 
 const TEMPLATE = {
@@ -29,10 +29,6 @@ function pickNamed(names: Iterable<string>, resource: string, pick: number) {
     [...names].filter(name => name.startsWith(`${resource}/`)),
     pick
   );
-}
-
-function pickWritten({ ledger }: Account, resource: string, pick: number) {
-  return pickNamed(ledger.writes().keys(), resource, pick);
 }
 
 /** A day of its own for each step, in one of several months. */
@@ -78,8 +74,16 @@ export const API_STEPS = {
     }
   },
 
-  async comment(world, { account }, { server, pick }) {
-    const session = pickWritten(account, 'sessions', pick);
+  async comment(world, device, { server, pick }) {
+    // A trainer sees only what has been synced.
+    await drain(world, device, server);
+
+    const { account, disk } = device;
+    const session = pickNamed(
+      disk.records(account.id).keys(),
+      'sessions',
+      pick
+    );
     const body = { text: `Well done, ${account.name} ${world.step}` };
     const comment =
       session &&
@@ -107,7 +111,8 @@ export const API_STEPS = {
 
   /** Devices never delete a chunk, but they must follow when the server does. */
   async deleteHeartRate(world, { account }, { server, pick }) {
-    const name = pickWritten(account, 'heart-rate-chunks', pick);
+    const written = account.ledger.writes().keys();
+    const name = pickNamed(written, 'heart-rate-chunks', pick);
     const updatedAt = new Date(world.now).toISOString();
 
     if (name) {

@@ -79,6 +79,10 @@ export const NETWORK_STEPS = {
   },
 
   async shortPage(world, device, { server, pick }) {
+    if (device.call?.request.body) {
+      await deliver(world, device, server);
+    }
+
     if ((await prompt(device)) && device.call.request.query) {
       const { query, ...request } = device.call.request;
       const reply = send(world, server, {

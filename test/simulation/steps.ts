@@ -70,7 +70,9 @@ const STEPS: Record<string, Take> = {
 
   killAfter: (world, device, { writes }) =>
     device.disk.after(writes, () => {
-      world.count('killed between two writes');
+      world.count(
+        device.app ? 'killed between two writes' : 'killed while recovering'
+      );
       device.kill();
     }),
 
@@ -104,7 +106,8 @@ export async function take(world: World, step: Step) {
   world.step += 1;
   world.now += step.afterMs;
 
-  if (await device.wake()) {
+  // A kill that is set up while the app is shut can strike its recovery.
+  if (step.do === 'killAfter' || (await device.wake())) {
     await STEPS[step.do](world, device, step);
     await device.rest();
   }

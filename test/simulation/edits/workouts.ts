@@ -95,6 +95,7 @@ async function start(hand: Hand) {
 
   return create(hand, {
     state: 'active',
+    liveEnabled: true,
     startedAt: hand.now.toISOString(),
     assignmentId: pickFrom(assignments, hand.pick)?.id
   });
