@@ -1,7 +1,15 @@
+import type { WorkoutSummary } from '@ironcue/domain/training/summary';
+
 /** Instants in UTC. */
 export interface Span {
   startedAt: string;
   endedAt: string;
+}
+
+export function spanOf({ startedAt, durationSeconds }: WorkoutSummary): Span {
+  const end = new Date(Date.parse(startedAt) + durationSeconds * 1000);
+
+  return { startedAt, endedAt: end.toISOString() };
 }
 
 /** Two recordings are of one workout if they share over half of the longer. */

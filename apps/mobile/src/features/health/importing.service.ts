@@ -16,7 +16,7 @@ import {
   groupRecordings,
   type ExternalSession
 } from '@ironcue/domain/health/external';
-import { isSameWorkout } from '@ironcue/domain/health/span';
+import { isSameWorkout, spanOf } from '@ironcue/domain/health/span';
 
 // Earlier than any edit or deletion, so these win on every device.
 const STAMP = '2000-01-01T00:00:00.000Z';
@@ -38,11 +38,7 @@ async function isInHistory(
   return (await Promise.all(months.map(month => history.month(month))))
     .flat()
     .filter(({ localDate }) => days.includes(localDate))
-    .some(({ startedAt, durationSeconds }) => {
-      const end = new Date(Date.parse(startedAt) + durationSeconds * 1000);
-
-      return isSameWorkout(session, { startedAt, endedAt: end.toISOString() });
-    });
+    .some(summary => isSameWorkout(session, spanOf(summary)));
 }
 
 async function isInProgress(
