@@ -32,6 +32,14 @@ const eventSchema = z.discriminatedUnion('kind', [
     dueDate: dateSchema,
     count: z.int()
   }),
+  /** The dates are the first workout's, and `movedTo` is null if it was cancelled. Several go by their programme's name. */
+  z.object({
+    kind: z.literal('rescheduled'),
+    name: z.string(),
+    dueDate: dateSchema,
+    movedTo: dateSchema.nullable(),
+    count: z.int()
+  }),
   /** `ownerId`, `name` and `localDate` are the session's. */
   z.object({
     kind: z.literal('comment'),

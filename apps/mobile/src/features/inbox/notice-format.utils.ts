@@ -131,6 +131,16 @@ export function wordNotice(
     date: formatDate(event.dueDate, 'weekdayDayMonth')
   };
 
+  if (event.kind === 'rescheduled') {
+    const to = event.movedTo && formatDate(event.movedTo, 'weekdayDayMonth');
+    const change = to ? 'moved' : 'cancelled';
+
+    return {
+      title: t(`inbox.${change}`, facts),
+      body: t(`inbox.${change}Due`, { ...facts, to })
+    };
+  }
+
   return event.kind === 'assigned'
     ? { title: t('inbox.assigned', names), body: t('inbox.assignedDue', facts) }
     : { title: t('inbox.missed', facts), body: t('inbox.missedDue', facts) };
@@ -140,7 +150,7 @@ export function targetOf(
   { fromId, event }: Notification,
   readerId: string
 ): PushTarget {
-  if (event.kind === 'assigned') {
+  if (event.kind === 'assigned' || event.kind === 'rescheduled') {
     return { screen: 'Schedule' };
   }
 

@@ -31,6 +31,15 @@ export const inbox = {
   assigned: '{{who}} assigned you {{workout}}',
   assignedDue_one: 'Due on {{date}}',
   assignedDue_other: '{{count, number}} workouts from {{date}}',
+  moved_one: '{{who}} moved {{workout}}',
+  moved_other: '{{who}} moved {{count, number}} workouts of {{workout}}',
+  movedDue_one: 'From {{date}} to {{to}}',
+  movedDue_other: 'The first goes from {{date}} to {{to}}',
+  cancelled_one: '{{who}} cancelled {{workout}}',
+  cancelled_other:
+    '{{who}} cancelled {{count, number}} workouts of {{workout}}',
+  cancelledDue_one: 'It was due on {{date}}',
+  cancelledDue_other: 'The first was due on {{date}}',
   commented: '{{who}} commented on {{workout}}',
   friendRequest: {
     title: '{{who}} wants to be friends',

@@ -46,6 +46,7 @@ export const settings = {
       workoutFinished: { title: 'Finished workouts' },
       workoutMissed: { title: 'Missed workouts' },
       assigned: { title: 'New assignments' },
+      rescheduled: { title: 'Moved or cancelled workouts' },
       comment: { title: 'Comments' },
       friendRequest: { title: 'Friend requests' },
       friendAccepted: { title: 'Accepted requests' },

@@ -29,3 +29,28 @@ export function tellOfAssigned(
     });
   }
 }
+
+/** One notice for `first` and any that moved or were cancelled with it. */
+export function tellOfRescheduled(
+  context: Context,
+  write: ServerWrite,
+  from: Person,
+  to: string,
+  {
+    first,
+    ...change
+  }: { first: Assignment; movedTo: string | null; count: number }
+): void {
+  if (to !== from.userId && change.movedTo !== first.dueDate) {
+    notify(context, write, {
+      to,
+      from,
+      event: {
+        kind: 'rescheduled',
+        name: (change.count > 1 ? first.programme! : first.workout).name,
+        dueDate: first.dueDate,
+        ...change
+      }
+    });
+  }
+}

@@ -94,7 +94,10 @@ export function daysOfRun(
     }));
 }
 
-/** Sent again, it fills in only the days that are missing. */
+/**
+ * Sent again, it adds new days and resumes after a stop. A day cancelled singly
+ * stays so, unless nothing at all is left.
+ */
 export async function planProgramme(
   tx: Transaction,
   order: Order,
@@ -108,11 +111,21 @@ export async function planProgramme(
 
   const runs = people.map(person => {
     const { userId } = person;
-    const shifts = underWay.find(run => run.userId === userId)?.shifts ?? [];
-    const run = { userId, id, offsets, shifts, cancelledFrom: null };
-    const taken = new Set(
-      held.get(userId)?.map(({ record }) => offsetOf(record.programme!))
-    );
+    const before = underWay.find(run => run.userId === userId);
+    const stop = before?.cancelledFrom ?? Infinity;
+    const taken = new Set([
+      ...(before?.offsets ?? []).filter(offset => offset < stop),
+      ...(held.get(userId) ?? []).map(({ record }) =>
+        offsetOf(record.programme!)
+      )
+    ]);
+    const run = {
+      userId,
+      id,
+      offsets: [...new Set([...taken, ...offsets])],
+      shifts: before?.shifts ?? [],
+      cancelledFrom: null
+    };
 
     plans.set(
       userId,

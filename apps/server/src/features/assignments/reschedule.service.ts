@@ -12,6 +12,7 @@ import type { Context } from '@server/context';
 import type { Executor } from '@server/db/prepared';
 import type { Person } from '@server/features/access/access.types';
 import { findSelfAndClients } from '@server/features/access/people.repository';
+import { tellOfRescheduled } from '@server/features/assignments/assigned-notice.service';
 import {
   findAssignment,
   findOfRun,
@@ -31,9 +32,13 @@ import type { ServerWrite } from '@server/features/sync/sync.types';
 import { dateIn } from '@server/lib/local-date';
 
 interface Target {
+  caller: Person;
   owner: Person;
   assignment: Assignment;
 }
+
+/** Tells the owner where the workout went (null: cancelled), and how many went in all. */
+type Tell = (movedTo: string | null, count: number) => void;
 
 async function findChangeable(
   db: Executor,
@@ -64,20 +69,36 @@ async function findChangeable(
     throw new Refusal('assignment_done');
   }
 
-  return { owner, assignment: held.record };
+  return {
+    caller: people.find(({ userId }) => userId === callerId)!,
+    owner,
+    assignment: held.record
+  };
 }
 
 async function change<Result>(
   context: Context,
   callerId: string,
   id: string,
-  work: (write: ServerWrite, target: Target) => Result | Promise<Result>
+  work: (
+    write: ServerWrite,
+    target: Target,
+    tell: Tell
+  ) => Result | Promise<Result>
 ): Promise<Result> {
   const { owner } = await findChangeable(context.db, callerId, id);
 
-  return writeAsServer(context, [owner.userId], async write =>
-    work(write, await findChangeable(write.tx, callerId, id))
-  );
+  return writeAsServer(context, [owner.userId], async write => {
+    const target = await findChangeable(write.tx, callerId, id);
+
+    return work(write, target, (movedTo, count) =>
+      tellOfRescheduled(context, write, target.caller, owner.userId, {
+        first: target.assignment,
+        movedTo,
+        count
+      })
+    );
+  });
 }
 
 /** This workout and the later ones of its programme, apart from any that are done. */
@@ -121,9 +142,11 @@ export function moveAssignment(
   id: string,
   dueDate: string
 ): Promise<AssignmentReply> {
-  return change(context, callerId, id, (write, { owner, assignment }) =>
-    replyOf(move(write, owner, assignment, dueDate))
-  );
+  return change(context, callerId, id, (write, { owner, assignment }, tell) => {
+    tell(dueDate, 1);
+
+    return replyOf(move(write, owner, assignment, dueDate));
+  });
 }
 
 export function cancelAssignment(
@@ -131,9 +154,10 @@ export function cancelAssignment(
   callerId: string,
   id: string
 ): Promise<void> {
-  return change(context, callerId, id, (write, { owner }) =>
-    write.remove('assignments', owner.userId, id)
-  );
+  return change(context, callerId, id, (write, { owner }, tell) => {
+    tell(null, 1);
+    write.remove('assignments', owner.userId, id);
+  });
 }
 
 export function shiftRest(
@@ -142,12 +166,13 @@ export function shiftRest(
   id: string,
   days: number
 ): Promise<{ items: AssignmentReply[] }> {
-  return change(context, callerId, id, async (write, target) => {
+  return change(context, callerId, id, async (write, target, tell) => {
     const { run, from, rest } = await restOf(write.tx, target);
 
     await saveRuns(write.tx, [
       { ...run, shifts: [...run.shifts, { from, days }] }
     ]);
+    tell(shiftDate(target.assignment.dueDate, days), rest.length);
 
     return listOf(
       rest.map(each =>
@@ -162,12 +187,13 @@ export function cancelRest(
   callerId: string,
   id: string
 ): Promise<void> {
-  return change(context, callerId, id, async (write, target) => {
+  return change(context, callerId, id, async (write, target, tell) => {
     const { run, from, rest } = await restOf(write.tx, target);
 
     await saveRuns(write.tx, [
       { ...run, cancelledFrom: Math.min(from, run.cancelledFrom ?? from) }
     ]);
+    tell(null, rest.length);
     rest.forEach(each => write.remove('assignments', run.userId, each.id));
   });
 }

@@ -4,6 +4,7 @@ import type {
   AssignmentUpdate,
   EditedSource
 } from '@ironcue/domain/coaching/assignment';
+import { compareText } from '@ironcue/domain/collections';
 import { shiftDate } from '@ironcue/domain/dates';
 import { offsetOf } from '@ironcue/domain/programmes/schedule';
 import type { Context } from '@server/context';
@@ -14,7 +15,10 @@ import {
   findSelfAndClients,
   readPerson
 } from '@server/features/access/people.repository';
-import { tellOfAssigned } from '@server/features/assignments/assigned-notice.service';
+import {
+  tellOfAssigned,
+  tellOfRescheduled
+} from '@server/features/assignments/assigned-notice.service';
 import {
   findFollowers,
   findNotStarted
@@ -163,6 +167,18 @@ function applyFor(
     );
     plan.removed.forEach(({ id }) => write.remove('assignments', userId, id));
     tellOfAssigned(context, write, edit.author, userId, plan.added);
+
+    const [first] = plan.removed.toSorted((a, b) =>
+      compareText(a.dueDate, b.dueDate)
+    );
+
+    if (first) {
+      tellOfRescheduled(context, write, edit.author, userId, {
+        first,
+        movedTo: null,
+        count: plan.removed.length
+      });
+    }
 
     return plan;
   });

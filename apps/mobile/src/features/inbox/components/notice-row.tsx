@@ -10,6 +10,7 @@ import {
 import { classes } from '@/lib/classes.utils';
 import { useUser } from '@/providers/account-context';
 import type { Tone } from '@/theme/theme';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
@@ -29,6 +30,7 @@ const SIGNS: Record<
   workoutFinished: { glyph: Check, tone: 'done', ground: 'bg-done-tint' },
   workoutMissed: { glyph: CalendarX, tone: 'alert', ground: 'bg-alert-tint' },
   assigned: { glyph: CalendarPlus, tone: 'ink', ground: 'bg-surface' },
+  rescheduled: { glyph: CalendarClock, tone: 'ink', ground: 'bg-surface' },
   comment: { glyph: MessageCircle, tone: 'ink', ground: 'bg-surface' },
   friendRequest: { glyph: UserPlus, tone: 'ink', ground: 'bg-surface' },
   friendAccepted: { glyph: UserCheck, tone: 'done', ground: 'bg-done-tint' },

@@ -19,6 +19,7 @@ const SENDERS: Record<NotificationEvent['kind'], Sender[]> = {
   workoutFinished: ['clients'],
   workoutMissed: ['clients'],
   assigned: ['trainer'],
+  rescheduled: ['trainer'],
   comment: ['clients', 'trainer'],
   friendRequest: ['friends'],
   friendAccepted: ['friends'],
