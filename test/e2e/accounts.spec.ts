@@ -93,7 +93,8 @@ test('someone who forgot their password gets in by a code, and by a reset', asyn
   await expect(field(page, 'Password')).toHaveAttribute('aria-invalid', 'true');
 
   await button(page, 'Send me a code').click();
-  await field(page, 'E-mail').fill(account.email);
+  await expect(heading(page, 'Sign in with a code')).toBeVisible();
+  await expect(field(page, 'E-mail')).toHaveValue(account.email);
   await button(page, 'Send code').click();
   await field(page, 'Code').fill(await mailedCode(server, account.email));
   await button(page, 'Sign in').click();

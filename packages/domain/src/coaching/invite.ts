@@ -1,6 +1,6 @@
-import { userSchema } from '@ironcue/domain/accounts/user';
+import { userSchema, type User } from '@ironcue/domain/accounts/user';
 import { instantSchema } from '@ironcue/domain/fields';
-import { because } from '@ironcue/domain/problems';
+import { because, Refusal } from '@ironcue/domain/problems';
 import { z } from 'zod';
 
 /** Without I, L, O, 0 and 1, which are read as one another. */
@@ -24,10 +24,32 @@ export function makeInviteCode(
   return code;
 }
 
-/** Case, spaces and dashes don't matter. */
+export function inviteLink(appAddress: string, code: string): string {
+  return `${appAddress.replace(/\/$/, '')}/app/join/${code}`;
+}
+
+/** From a server's link or `ironcue://app/join/…`, alone or within a message. */
+export function codeInLink(text: string): string | undefined {
+  return new RegExp(`/app/join/([${ALPHABET}]{${LENGTH}})\\b`, 'i')
+    .exec(text)?.[1]
+    ?.toUpperCase();
+}
+
+export function requireFreeLifter({
+  role,
+  trainerId
+}: Pick<User, 'role' | 'trainerId'>): void {
+  if (trainerId || role === 'trainer') {
+    throw new Refusal(trainerId ? 'already_linked' : 'trainer_as_client');
+  }
+}
+
+/** Case, spaces and dashes don't matter, and a pasted invite gives its code. */
 export const inviteCodeSchema = z
   .string()
-  .overwrite(typed => typed.replace(/[\s-]/g, '').toUpperCase())
+  .overwrite(
+    typed => codeInLink(typed) ?? typed.replace(/[\s-]/g, '').toUpperCase()
+  )
   .regex(new RegExp(`^[${ALPHABET}]{${LENGTH}}$`), because('bad_invite'));
 
 export const inviteRequestSchema = z.object({ code: inviteCodeSchema });

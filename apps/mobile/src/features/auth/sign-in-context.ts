@@ -7,8 +7,8 @@ export interface SignInControl {
   enter(signedIn: SignedIn): Promise<void>;
   /** What is on the device stays there, for the same account's next sign-in. */
   leave(): Promise<void>;
-  /** If the server deletes the account, signs out and wipes its copy on this device. */
-  erase(deleteOnServer: () => Promise<void>): Promise<void>;
+  /** If `first` succeeds, signs out and wipes the account's copy on this device. */
+  erase(first: () => Promise<void>): Promise<void>;
 }
 
 export const SignInContext = createContext<SignInControl | null>(null);

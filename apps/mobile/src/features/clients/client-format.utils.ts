@@ -7,7 +7,7 @@ import { joinDetails } from '@/lib/number-format.utils';
 import type { Tone } from '@/theme/theme';
 import type { Attention } from '@ironcue/domain/coaching/attention';
 import type { Client } from '@ironcue/domain/coaching/client';
-import type { Invite } from '@ironcue/domain/coaching/invite';
+import { inviteLink, type Invite } from '@ironcue/domain/coaching/invite';
 import { daysBetween, localDateOf } from '@ironcue/domain/dates';
 import { t } from 'i18next';
 
@@ -92,6 +92,14 @@ export function expiryText({ expiresAt }: Invite): string {
   return t('clients.invite.expires', {
     date: formatDate(localDateOf(new Date(expiresAt)), 'dayMonth'),
     time: formatTimeOfDay(expiresAt)
+  });
+}
+
+export function inviteMessage(invite: Invite, appAddress: string): string {
+  return t('clients.invite.message', {
+    link: inviteLink(appAddress, invite.code),
+    code: invite.code,
+    expiry: expiryText(invite)
   });
 }
 

@@ -18,6 +18,10 @@ export const auth = {
   storeFailed:
     'Your log on this device couldn’t be opened. Nothing was deleted. Check that the app is up to date and the device has free space. In a browser, the address must start with https.',
   roles: { lifter: 'Lifter', client: 'Client', trainer: 'Trainer' },
+  invited: {
+    title: 'A trainer has invited you',
+    next: 'Sign in or create an account to see who, and choose what to share.'
+  },
   signUp: {
     title: 'New account',
     intro:
@@ -59,6 +63,17 @@ export const auth = {
     usernameHint: 'Letters, digits, dots, dashes and underscores.',
     bodyWeight: 'Body weight (optional)',
     action: 'Get started'
+  },
+  remove: {
+    action: 'Remove from this device',
+    title: 'Remove your log from this device?',
+    message:
+      'This signs you out and deletes the copy here, with its drafts and device settings. Your account keeps your whole log.',
+    confirm: 'Remove',
+    unsent_one:
+      '{{count}} change is only on this device, so nothing was removed. Try again once it has synced.',
+    unsent_other:
+      '{{count, number}} changes are only on this device, so nothing was removed. Try again once they have synced.'
   },
   signOut: {
     action: 'Sign out',

@@ -1,8 +1,9 @@
 import type { User } from '@ironcue/domain/accounts/user';
-import type {
-  Invite,
-  InvitePreview,
-  Sharing
+import {
+  requireFreeLifter,
+  type Invite,
+  type InvitePreview,
+  type Sharing
 } from '@ironcue/domain/coaching/invite';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
@@ -52,12 +53,6 @@ export function previewInvite(
       trainerUsername: trainer.username
     };
   });
-}
-
-function requireFreeLifter({ role, trainerId }: Account): void {
-  if (trainerId || role === 'trainer') {
-    throw new Refusal(trainerId ? 'already_linked' : 'trainer_as_client');
-  }
 }
 
 async function link(

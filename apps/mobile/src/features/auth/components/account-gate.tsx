@@ -4,6 +4,7 @@ import { useFreshProfile } from '@/features/auth/hooks/use-profile';
 import { useSavedSignIn } from '@/features/auth/hooks/use-saved-sign-in';
 import { SignInContext } from '@/features/auth/sign-in-context';
 import { useNotificationsOnlyFor } from '@/features/inbox/hooks/use-notifications';
+import { useInviteLinks } from '@/features/trainer/hooks/use-invite-links';
 import { AccountContext, UserContext } from '@/providers/account-context';
 import type { SignedIn } from '@ironcue/domain/accounts/credentials';
 import type { User } from '@ironcue/domain/accounts/user';
@@ -78,6 +79,7 @@ export function AccountGate({ children }: PropsWithChildren): ReactNode {
 
   useSplashUntil(signedIn === null);
   useNotificationsOnlyFor(signedIn && signedIn.user.id);
+  useInviteLinks();
 
   return (
     <SignInContext value={control}>

@@ -6,6 +6,7 @@ import {
   signUp
 } from '@/features/auth/auth.repository';
 import { useSignInControl } from '@/features/auth/sign-in-context';
+import { typedEmail } from '@/features/auth/typed-email.store';
 import { useCheckedForm, type CheckedForm } from '@/lib/use-checked-form';
 import { useServices } from '@/providers/services-context';
 import type { Api } from '@/services/api/api';
@@ -28,7 +29,10 @@ function useEnterBy<Body>(
   const { api } = useServices();
   const { enter } = useSignInControl();
 
-  return async body => enter(await request(api, body));
+  return async body => {
+    await enter(await request(api, body));
+    typedEmail.setState('', true);
+  };
 }
 
 export function useSignInForm(): CheckedForm<PasswordSignIn> {
@@ -44,7 +48,7 @@ export function useSignInForm(): CheckedForm<PasswordSignIn> {
 export function useSignUpForm(): CheckedForm<SignUp> {
   return useCheckedForm(
     signUpSchema,
-    { email: '', password: '' },
+    { email: typedEmail.getState(), password: '' },
     useEnterBy(signUp)
   );
 }
@@ -75,8 +79,12 @@ export function useCodeRequestForm(
 ): CheckedForm<{ email: string }> {
   const { api } = useServices();
 
-  return useCheckedForm(emailOnlySchema, { email: '' }, async ({ email }) => {
-    await CODE_REQUESTS[purpose](api, email);
-    onSent(email);
-  });
+  return useCheckedForm(
+    emailOnlySchema,
+    { email: typedEmail.getState() },
+    async ({ email }) => {
+      await CODE_REQUESTS[purpose](api, email);
+      onSent(email);
+    }
+  );
 }

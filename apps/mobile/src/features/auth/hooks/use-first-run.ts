@@ -1,17 +1,22 @@
 import { saveFirstBodyWeight } from '@/features/auth/first-run.repository';
 import { useProfileChanges } from '@/features/auth/hooks/use-profile';
 import { askToLink } from '@/features/trainer/components/link-sheet';
+import {
+  releaseInvite,
+  useHeldInvite
+} from '@/features/trainer/held-invite.store';
 import { previewInvite } from '@/features/trainer/trainer.repository';
 import { typedNumber } from '@/lib/typed-number';
 import { useCheckedForm, type CheckedForm } from '@/lib/use-checked-form';
 import { useToday } from '@/lib/use-clock';
 import { useAccount, useUser } from '@/providers/account-context';
+import { useServices } from '@/providers/services-context';
 import { profileSchema, type Profile } from '@ironcue/domain/accounts/user';
 import { inviteCodeSchema } from '@ironcue/domain/coaching/invite';
 import { bodyStatSchema } from '@ironcue/domain/records/body-stat';
 import { toKg, type Units } from '@ironcue/domain/units';
 import { getLocales } from 'expo-localization';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 type Names = Pick<Profile, 'displayName' | 'username'>;
@@ -30,6 +35,8 @@ interface FirstRun {
 export function useFirstRun(): FirstRun {
   const { api, store } = useAccount();
   const { trainerId } = useUser();
+  const { device } = useServices().storage;
+  const held = useHeldInvite();
   const today = useToday();
   const profile = useProfileChanges();
   const [role, setRole] = useState<Profile['role']>('lifter');
@@ -63,6 +70,7 @@ export function useFirstRun(): FirstRun {
       }
 
       // First, since saving the profile leaves this screen.
+      await releaseInvite(device);
       await saveFirstBodyWeight(store, today, weightKg);
       await profile.update({
         ...names,
@@ -71,6 +79,14 @@ export function useFirstRun(): FirstRun {
       });
     }
   );
+
+  const { setValue } = form;
+
+  useEffect(() => {
+    if (held) {
+      setValue('code', held);
+    }
+  }, [held, setValue]);
 
   return { form, role, setRole, units, setUnits };
 }

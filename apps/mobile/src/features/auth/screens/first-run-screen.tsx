@@ -45,6 +45,8 @@ export function FirstRunScreen(): ReactNode {
       }
       footer={<SubmitButton label={t('auth.firstRun.action')} form={form} />}
     >
+      <DisplayNameField control={form.control} name="displayName" />
+      <UsernameField control={form.control} name="username" />
       {trainerId ? (
         <Labelled label={t('trainer.yours')}>
           <Card variant="rows">
@@ -69,8 +71,6 @@ export function FirstRunScreen(): ReactNode {
           label={t('trainer.code.optional')}
         />
       )}
-      <DisplayNameField control={form.control} name="displayName" />
-      <UsernameField control={form.control} name="username" />
       <UnitsChoice value={units} onChange={setUnits} />
       <FormField
         control={form.control}

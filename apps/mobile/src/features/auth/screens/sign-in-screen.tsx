@@ -1,3 +1,4 @@
+import { Image } from '@/components/styled/image';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
@@ -9,9 +10,10 @@ import {
 } from '@/features/auth/components/credential-fields';
 import { useSignInForm } from '@/features/auth/hooks/use-entry-forms';
 import { useSignInControl } from '@/features/auth/sign-in-context';
+import { typedEmail } from '@/features/auth/typed-email.store';
+import { useHeldInvite } from '@/features/trainer/held-invite.store';
 import type { ScreenProps } from '@/lib/routes';
 import icon from '@assets/icon.png';
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +22,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const { endedFor } = useSignInControl();
   const form = useSignInForm();
+  const invite = useHeldInvite();
+
+  function goOn(screen: 'CodeSignIn' | 'ResetPassword' | 'SignUp'): void {
+    typedEmail.setState(form.getValues('email'), true);
+    navigation.navigate(screen);
+  }
 
   return (
     <Screen className="max-w-form justify-center gap-4">
@@ -41,6 +49,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           <Text role="alert">{t('auth.ended')}</Text>
         </Card>
       )}
+      {invite && (
+        <Card variant="action" className="gap-1">
+          <Text weight="medium">{t('auth.invited.title')}</Text>
+          <Text variant="small" tone="quiet">
+            {t('auth.invited.next')}
+          </Text>
+        </Card>
+      )}
       <EmailField
         control={form.control}
         name="email"
@@ -57,20 +73,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           compact
           variant="link"
           label={t('auth.useCode')}
-          onPress={() => navigation.navigate('CodeSignIn')}
+          onPress={() => goOn('CodeSignIn')}
         />
         <Button
           compact
           variant="link"
           label={t('auth.forgot')}
-          onPress={() => navigation.navigate('ResetPassword')}
+          onPress={() => goOn('ResetPassword')}
         />
       </View>
       <Button
         variant="outline"
         className="mt-4"
         label={t('auth.signUp.action')}
-        onPress={() => navigation.navigate('SignUp')}
+        onPress={() => goOn('SignUp')}
       />
     </Screen>
   );

@@ -4,7 +4,10 @@ import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { ConfirmEmailReminder } from '@/features/auth/components/confirm-email-reminder';
-import { useSignOut } from '@/features/auth/hooks/use-sign-out';
+import {
+  useRemoveFromDevice,
+  useSignOut
+} from '@/features/auth/hooks/use-sign-out';
 import { ExportRows } from '@/features/export/components/export-rows';
 import { DefaultRestRow } from '@/features/rest/components/default-rest-row';
 import { AccountSettings } from '@/features/settings/components/account-settings';
@@ -25,6 +28,7 @@ export function SettingsScreen({
 }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const removeFromDevice = useRemoveFromDevice();
 
   return (
     <Screen header={<PageHeader title={t('settings.title')} />}>
@@ -62,6 +66,11 @@ export function SettingsScreen({
         icon={LogOut}
         label={t('auth.signOut.action')}
         onPress={signOut}
+      />
+      <Button
+        variant="bare"
+        label={t('auth.remove.action')}
+        onPress={removeFromDevice}
       />
       <Button
         variant="bare"

@@ -12,6 +12,7 @@ import { ProgrammesSection } from '@/features/programmes/components/programmes-s
 import { SyncNotice } from '@/features/settings/components/sync-notice';
 import { TemplateList } from '@/features/today/components/template-list';
 import { WeekStrip } from '@/features/today/components/week-strip';
+import { useInviteOffer } from '@/features/trainer/hooks/use-invite-links';
 import { EndedNotices } from '@/features/workout/components/ended-notices';
 import { useStartWorkout } from '@/features/workout/hooks/use-start-workout';
 import { formatDate } from '@/lib/date-format.utils';
@@ -31,6 +32,8 @@ export function TodayScreen(): ReactNode {
   const agenda = useAgenda(today);
   const actions = useOwnAssignments(today);
   const featured = agenda?.featured;
+
+  useInviteOffer();
 
   return (
     <Screen
