@@ -37,7 +37,7 @@ describe('a pull', () => {
     expect(empty).toMatchObject({ changes: [], hasMore: false });
     expect(await lifter.pull(cursor)).toMatchObject({
       changes: [change],
-      epoch: expect.stringContaining(epoch)
+      epoch
     });
   });
 
@@ -127,7 +127,7 @@ describe('a pull', () => {
       .where(eq(syncCounters.userId, lifter.user.id));
     expect(await lifter.pull(cursor)).toMatchObject({
       changes: [change],
-      epoch
+      epoch: expect.stringContaining(epoch)
     });
   });
 
