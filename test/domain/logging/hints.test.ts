@@ -1,5 +1,8 @@
 import { bestSetIds } from '@ironcue/domain/logging/best-sets';
-import { isUnlikelyWeight } from '@ironcue/domain/logging/plausibility';
+import {
+  isUnlikelyWeight,
+  lacksWeight
+} from '@ironcue/domain/logging/plausibility';
 import {
   applyProgression,
   progressionOf
@@ -8,7 +11,13 @@ import { bestsOf } from '@ironcue/domain/training/bests';
 import { performancesOf } from '@ironcue/domain/training/performance';
 import { blocksOf } from '@ironcue/domain/training/workout';
 import { fromKg, toKg } from '@ironcue/domain/units';
-import { aPlan, shown, SQUAT, underWay } from '@test/domain/logging/support';
+import {
+  aPlan,
+  NOW,
+  shown,
+  SQUAT,
+  underWay
+} from '@test/domain/logging/support';
 import { aSet, aWorkout } from '@test/support/records';
 import { describe, expect, it } from 'vitest';
 
@@ -165,5 +174,33 @@ describe('more weight', () => {
     ['the work has begun', twice({}), { today: [{ completed: true }, {}] }]
   ])('is not suggested when %s', (_, lastTime, options) => {
     expect(suggest(lastTime, options)).toBeUndefined();
+  });
+});
+
+describe('a blank weight', () => {
+  function asks(today, history = [{}], tracking = 'weightReps') {
+    const workout = underWay(today);
+
+    return lacksWeight(
+      workout.sets.at(-1),
+      workout,
+      bestsAfter(history, tracking),
+      tracking
+    );
+  }
+
+  it('is asked for on a weighted lift, the first time too', () => {
+    expect(asks([{ weight: 0 }])).toBe(true);
+    expect(asks([{ weight: 0 }], [])).toBe(true);
+    expect(asks([{ weight: 20 }])).toBe(false);
+  });
+
+  it('passes where none is usual', () => {
+    const done = { weight: 0, completed: true, completedAt: NOW };
+
+    expect(asks([{ weight: 0 }], [{}], 'bodyweight')).toBe(false);
+    expect(asks([{ weight: 0, kind: 'warmup' }])).toBe(false);
+    expect(asks([{ weight: 0 }], [{ weight: 0 }])).toBe(false);
+    expect(asks([done, { weight: 0 }])).toBe(false);
   });
 });

@@ -33,3 +33,22 @@ export function isUnlikelyWeight(
     tracking
   );
 }
+
+/** A weighted lift's working set has no weight, and the user is not known to do it without. */
+export function lacksWeight(
+  set: SetEntry,
+  workout: Workout,
+  { maxWeight, maxReps }: Bests,
+  tracking: Tracking
+): boolean {
+  const isBare = ({ exerciseId, weight, kind }: SetEntry): boolean =>
+    exerciseId === set.exerciseId && weight === 0 && kind !== 'warmup';
+  const alwaysBare = maxReps && !maxWeight;
+
+  return (
+    tracking === 'weightReps' &&
+    isBare(set) &&
+    !alwaysBare &&
+    !workout.sets.some(other => other.completedAt && isBare(other))
+  );
+}

@@ -13,7 +13,10 @@ import {
   missingMeasure,
   type Measure
 } from '@ironcue/domain/logging/measures';
-import { isUnlikelyWeight } from '@ironcue/domain/logging/plausibility';
+import {
+  isUnlikelyWeight,
+  lacksWeight
+} from '@ironcue/domain/logging/plausibility';
 import {
   blockOfSet,
   findSet,
@@ -73,10 +76,18 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
     return false;
   }
 
-  function isFilled(set: SetEntry, exercise: Exercise): boolean {
-    const asked = missingMeasure(set, exercise);
+  function isFilled(
+    set: SetEntry,
+    workout: Workout,
+    { exercise, bests }: RowFacts
+  ): boolean {
+    const { zeroMeant, noWeightMeant } = state.getState();
+    const asked =
+      !noWeightMeant && lacksWeight(set, workout, bests, exercise.tracking)
+        ? 'weight'
+        : missingMeasure(set, exercise);
 
-    if (!asked || (asked === 'reps' && state.getState().zeroMeant)) {
+    if (!asked || (asked === 'reps' && zeroMeant)) {
       return true;
     }
 
@@ -150,9 +161,14 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
       }
     }
 
-    const set = addedBlank ? findSet(await editor.change(), id) : undefined;
+    if (!addedBlank) {
+      return true;
+    }
 
-    return !set?.completed || isFilled(set, row.exercise);
+    const workout = await editor.change();
+    const set = findSet(workout, id);
+
+    return !set?.completed || isFilled(set, workout, row);
   }
 
   async function tick(row: RowFacts): Promise<void> {
@@ -166,7 +182,7 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
     if (
       !set ||
       set.completed ||
-      !isFilled(set, row.exercise) ||
+      !isFilled(set, before, row) ||
       !(await isWeightRight(before, row))
     ) {
       return;
@@ -206,8 +222,8 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
       return;
     }
 
-    const zeroMeant =
-      measure === 'reps' && reading.value === 0 && text.trim() !== '';
+    const typedZero = reading.value === 0 && text.trim() !== '';
+    const zeroMeant = measure === 'reps' && typedZero;
     const emptiesDoneSet =
       set.completed &&
       measure !== 'weight' &&
@@ -216,6 +232,8 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
 
     if (measure === 'reps') {
       state.setState({ zeroMeant });
+    } else if (measure === 'weight') {
+      state.setState({ noWeightMeant: typedZero });
     }
 
     void typing.type(measure, emptiesDoneSet ? { text } : { text, ...reading });

@@ -22,6 +22,8 @@ interface Typing extends Partial<Record<Measure, Typed>> {
   asked?: Measure;
   /** Whether 0 reps is a failed attempt and not a blank. */
   zeroMeant: boolean;
+  /** Whether a weight of 0 was typed and is not a blank. */
+  noWeightMeant?: boolean;
 }
 
 export interface RowTyping {

@@ -31,7 +31,7 @@ export const logging = {
     best: '{{row}} is a new best'
   },
   missing: {
-    weight: 'Enter the weight.',
+    weight: 'Enter the weight, or 0 for none.',
     reps: 'Enter the reps, or 0 for a failed attempt.',
     seconds: 'Enter the time.',
     metres: 'Enter the distance.'

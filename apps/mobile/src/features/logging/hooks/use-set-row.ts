@@ -38,7 +38,10 @@ export function useSetRow(
   const [control] = useState(() => createRowControl(set, editor));
   const typing = useStore(control.state);
   const row = { set, exercise, bests, units };
-  const showsZero = typing.zeroMeant || set.completedAt !== null;
+  const showsZero: Partial<Record<Measure, boolean>> = {
+    weight: typing.noWeightMeant,
+    reps: typing.zeroMeant || set.completedAt !== null
+  };
 
   useEffect(
     () =>
@@ -80,9 +83,7 @@ export function useSetRow(
 
       return {
         measure,
-        text:
-          typed?.text ??
-          (stored || (measure === 'reps' && showsZero ? '0' : '')),
+        text: typed?.text ?? (stored || (showsZero[measure] ? '0' : '')),
         error: asked ? t(`logging.missing.${measure}`) : typed?.error
       };
     }),
