@@ -23,6 +23,11 @@ export function nameOf({ resource, id }: Pick<Version, 'resource' | 'id'>) {
   return `${resource}/${id}`;
 }
 
+/** A record's data without the stamp that a session carries inside. */
+export function unstamped(version?: Pick<Version, 'data'>) {
+  return version?.data && { ...version.data, privacyAt: null };
+}
+
 /** Whether `version` is that write, allowing for what the server may change in it. */
 export function stemsFrom(
   { resource, updatedAt, data }: Version,
@@ -58,7 +63,11 @@ export function createLedger() {
 
       writes
         .get(nameOf(change))
-        ?.findLast(write => write.author === author)
+        ?.findLast(
+          write =>
+            write.author === author &&
+            isDeepStrictEqual(unstamped(write), unstamped(change))
+        )
         ?.sentAs.push(change.updatedAt);
     }
   }

@@ -1,5 +1,13 @@
 import { IMPOSTOR_ANSWERS } from '@test/simulation/impostor';
-import { array, constant, constantFrom, nat, oneof, record } from 'fast-check';
+import {
+  array,
+  constant,
+  constantFrom,
+  nat,
+  noShrink,
+  oneof,
+  record
+} from 'fast-check';
 
 const DAY_MS = 86_400_000;
 
@@ -107,8 +115,9 @@ function stepsWith(theme: string[]) {
   );
 }
 
+/** They shrink by losing steps. A smaller `pick` would explain nothing. */
 export const schedules = oneof(
   ...THEMES.map(theme =>
-    array(stepsWith(theme), { maxLength: 80, size: 'max' })
+    array(noShrink(stepsWith(theme)), { maxLength: 80, size: 'max' })
   )
 );

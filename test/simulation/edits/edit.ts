@@ -1,6 +1,6 @@
 import type { LocalStore } from '@/db/store.types';
 import { ignoreStorageFailure, type Device } from '@test/simulation/device';
-import { nameOf, type Version } from '@test/simulation/ledger';
+import { nameOf, unstamped, type Version } from '@test/simulation/ledger';
 import type { World } from '@test/simulation/world';
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
@@ -30,10 +30,6 @@ export function intentOf(resource: string, { id, ...data }): Intent {
   return { resource, id, data };
 }
 
-function unstamped(data: Intent['data'] | undefined) {
-  return data && { ...data, privacyAt: null };
-}
-
 /** Makes an edit, checks that it is on disk once acknowledged, and enters it in the ledger. */
 export async function perform(
   world: World,
@@ -60,8 +56,8 @@ export async function perform(
 
   for (const intent of intents ?? []) {
     assert.deepEqual(
-      unstamped(after.get(nameOf(intent))?.data),
-      unstamped(intent.data),
+      unstamped(after.get(nameOf(intent))),
+      unstamped(intent),
       `${nameOf(intent)} was acknowledged but is not on the disk.`
     );
   }
