@@ -3,6 +3,7 @@ import { currentPlace } from '@ironcue/domain/live/place';
 import {
   restSecondsLeft,
   roomFrom,
+  wasOverridden,
   withEvent,
   withOutline,
   withPresence,
@@ -124,4 +125,25 @@ it('steps a weight on to the next 2.5 kg or 5 lb', () => {
   expect([stepWeight(1, false, 'kg'), stepWeight(999, true, 'lb')]).toEqual([
     0, 1000
   ]);
+});
+
+it('shows an accepted change as overridden once another edit has won', () => {
+  const cue = {
+    id: 'c',
+    sessionId: session.id,
+    type: 'adjust',
+    payload: { setId: 's', weight: 105 },
+    at: stamp(10),
+    accepted: true
+  };
+  const answered = withEvent(joined, cue, local(11));
+  const applied = withSet(answered, 10, { weight: 105, reps: 3 });
+  const edited = withSet(applied, 20, { weight: 90 });
+  const next = { ...cue, id: 'd', payload: { setId: 's', weight: 90 } };
+
+  expect(
+    [applied, edited, withEvent(edited, next, local(21))].map(room =>
+      wasOverridden(room, cue)
+    )
+  ).toEqual([false, true, false]);
 });

@@ -1,4 +1,4 @@
-import { withCue, type Cue } from '@ironcue/domain/live/cues';
+import { latestAdjustment, withCue, type Cue } from '@ironcue/domain/live/cues';
 import { withReading, type HeartRate } from '@ironcue/domain/live/heart-rate';
 import type {
   DeviceEvents,
@@ -108,4 +108,23 @@ export function workoutIn({
     session,
     sets: [...sets].flatMap(([id, { data }]) => (data ? { ...data, id } : []))
   };
+}
+
+/** Accepted, but an edit on any of the client's devices left the set otherwise. */
+export function wasOverridden({ cues, sets }: Room, cue: Cue): boolean {
+  if (cue.type !== 'adjust') {
+    return false;
+  }
+
+  const { setId, weight, reps } = cue.payload;
+  const accepted = cues.filter(each => each.accepted);
+  const set = sets.get(setId)?.data;
+
+  if (!set || latestAdjustment(accepted, setId)?.id !== cue.id) {
+    return false;
+  }
+
+  return (
+    (weight ?? set.weight) !== set.weight || (reps ?? set.reps) !== set.reps
+  );
 }

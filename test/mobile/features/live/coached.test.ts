@@ -228,3 +228,24 @@ it('sends an acceptance that is stored while a decline is on its way', async ({
     { accepted: true }
   ]);
 });
+
+it('pushes an accepted change before it answers', async ({ server }) => {
+  const { client, watcher, key, workout } = await openRoom(server.url, {
+    sets: [{}]
+  });
+  const setId = workout.sets[0].id;
+  const { event } = await watcher.send(key, 'adjust', { setId, weight: 105 });
+  const phone = await syncedDevice(server.url, client);
+  const request = vi.fn(
+    async () => (await client.get(`/sets/${setId}`)).body.weight
+  );
+
+  await acceptProposal(phone.store, event, 'kg', new Date());
+  await createReporter({
+    ...phone,
+    sync: { syncNow: phone.syncOnce },
+    connection: { request }
+  })();
+
+  expect(request).toHaveResolvedWith(105);
+});

@@ -1,5 +1,6 @@
 import { IconButton } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -14,6 +15,8 @@ interface Props {
   step?: number;
   format?(value: number): string;
   onChange(value: number): void;
+  /** Makes the value a button, for one that is many steps away. */
+  edit?: { label: string; onPress(): void };
 }
 
 export function Stepper({
@@ -23,9 +26,20 @@ export function Stepper({
   max,
   step = 1,
   format = String,
-  onChange
+  onChange,
+  edit
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const shown = (
+    <Text
+      weight="semibold"
+      tabular
+      aria-live="polite"
+      className="min-w-11 text-center"
+    >
+      {format(value)}
+    </Text>
+  );
 
   return (
     <View
@@ -40,14 +54,17 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text
-        weight="semibold"
-        tabular
-        aria-live="polite"
-        className="min-w-11 text-center"
-      >
-        {format(value)}
-      </Text>
+      {edit ? (
+        <Touchable
+          aria-label={edit.label}
+          className="min-h-11 justify-center"
+          onPress={edit.onPress}
+        >
+          <View className="rounded-tight bg-surface px-1.5 py-1">{shown}</View>
+        </Touchable>
+      ) : (
+        shown
+      )}
       <IconButton
         compact
         icon={Plus}

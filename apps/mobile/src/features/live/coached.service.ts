@@ -41,11 +41,10 @@ function sharingOf(state: RoomState | undefined): Sharing {
 export function followTrainer({
   userId,
   trainerId,
-  sync,
   onSharing,
   ...device
 }: Options): () => void {
-  const { store, connection, clock } = device;
+  const { store, sync, connection, clock } = device;
   const visits = new Map<string, RoomVisit>();
   const kept = new WeakSet<Cue[]>();
   const turns = new Mutex();

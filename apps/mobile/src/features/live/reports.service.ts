@@ -3,6 +3,7 @@ import { forgetAnswer, readTray } from '@/features/live/cues.repository';
 import { restingQuery } from '@/features/rest/rest.repository';
 import { activeWorkoutQuery } from '@/features/workout/workout.repository';
 import type { RealtimeConnection } from '@/services/realtime/realtime';
+import type { SyncEngine } from '@/sync/sync.types';
 import type { Clock } from '@ironcue/domain/clock';
 import { Refusal } from '@ironcue/domain/problems';
 import { Mutex } from 'async-mutex';
@@ -23,15 +24,23 @@ function unlessGone(error: unknown): void {
 /** Gives a function that sends the server whichever answers and rest it lacks. */
 export function createReporter({
   store,
+  sync,
   connection,
   clock
-}: Device): () => Promise<void> {
+}: Device & { sync: SyncEngine }): () => Promise<void> {
   const turns = new Mutex();
   // A device that never rested says nothing, or it would end another's countdown.
   let reportedEndMs = 0;
 
   async function sendAnswers(): Promise<void> {
-    for (const answer of (await readTray(store)).unsent) {
+    const { unsent } = await readTray(store);
+
+    // The change goes first, or the trainer would take it for overridden.
+    if (unsent.some(({ accepted }) => accepted)) {
+      await sync.syncNow();
+    }
+
+    for (const answer of unsent) {
       await connection.request('answer', answer).catch(unlessGone);
       await forgetAnswer(store, answer);
     }

@@ -18,6 +18,7 @@ export const live = {
   status: {
     pending: 'Waiting',
     accepted: 'Accepted',
+    overridden: 'Changed since',
     declined: 'Declined',
     expired: 'Expired',
     sent: 'Sent',
@@ -62,6 +63,8 @@ export const live = {
     nextSet: 'Next set',
     allDone: 'Every set is done.',
     weight: 'weight',
+    typedWeight: 'Weight',
+    typeWeight: '{{weight}}. Type another weight',
     reps: 'reps',
     suggest: 'Suggest',
     upNext: 'Up next',

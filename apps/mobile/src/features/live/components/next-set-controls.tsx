@@ -2,6 +2,7 @@ import { Button } from '@/components/ui/button';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { CueStatusBadge } from '@/features/live/components/sent-cues';
+import { askForWeight } from '@/features/live/components/weight-sheet';
 import { useSendCue } from '@/features/live/hooks/use-send-cue';
 import { formatPlace } from '@/features/live/live-format.utils';
 import type { Monitor } from '@/features/live/live.types';
@@ -38,6 +39,10 @@ function Suggestion({ from, hasReps, monitor }: SuggestionProps): ReactNode {
   const weight = draft.weight ?? from.weight;
   const reps = draft.reps ?? from.reps;
 
+  async function typeWeight(): Promise<void> {
+    setDraft({ ...draft, weight: (await askForWeight(units)) ?? draft.weight });
+  }
+
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -48,6 +53,12 @@ function Suggestion({ from, hasReps, monitor }: SuggestionProps): ReactNode {
             min={0}
             max={LIMITS.weightKg}
             format={kg => formatWeight(kg, units)}
+            edit={{
+              label: t('live.monitor.typeWeight', {
+                weight: formatWeight(weight, units)
+              }),
+              onPress: typeWeight
+            }}
             onChange={to =>
               setDraft({
                 ...draft,

@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/text';
 import { formatProposal } from '@/features/live/live-format.utils';
 import type { Monitor } from '@/features/live/live.types';
 import { statusOf, type Cue } from '@ironcue/domain/live/cues';
+import { wasOverridden } from '@ironcue/domain/live/room';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { View } from 'react-native';
 const TONES = {
   pending: 'caution',
   accepted: 'done',
+  overridden: 'caution',
   declined: 'alert',
   expired: 'quiet',
   sent: 'quiet',
@@ -23,12 +25,18 @@ interface Props {
   monitor: Monitor;
 }
 
+function shownStatus(cue: Cue, { room, workout }: Monitor): keyof typeof TONES {
+  if (cue.type === 'message') {
+    return cue.accepted === null ? 'sent' : 'read';
+  }
+
+  return wasOverridden(room, cue)
+    ? 'overridden'
+    : statusOf(cue, workout, room.cues);
+}
+
 export function CueStatusBadge({ cue, monitor }: Props): ReactNode {
-  const delivery = cue.accepted === null ? 'sent' : 'read';
-  const status =
-    cue.type === 'message'
-      ? delivery
-      : statusOf(cue, monitor.workout, monitor.room.cues);
+  const status = shownStatus(cue, monitor);
 
   return <Badge tone={TONES[status]} label={t(`live.status.${status}`)} />;
 }
