@@ -1,3 +1,4 @@
+import '@/lib/zod-setup';
 import '@/locales/i18n';
 import '@/theme/global.css';
 

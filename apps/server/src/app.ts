@@ -1,25 +1,18 @@
-import { LIMITS } from '@ironcue/domain/limits';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
 import { checkHealth } from '@server/features/health/health.service';
 import { withOpenApi } from '@server/features/openapi/openapi.routes';
+import { CONTENT_POLICY } from '@server/lib/content-policy';
 import { handleErrors } from '@server/lib/errors';
+import { readJsonBody } from '@server/lib/json-body';
 import { logRequests } from '@server/lib/logger';
 import { successStatus, type Authenticate } from '@server/lib/route';
 import { allRoutes } from '@server/routes';
 import compression from 'compression';
 import cors from 'cors';
-import express, { json, type Express, type Router } from 'express';
+import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import { pipeline, Readable } from 'node:stream';
-
-const CONTENT_POLICY = {
-  // CanvasKit, which draws the charts, is WebAssembly loaded from a blob.
-  'connect-src': ["'self'", 'blob:'],
-  'script-src': ["'self'", "'wasm-unsafe-eval'"],
-  // TLS is the proxy's job, and upgrading would break plain HTTP on localhost.
-  'upgrade-insecure-requests': null
-};
 
 export function createApp(
   context: Context,
@@ -33,14 +26,16 @@ export function createApp(
   app.set('etag', false);
   app.use(
     logRequests(logger),
-    helmet({ contentSecurityPolicy: { directives: CONTENT_POLICY } }),
+    helmet({
+      contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY }
+    }),
     cors({
       origin: settings.CORS_ORIGINS,
       exposedHeaders: 'Retry-After',
       maxAge: 7200
     }),
     compression(),
-    json({ limit: LIMITS.requestBytes })
+    readJsonBody()
   );
 
   for (const route of withOpenApi(allRoutes(context))) {

@@ -15,6 +15,7 @@ export const buildRequestSchema = z.object({
   weeks: wholeBetween({ min: 1, max: LIMITS.aiWeeks }, 'ai_weeks_range'),
   equipment: z
     .array(z.enum(EQUIPMENT))
+    .max(EQUIPMENT.length)
     .min(1, because('equipment_required'))
     .overwrite(chosen => EQUIPMENT.filter(kind => chosen.includes(kind)))
 });

@@ -24,6 +24,7 @@ export const programmeSchema = z
     weeks: weekSchema,
     days: z
       .array(programmeDaySchema)
+      .max(7 * LIMITS.programmeWeeks, because('day_taken'))
       .refine(
         days =>
           new Set(days.map(({ week, day }) => `${week}.${day}`)).size ===

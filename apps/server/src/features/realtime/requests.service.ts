@@ -23,6 +23,15 @@ export function createThrottle(): Throttle {
     });
 }
 
+function bytesOf(args: unknown[]): number {
+  try {
+    return Buffer.byteLength(JSON.stringify(args));
+  } catch {
+    // JSON can be read to a depth at which writing it overflows the stack.
+    throw new Refusal('malformed');
+  }
+}
+
 interface Options {
   logger: Logger;
   throttle: Throttle;
@@ -54,7 +63,7 @@ export function serveRequests(
 
     await throttle(socket.data.userId);
 
-    if (Buffer.byteLength(JSON.stringify(args)) > LIMITS.socketMessageBytes) {
+    if (bytesOf(args) > LIMITS.socketMessageBytes) {
       throw new Refusal('message_too_large');
     }
 

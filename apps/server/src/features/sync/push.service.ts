@@ -47,7 +47,10 @@ function readEnvelope(change: unknown, now: Date): Envelope {
   };
 
   for (const [field, stamp] of Object.entries(stamps)) {
-    if (Date.parse(String(stamp)) > now.getTime() + LIMITS.clockAheadMs) {
+    if (
+      typeof stamp === 'string' &&
+      Date.parse(stamp) > now.getTime() + LIMITS.clockAheadMs
+    ) {
       throw new Refusal('clock_ahead', field);
     }
   }

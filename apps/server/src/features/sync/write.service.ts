@@ -17,6 +17,7 @@ import type {
 } from '@server/features/sync/sync.types';
 import { sessionHooks } from '@server/features/workouts/session-hooks.service';
 import { setHooks } from '@server/features/workouts/set-hooks.service';
+import { shortened } from '@server/lib/errors';
 import { ZodError } from 'zod';
 
 const HOOKS: { [Name in Resource]?: WriteHooks<DataOf<Name>> } = {
@@ -50,7 +51,7 @@ export function orRejection<Result>(attempt: () => Result): Result | Rejection {
     return attempt();
   } catch (error) {
     if (error instanceof Refusal || error instanceof ZodError) {
-      return { status: 'rejected', error };
+      return { status: 'rejected', error: shortened(error) };
     }
 
     throw error;

@@ -1,0 +1,2 @@
+// Only a browser has a content security policy.
+export {};
