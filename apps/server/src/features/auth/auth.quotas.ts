@@ -25,7 +25,13 @@ export function mailQuotas(email: string, address: string): Quota[] {
   return accountQuotas('mail', email, address);
 }
 
-/** Each new address gets a mail, and a refusal says that one is taken. */
-export function emailChangeQuotas(userId: string): Quota[] {
-  return [{ name: 'email-change', of: [userId], perHour: 10 }];
+/**
+ * Each new address gets a mail, and a refusal says that one is taken. It counts
+ * as a sign-up too, or each new account would bring ten more tries.
+ */
+export function emailChangeQuotas(userId: string, address: string): Quota[] {
+  return [
+    { name: 'email-change', of: [userId], perHour: 10 },
+    ...signUpQuotas(address)
+  ];
 }

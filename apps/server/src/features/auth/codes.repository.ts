@@ -7,18 +7,33 @@ type MailedCode = typeof mailedCodes.$inferSelect;
 
 export type Purpose = MailedCode['purpose'];
 
-/** Replaces the user's earlier code for the same purpose. */
+/** Replaces the earlier code for the same purpose. Returns whose address it is, if anyone's. */
 export async function saveCode(
   db: Database,
-  code: Omit<MailedCode, 'tries'>
-): Promise<void> {
-  await db
+  code: Omit<MailedCode, 'userId' | 'tries'>
+): Promise<string | undefined> {
+  const [saved] = await db
     .insert(mailedCodes)
-    .values(code)
+    .select(
+      db
+        .select({
+          userId: users.id,
+          purpose: sql`${code.purpose}`.as('purpose'),
+          email: users.email,
+          codeHash: sql`${code.codeHash}`.as('code_hash'),
+          tries: sql`0`.as('tries'),
+          expiresAt: sql`${code.expiresAt}`.as('expires_at')
+        })
+        .from(users)
+        .where(eq(users.email, code.email))
+    )
     .onConflictDoUpdate({
       target: [mailedCodes.userId, mailedCodes.purpose],
       set: { ...code, tries: 0 }
-    });
+    })
+    .returning({ userId: mailedCodes.userId });
+
+  return saved?.userId;
 }
 
 /** Counts a try and returns the live code at once, so none goes uncounted. */

@@ -30,24 +30,21 @@ import { randomInt } from 'node:crypto';
 
 const MAX_TRIES = 5;
 
-/** With no account it still does the slow part, so timing gives none away. */
+/** An address without an account gets no mail, but the same hash and statement. */
 export async function mailCode(
   { db, clock, mailer, logger }: Context,
-  account: Account | undefined,
+  email: string,
   mail: CodeMail
 ): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const codeHash = await hashSecret(code);
-
-  if (!account) {
-    return;
-  }
-
-  const { id: userId, email } = account;
   const { purpose } = mail;
   const expiresAt = addMinutes(clock.now(), CODE_MINUTES);
+  const userId = await saveCode(db, { email, purpose, codeHash, expiresAt });
 
-  await saveCode(db, { userId, email, purpose, codeHash, expiresAt });
+  if (!userId) {
+    return;
+  }
 
   // Not awaited: a slow or absent mail server must not hold up the reply.
   mailer.send(writeCodeMail(email, mail, code)).catch((err: unknown) => {
@@ -68,7 +65,7 @@ export async function requestCode(
 
   await mailCode(
     context,
-    account,
+    email,
     CODE_MAILS[mustReset ? 'resetToSignIn' : purpose]
   );
 }

@@ -12,6 +12,7 @@ import { withPassword } from '@server/features/auth/passwords.service';
 import { hashSecret } from '@server/features/auth/secrets.utils';
 import { deleteSignInsOf } from '@server/features/auth/sign-in.repository';
 import { startSignIn } from '@server/features/auth/sign-in.service';
+import { unshareAll } from '@server/features/feed/unsharing.service';
 import { deleteInvites } from '@server/features/invites/invites.repository';
 import { cutTies } from '@server/features/links/ties.service';
 import { spend } from '@server/features/rate-limits/rate-limits.service';
@@ -43,6 +44,7 @@ export async function resetPassword(
 
       if (cut) {
         await deleteInvites(tx, id);
+        await unshareAll(tx, id, context.clock.now());
       }
 
       const account = await updateAccount(tx, id, {
@@ -74,7 +76,7 @@ export async function changeCredentials(
   const moves = (newEmail ?? email) !== email;
 
   if (moves) {
-    await spend(context, emailChangeQuotas(userId));
+    await spend(context, emailChangeQuotas(userId, address));
   }
 
   const { account, ended } = await withPassword(
@@ -95,7 +97,7 @@ export async function changeCredentials(
   announceEnded(context, ended);
 
   if (moves) {
-    await mailCode(context, account, CODE_MAILS.confirm);
+    await mailCode(context, account.email, CODE_MAILS.confirm);
   }
 
   return userOf(account);

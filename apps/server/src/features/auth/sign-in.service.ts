@@ -73,7 +73,7 @@ export async function signUp(
     return { account, signedIn: await startSignIn(context, tx, account) };
   });
 
-  await mailCode(context, account, CODE_MAILS.confirm);
+  await mailCode(context, account.email, CODE_MAILS.confirm);
 
   return signedIn;
 }
