@@ -60,6 +60,15 @@ async function closeAllButLatest(
   }
 }
 
+/** Whether a trainer who could watch a workout may no longer see it, and so must lose its notices. */
+function mayLeaveSight([was, now]: (
+  SessionData | null | undefined
+)[]): boolean {
+  return (['liveEnabled', 'startedAt', 'origin'] as const).some(
+    field => was?.liveEnabled && was[field] !== now?.[field]
+  );
+}
+
 export const sessionHooks: WriteHooks<SessionData> = {
   async complete({ db, userId, stored }, writes) {
     let timeZone: Promise<string> | undefined;
@@ -110,20 +119,25 @@ export const sessionHooks: WriteHooks<SessionData> = {
   },
 
   touched({ stored }, changed) {
-    const ended = [...changed]
+    const concerned = [...changed]
       .map(([id, { data }]) => ({ id, versions: [stored.get(id)?.data, data] }))
       // Null is a deletion, and undefined a session that the server had not seen.
-      .filter(({ versions }) =>
-        versions.some(data => data !== undefined && data?.state !== 'active')
+      .filter(
+        ({ versions }) =>
+          versions.some(
+            data => data !== undefined && data?.state !== 'active'
+          ) || mayLeaveSight(versions)
       );
 
     return {
-      sessionIds: ended.map(({ id }) => id),
-      since: ended
+      sessionIds: concerned.map(({ id }) => id),
+      since: concerned
         .flatMap(({ versions: [was] }) => was?.startedAt ?? [])
         .sort()[0],
-      posted: ended.some(({ versions: [, data] }) => data && isPosted(data)),
-      assigned: ended.some(({ versions }) =>
+      posted: concerned.some(
+        ({ versions: [, data] }) => data && isPosted(data)
+      ),
+      assigned: concerned.some(({ versions }) =>
         versions.some(data => data?.assignmentId)
       )
     };
