@@ -1,4 +1,5 @@
 import type { Purpose } from '@server/features/auth/codes.repository';
+import { layOutCodeMail } from '@server/lib/mail-layout';
 import type { Mail } from '@server/services/mailer';
 
 export const CODE_MINUTES = 15;
@@ -7,38 +8,54 @@ export interface CodeMail {
   purpose: Purpose;
   subject: string;
   instruction: string;
+  /** For a reader who did not ask for it. */
+  otherwise: string;
 }
+
+const PASSWORD_STAYS =
+  'If you didn’t ask for it, ignore this e-mail. Your password stays as it is.';
 
 export const CODE_MAILS = {
   confirm: {
     purpose: 'confirm',
     subject: 'Confirm your e-mail address for Ironcue',
-    instruction: 'Enter this code in Ironcue to confirm your e-mail address:'
+    instruction:
+      'Confirm this address, so that you can get back to your log if you forget your password. In Ironcue, tap "Confirm your e-mail address" on Today, and enter:',
+    otherwise:
+      'If you don’t use Ironcue, someone may have mistyped their address. You can ignore this e-mail.'
   },
   signIn: {
     purpose: 'signIn',
     subject: 'Your Ironcue sign-in code',
-    instruction: 'Enter this code in Ironcue to sign in:'
+    instruction: 'Enter this code in Ironcue to sign in:',
+    otherwise:
+      'If you didn’t ask for it, ignore this e-mail. Nothing has changed in your account.'
   },
   reset: {
     purpose: 'reset',
     subject: 'Reset your Ironcue password',
-    instruction: 'Enter this code in Ironcue to choose a new password:'
+    instruction: 'Enter this code in Ironcue to choose a new password:',
+    otherwise: PASSWORD_STAYS
   },
   resetToSignIn: {
     purpose: 'reset',
     subject: 'Reset your Ironcue password to sign in',
     instruction:
-      'This address is not confirmed yet, so signing in by code starts with a new password. In Ironcue, choose "Forgot password", then "I have a code", and enter:'
+      'This address is not confirmed yet, so signing in by code starts with a new password. In Ironcue, choose "Forgot password", then "I have a code", and enter:',
+    otherwise: PASSWORD_STAYS
   }
 } satisfies Record<string, CodeMail>;
 
+/** It quotes no user's text, since anyone can have one sent to any address. */
 export function writeCodeMail(
   to: string,
-  { subject, instruction }: CodeMail,
+  { subject, instruction, otherwise }: CodeMail,
   code: string
 ): Mail {
-  const footer = `It works once, for ${CODE_MINUTES} minutes. If you didn't ask for it, ignore this e-mail and give the code to no one.`;
+  const terms = `The code works once, for ${CODE_MINUTES} minutes. Give it to no one, not even your trainer.`;
 
-  return { to, subject, text: [instruction, code, footer].join('\n\n') };
+  return {
+    to,
+    ...layOutCodeMail({ subject, instruction, code, notes: [terms, otherwise] })
+  };
 }
