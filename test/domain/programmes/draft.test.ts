@@ -2,6 +2,7 @@ import { PROBLEMS } from '@ironcue/domain/problems';
 import {
   changesAnything,
   firstMissing,
+  firstUnscalable,
   programmeDraftOf,
   programmeDraftSchema,
   programmeOf,
@@ -100,3 +101,18 @@ it('finds a deleted template, and mends its days by replacing or resting', () =>
     '1 1 legs 100'
   ]);
 });
+
+it.each([
+  [60, {}, 'Legs'],
+  [100, {}, undefined],
+  [60, { targetWeight: 80 }, undefined],
+  [60, { targetPercent: 75 }, undefined]
+])(
+  'finds a load that would change nothing: %i%% of %j',
+  (loadPercent, item, name) => {
+    const weeks = [{ days: [{ templateId: 't', loadPercent }] }];
+    const templates = new Map([['t', { name: 'Legs', items: [{}, item] }]]);
+
+    expect(firstUnscalable(weeks, templates)).toBe(name);
+  }
+);

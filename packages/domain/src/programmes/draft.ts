@@ -98,3 +98,17 @@ export function firstMissing(
     .flatMap(({ days }) => days)
     .find(({ templateId }) => !templates.has(templateId))?.templateId;
 }
+
+/** The name of the first template that is given a load but has nothing for it to scale. */
+export function firstUnscalable(
+  weeks: Week[],
+  templates: TemplatesById
+): string | undefined {
+  return weeks
+    .flatMap(({ days }) => days)
+    .filter(({ loadPercent }) => loadPercent !== 100)
+    .map(({ templateId }) => templates.get(templateId))
+    .find(template =>
+      template?.items.every(item => !item.targetWeight && !item.targetPercent)
+    )?.name;
+}

@@ -1,4 +1,5 @@
 import {
+  markAssignedRead,
   markRead,
   readMarks,
   unreadCountQuery,
@@ -239,3 +240,21 @@ it.each([null, 'someone-else'])(
     expect(push.registered).toBe(userId !== null);
   }
 );
+
+it('counts only the started workout’s assignment as read', async () => {
+  const { trainer, client, clientPhone } = await linkedPair();
+  const templateId = await saveTemplate(trainer);
+  const [started] = await assign(trainer, client, {
+    templateId,
+    dueDate: inDays(0)
+  });
+
+  await assign(trainer, client, { templateId, dueDate: inDays(1) });
+
+  const { store } = await clientPhone.launch();
+
+  await markAssignedRead(store, started.id);
+  expect(await unreadQuery.read(store)).toMatchObject([
+    { event: { dueDate: inDays(1) } }
+  ]);
+});

@@ -1,7 +1,16 @@
 import { targetOf, wordNotice } from '@/features/inbox/notice-format.utils';
 import { english } from '@/locales/en/english';
 import { init } from 'i18next';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, expect, it, vi } from 'vitest';
+
+vi.mock(
+  'react-native',
+  () => import('@test/mobile/features/inbox/platform-doubles')
+);
+vi.mock(
+  'expo-localization',
+  () => import('@test/mobile/features/inbox/platform-doubles')
+);
 
 beforeAll(async () => {
   await init({ lng: 'en', resources: { en: { translation: english } } });

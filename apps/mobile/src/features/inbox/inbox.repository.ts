@@ -109,6 +109,23 @@ export function markRead(store: LocalStore, which: MarkRead): Promise<void> {
   );
 }
 
+/** Whoever starts a workout has heard that it was assigned. */
+export async function markAssignedRead(
+  store: LocalStore,
+  assignmentId: string
+): Promise<void> {
+  const ids = (await unreadQuery.read(store))
+    .filter(
+      ({ event }) =>
+        event.kind === 'assigned' && event.assignmentId === assignmentId
+    )
+    .map(({ id }) => id);
+
+  if (ids.length > 0) {
+    await markRead(store, { ids });
+  }
+}
+
 /** As many as one request takes, or null if there are none. */
 export async function readMarks({ local }: LocalStore): Promise<Marks | null> {
   const { ids, upTo } = await local.get(MARKS);

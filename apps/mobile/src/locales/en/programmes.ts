@@ -17,6 +17,8 @@ export const programmes = {
     name: 'Programme name',
     nameExample: 'Such as Strength block',
     hint: 'Day 1 is the start date. A load of 100% is the template as written.',
+    unscalable:
+      '“{{name}}” has no weights or percentages, so its load changes nothing. Give its exercises some, or they start from last time.',
     start: 'Start',
     assign: 'Assign',
     saved: 'Programme saved',

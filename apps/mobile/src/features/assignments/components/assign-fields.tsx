@@ -1,3 +1,4 @@
+import { Button } from '@/components/ui/button';
 import { ChoiceField } from '@/features/assignments/components/choice-field';
 import { peopleText } from '@/features/assignments/assignment-text.utils';
 import type {
@@ -13,6 +14,7 @@ import type { Client } from '@ironcue/domain/coaching/client';
 import { sortTemplates } from '@ironcue/domain/templates/listing';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 const NAMED_UP_TO = 8;
 
@@ -31,21 +33,30 @@ function sizeOf(source: Source): string {
 }
 
 export function SourceField({
-  choices: { kind, sources, source, pick },
+  choices: { kind, sources, source, pick, create },
   error
 }: Props): ReactNode {
   const words = `assignments.assign.${kind}` as const;
 
   return (
-    <ChoiceField
-      label={t(`${words}.name`)}
-      value={source?.name ?? t(`${words}.choose`)}
-      searchLabel={t(`${words}.search`)}
-      error={error}
-      options={sources.map(each => ({ ...each, detail: sizeOf(each) }))}
-      chosen={source ? [source.id] : []}
-      onChange={([id]) => pick({ [kind]: id })}
-    />
+    <View>
+      <ChoiceField
+        label={t(`${words}.name`)}
+        value={source?.name ?? t(`${words}.choose`)}
+        searchLabel={t(`${words}.search`)}
+        error={error}
+        options={sources.map(each => ({ ...each, detail: sizeOf(each) }))}
+        chosen={source ? [source.id] : []}
+        onChange={([id]) => pick({ [kind]: id, earlierIds: undefined })}
+      />
+      <Button
+        compact
+        variant="link"
+        className="-mr-3 -mb-4 self-end"
+        label={t(`${words}.create`)}
+        onPress={create}
+      />
+    </View>
   );
 }
 

@@ -24,7 +24,6 @@ import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import type { Routes } from '@/lib/routes';
 import { useSyncState } from '@/providers/account-context';
 import type { Client } from '@ironcue/domain/coaching/client';
-import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,26 +35,6 @@ interface Props {
   assignable: Assignable;
   /** The trainer's clients; null when users schedule for themselves. */
   roster: Client[] | null;
-}
-
-function NoSources({ kind }: { kind: Kind }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <NothingHere
-      className="grow"
-      icon={ClipboardList}
-      message={t(`assignments.assign.${kind}.none`)}
-      action={{
-        label: t(`assignments.assign.${kind}.create`),
-        onPress: () =>
-          navigation.navigate(
-            kind === 'template' ? 'TemplateEditor' : 'ProgrammeEditor'
-          )
-      }}
-    />
-  );
 }
 
 export function AssignForm({ preset, assignable, roster }: Props): ReactNode {
@@ -118,7 +97,15 @@ export function AssignForm({ preset, assignable, roster }: Props): ReactNode {
           />
         </>
       ) : (
-        <NoSources kind={kind} />
+        <NothingHere
+          className="grow"
+          icon={ClipboardList}
+          message={t(`assignments.assign.${kind}.none`)}
+          action={{
+            label: t(`assignments.assign.${kind}.create`),
+            onPress: choices.create
+          }}
+        />
       )}
       {source && 'days' in source && (
         <DatesPreview

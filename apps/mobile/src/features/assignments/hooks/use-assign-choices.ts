@@ -5,6 +5,7 @@ import type { Client } from '@ironcue/domain/coaching/client';
 import { scheduleOf } from '@ironcue/domain/programmes/schedule';
 import type { Programme } from '@ironcue/domain/records/programme';
 import type { Template } from '@ironcue/domain/records/template';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 export type Kind = 'template' | 'programme';
@@ -16,6 +17,8 @@ interface Picked {
   programme?: string;
   clientIds: string[];
   date?: string;
+  /** The sources there were when the user left to make another. */
+  earlierIds?: string[];
 }
 
 export interface AssignChoices {
@@ -30,6 +33,8 @@ export interface AssignChoices {
   /** Of each record that the assignments would copy. */
   usedIds: Set<string>;
   pick(change: Partial<Picked>): void;
+  /** Opens an editor. What is saved there becomes the source. */
+  create(): void;
 }
 
 function workoutsOf(
@@ -47,17 +52,20 @@ export function useAssignChoices(
   roster: Client[] | null
 ): AssignChoices {
   const ownToday = useToday();
+  const navigation = useNavigation();
   const [picked, setPicked] = useState<Picked>({
     kind: programmeId ? 'programme' : 'template',
     template: templateId,
     programme: programmeId,
     clientIds: clientId ? [clientId] : []
   });
-  const { kind, clientIds } = picked;
+  const { kind, clientIds, earlierIds } = picked;
   const sources: Source[] = kind === 'template' ? templates : programmes;
-  const source = sources.find(({ id }) =>
-    picked[kind] ? id === picked[kind] : sources.length === 1
-  );
+  const source =
+    sources.find(({ id }) => earlierIds && !earlierIds.includes(id)) ??
+    sources.find(({ id }) =>
+      picked[kind] ? id === picked[kind] : sources.length === 1
+    );
   const clients = roster && roster.filter(({ id }) => clientIds.includes(id));
   // The trainer's today may be over where a client lives.
   const today =
@@ -80,6 +88,16 @@ export function useAssignChoices(
     date,
     overdue: workouts.filter(({ dueDate }) => dueDate < today).length,
     usedIds: new Set(source && [source.id, ...templateIds, ...exerciseIds]),
-    pick: change => setPicked(before => ({ ...before, ...change }))
+    pick: change => setPicked(before => ({ ...before, ...change })),
+    create() {
+      setPicked({
+        ...picked,
+        [kind]: source?.id,
+        earlierIds: [...templates, ...programmes].map(({ id }) => id)
+      });
+      navigation.navigate(
+        kind === 'template' ? 'TemplateEditor' : 'ProgrammeEditor'
+      );
+    }
   };
 }

@@ -8,6 +8,7 @@ import type { DraftEdits } from '@/features/programmes/draft-edits.utils';
 import { useWeekActions } from '@/features/programmes/hooks/use-week-actions';
 import {
   firstMissing,
+  firstUnscalable,
   type TemplatesById
 } from '@ironcue/domain/programmes/draft';
 import {
@@ -36,6 +37,7 @@ export function WeekList({ weeks, templates, edits }: Props): ReactNode {
   const actions = useWeekActions(weeks, edits);
   const days = dayActionsFor(weeks, templates, edits);
   const missing = firstMissing(weeks, templates);
+  const unscalable = firstUnscalable(weeks, templates);
   const last = weeks.at(-1);
 
   return (
@@ -49,6 +51,11 @@ export function WeekList({ weeks, templates, edits }: Props): ReactNode {
           <Text variant="small" tone="quiet">
             {t('programmes.editor.hint')}
           </Text>
+          {unscalable !== undefined && (
+            <Text variant="small" tone="caution">
+              {t('programmes.editor.unscalable', { name: unscalable })}
+            </Text>
+          )}
           {missing !== undefined && (
             <MissingTemplate
               days={daysUsing(weeks, missing)}

@@ -93,8 +93,18 @@ export function useProgrammeActions(
       throw new Refusal('programme_template');
     }
 
+    const beneath = navigation.getState().routes.at(-2);
+    const { clientId } = (beneath?.params ?? {}) as typeof to;
+    // That form has its people chosen already, and picks this programme up.
+    const formWaits =
+      beneath?.name === 'Assign' &&
+      (clientId === user.id) === (to.clientId === user.id);
+
     return saveAnd(
-      () => navigation.replace('Assign', { programmeId: id, ...to }),
+      () =>
+        formWaits
+          ? navigation.goBack()
+          : navigation.replace('Assign', { programmeId: id, ...to }),
       'later'
     );
   }

@@ -3,6 +3,7 @@ import { Icon } from '@/components/ui/icon';
 import { Screen } from '@/components/ui/screen';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
+import { SessionComments } from '@/features/comments/components/session-comments';
 import { HeartRateReview } from '@/features/heart-rate/components/heart-rate-review';
 import { DoneExercises } from '@/features/history/components/done-exercises';
 import { NewAchievements } from '@/features/progress/components/new-achievements';
@@ -44,6 +45,7 @@ function Recap({ workout }: { workout: Workout }): ReactNode {
       <WorkoutResults workout={workout} />
       <NewAchievements sessionId={session.id} />
       <HeartRateReview workout={workout} />
+      <SessionComments sessionId={session.id} />
       <WorkoutSharing workout={workout} />
       <TemplateOffer workout={workout} />
       <DoneExercises workout={workout} />

@@ -1,5 +1,7 @@
 import { attemptOnce } from '@/components/ui/attempt-once';
 import { ask } from '@/components/ui/question';
+import { markAssignedRead } from '@/features/inbox/inbox.repository';
+import { carryOn } from '@/features/inbox/upkeep.utils';
 import {
   activeWorkoutQuery,
   beginWorkout,
@@ -78,6 +80,10 @@ export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
           units,
           replacedId: active?.session.id
         });
+
+        if (source && 'assignment' in source) {
+          markAssignedRead(store, source.assignment.id).catch(carryOn);
+        }
       }
 
       if (choice) {
