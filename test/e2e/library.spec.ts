@@ -123,9 +123,7 @@ test('acceptance 2: the Lats region, or its label, lists only what works the lat
   await expectListed(app, namesWhere(works('lats')));
 
   await button(app, 'Remove filter: Lats').click();
-  await expect(
-    heading(app, `${builtInExercises.length} exercises`)
-  ).toBeVisible();
+  await expect(heading(app, 'Common lifts')).toBeVisible();
 
   await button(app, 'Lats').tap();
   await expectListed(app, namesWhere(works('lats')));

@@ -1,5 +1,6 @@
 import type { Standing } from '@/db/store.types';
 import { searchExercises } from '@ironcue/domain/catalogue/search';
+import { STAPLES } from '@ironcue/domain/catalogue/staples';
 import { compareText } from '@ironcue/domain/collections';
 import type {
   Equipment,
@@ -15,7 +16,7 @@ export interface Filters {
 }
 
 export interface ExerciseGroup {
-  name: 'found' | 'recent' | 'others' | 'archived';
+  name: 'found' | 'recent' | 'common' | 'others' | 'archived';
   exercises: Exercise[];
 }
 
@@ -26,7 +27,8 @@ interface Sources {
   standings: ReadonlyMap<string, Standing>;
 }
 
-const RECENT_ON_TOP = 12;
+/** Recent exercises, made up with common ones for someone new. */
+const ON_TOP = 12;
 
 export function hasChipFilter({ muscle, equipment, only }: Filters): boolean {
   return Boolean(muscle ?? equipment ?? only);
@@ -50,13 +52,19 @@ export function browse(
   filters: Filters
 ): ExerciseGroup[] {
   if (!filters.query.trim() && !hasChipFilter(filters)) {
-    const recent = latestFirst(offered, standings).slice(0, RECENT_ON_TOP);
+    const recent = latestFirst(offered, standings).slice(0, ON_TOP);
+    const common = STAPLES.slice(0, ON_TOP)
+      .flatMap(id => offered.find(exercise => exercise.id === id) ?? [])
+      .filter(exercise => !recent.includes(exercise))
+      .slice(0, ON_TOP - recent.length);
+    const onTop = [...recent, ...common];
 
     return [
       { name: 'recent', exercises: recent },
+      { name: 'common', exercises: common },
       {
-        name: recent.length > 0 ? 'others' : 'found',
-        exercises: offered.filter(exercise => !recent.includes(exercise))
+        name: onTop.length > 0 ? 'others' : 'found',
+        exercises: offered.filter(exercise => !onTop.includes(exercise))
       }
     ];
   }

@@ -67,6 +67,7 @@ export const library = {
     equipment: 'Equipment',
     removeFilter: 'Remove filter: {{name}}',
     recent: 'Recent',
+    common: 'Common lifts',
     own: 'Custom',
     archived: 'Archived',
     others: 'Other exercises',
