@@ -8,27 +8,28 @@ export const privacy = {
     text: [
       'Your e-mail address, name, username, time zone and settings, and a hash of your password.',
       'What you log or import: workouts, notes, templates, programmes, exercises, body stats and heart rate. Also your assignments, comments, messages, friends, likes and inbox.',
-      'It is kept on your devices and on the Ironcue server that this app connects to. Whoever runs that server can read it, and sees the network address that you connect from.'
+      'It is kept on your devices and on the Ironcue server that this app connects to. Whoever runs that server can read it, and sees the network address that you connect from.',
+      'Signing out leaves a device’s copy there. “Remove from this device” in Settings wipes it.'
     ]
   },
   trainer: {
     title: 'What a trainer sees',
     text: [
-      'Nothing, until you link with their code. Then they see your name, when you last synced, what they assigned and the workouts you do from then on, with their notes and heart rate.',
+      'Nothing, until you link with their code. Then they see your name, username, units and time zone, when you last synced, what they assigned and the workouts you do from then on, with their notes and heart rate.',
       'Earlier workouts, body stats and live monitoring each have a switch, which starts off. Unlinking ends their access at once.'
     ]
   },
   friends: {
     title: 'What friends see',
     text: [
-      'Anyone who knows your username can send you a request. Friends see your name and a summary of each workout you share: its date, duration, volume, number of sets and bests.',
+      'Anyone who knows your username can see your name and send you a request. Friends see a summary of each workout you share: its date, duration, volume, number of sets and bests.',
       'They never see a workout’s name, exercises or notes, your body stats or your heart rate. Unsharing or unfriending takes a summary back.'
     ]
   },
   health: {
     title: 'Health data',
     text: [
-      'Ironcue records heart rate during a workout, from a monitor or watch that you connect.',
+      'Ironcue records heart rate during a workout, from a monitor that you connect.',
       'Apple Health and Health Connect have two switches under Settings → Devices, and both start off. One writes each finished workout’s name, times and heart rate there.',
       'The other reads workouts from other apps, with their average and maximum heart rate. These join your history and sync to your account. No trainer or friend sees them, and you can delete them like any workout.'
     ]

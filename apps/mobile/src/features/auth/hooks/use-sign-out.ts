@@ -64,6 +64,9 @@ export function useRemoveFromDevice(): () => Promise<void> {
 
     if (count > 0) {
       toast(t('auth.remove.unsent', { count }), { failed: true });
+    } else if (['offline', 'retrying'].includes(sync.state().phase)) {
+      // Only a sync that worked shows that the server still has everything.
+      toast(t('common.unreachable'), { failed: true });
     } else {
       await signOutBy(() => erase(() => Promise.resolve()), api);
     }
