@@ -9,6 +9,15 @@ import { startServerProcess } from '@test/support/server-process';
 // The browser's own note of a refused or offline request, which tests cause on purpose.
 const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
 
+/** Runs in the page. The browser logs nothing for a violation that the code catches. */
+function reportViolations() {
+  addEventListener('securitypolicyviolation', event =>
+    console.error(
+      `The content security policy's ${event.effectiveDirective} blocked ${event.blockedURI} in ${event.sourceFile}:${event.lineNumber}:${event.columnNumber}`
+    )
+  );
+}
+
 export const test = base.extend({
   server: [
     async ({}, provide) => {
@@ -45,7 +54,7 @@ export const test = base.extend({
   account: async ({ server }, provide) =>
     provide(await createAccount(server.url)),
 
-  /** Opens the app in a browser of its own, signed in if given an account. A console error fails the test. */
+  /** Opens the app in a browser of its own, signed in if given an account. A console error or a policy violation fails the test. */
   openDevice: async ({ browser, server }, provide) => {
     const contexts = [];
     const errors = [];
@@ -63,6 +72,8 @@ export const test = base.extend({
           errors.push(message.text());
         }
       });
+
+      await context.addInitScript(reportViolations);
 
       const page = await context.newPage();
 
