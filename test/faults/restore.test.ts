@@ -133,9 +133,7 @@ test.each([
 
   if (early) {
     // Enough to carry the counter past the phone's cursor.
-    await staleTablet.store.workouts.create(
-      workoutNamed('many', Array(30).fill({}))
-    );
+    await logWorkout(account, Array(30).fill({}));
     await staleTablet.syncOnce();
     await phone.syncOnce();
   }
