@@ -277,7 +277,7 @@ test('a forgotten workout is logged on a past day, but not empty or in the futur
 
   await addExercise(app, 'Squat');
   await button(app, 'Save').click();
-  await expect(text(app, /^Enter the reps/)).toBeVisible();
+  await expect(text(app, /^Enter the weight/)).toBeVisible();
   await field(app, 'Squat set 1 weight').fill('80');
   await button(app, 'Add set').click();
   await expect(checkbox(app, 'Squat set 2 done')).not.toBeChecked();

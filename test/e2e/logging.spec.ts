@@ -71,8 +71,8 @@ test('acceptance 3: an exercise added mid-session takes a set, which shows as do
   await addExercise(app, 'Squat');
 
   await checkbox(app, 'Squat set 1 done').click();
-  await expect(text(app, /^Enter the reps/)).toBeVisible();
-  await expect(field(app, 'Squat set 1 reps')).toBeFocused();
+  await expect(text(app, /^Enter the weight/)).toBeVisible();
+  await expect(field(app, 'Squat set 1 weight')).toBeFocused();
 
   await logSet(app, 'Squat', 1, 100, 5);
   await logSet(app, 'Squat', 2, 140, 0);

@@ -132,7 +132,9 @@ export function wordNotice(
   };
 
   if (event.kind === 'rescheduled') {
-    const to = event.movedTo && formatDate(event.movedTo, 'weekdayDayMonth');
+    const to = event.movedTo
+      ? formatDate(event.movedTo, 'weekdayDayMonth')
+      : '';
     const change = to ? 'moved' : 'cancelled';
 
     return {
