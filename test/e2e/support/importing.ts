@@ -7,15 +7,21 @@ export async function openImport(page: Page) {
   await button(page, /^Import/).click();
 }
 
+export async function openChooser(page: Page) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a file').click()
+  ]);
+
+  return chooser;
+}
+
 export async function chooseFile(
   page: Page,
   name: string,
   content: string | Buffer
 ) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a file').click()
-  ]);
+  const chooser = await openChooser(page);
 
   await chooser.setFiles({
     name,

@@ -1,13 +1,7 @@
-import { isSameWorkout, type Span } from '@ironcue/domain/health/span';
+import { isSameWorkout, spanOf } from '@ironcue/domain/health/span';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 
 const MINUTE_MS = 60_000;
-
-function spanOf({ startedAt, durationSeconds }: WorkoutSummary): Span {
-  const end = new Date(Date.parse(startedAt) + durationSeconds * 1000);
-
-  return { startedAt, endedAt: end.toISOString() };
-}
 
 function isRecordingOf(
   workout: WorkoutSummary,

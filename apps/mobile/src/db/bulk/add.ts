@@ -1,5 +1,5 @@
 import { admit, type Admission } from '@/db/bulk/admission';
-import { countIn, inBatches } from '@/db/bulk/batches';
+import { countIn, inBatches, pause } from '@/db/bulk/batches';
 import type { Arrival, Counts, Progress, Survey } from '@/db/bulk/bulk.types';
 import type { Line } from '@/db/bulk/receipts';
 import {
@@ -15,6 +15,8 @@ import { lastStampOf } from '@/db/stamps';
 import { idSchema } from '@ironcue/domain/fields';
 import { RESOURCE_SCHEMAS, RESOURCES } from '@ironcue/domain/sync/resources';
 
+const PLACED_AT_ONCE = 5000;
+
 interface Options extends Progress {
   now: string;
   note?(lines: Line[]): Promise<void>;
@@ -29,18 +31,27 @@ async function parentsFirst(
   arrivals: Arrival[],
   task: (batch: Map<string, Located[]>, size: number) => Promise<void>
 ): Promise<void> {
-  const located = RESOURCES.flatMap(name =>
-    arrivals.filter(({ resource }) => resource === name)
-  ).flatMap(arrival => locate(arrival as Entry) ?? []);
+  const parents = new Map<string, Located[]>();
+  const heartRate = new Map<string, Located[]>();
+  let placed = 0;
 
-  await inBatches(
-    located.filter(({ entry }) => !isHeartRate(entry)),
-    task
-  );
-  await inBatches(
-    located.filter(({ entry }) => isHeartRate(entry)),
-    task
-  );
+  for (const name of RESOURCES) {
+    for (const arrival of arrivals.filter(each => each.resource === name)) {
+      const item = locate(arrival as Entry)!;
+      const groups = isHeartRate(item.entry) ? heartRate : parents;
+      const group = groups.get(item.key) ?? [];
+
+      group.push(item);
+      groups.set(item.key, group);
+
+      if (++placed % PLACED_AT_ONCE === 0) {
+        await pause();
+      }
+    }
+  }
+
+  await inBatches(parents, task);
+  await inBatches(heartRate, task);
 }
 
 function checked({ entry: { resource, id, updatedAt, data } }: Located): Entry {

@@ -1,5 +1,4 @@
 import type { Counts } from '@/db/bulk/bulk.types';
-import { groupBy } from '@ironcue/domain/collections';
 import type { Resource } from '@ironcue/domain/sync/resources';
 
 const BATCH_ITEMS = 600;
@@ -11,14 +10,14 @@ export function pause(): Promise<void> {
 }
 
 /** A key's items stay in one batch, so a workout is written whole or not at all. */
-export async function inBatches<Item extends { key: string }>(
-  items: Item[],
+export async function inBatches<Item>(
+  byKey: Map<string, Item[]>,
   task: (batch: Map<string, Item[]>, size: number) => Promise<void>
 ): Promise<void> {
   let batch = new Map<string, Item[]>();
   let size = 0;
 
-  for (const [key, group] of groupBy(items, item => item.key)) {
+  for (const [key, group] of byKey) {
     if (size >= BATCH_ITEMS || batch.size === BATCH_KEYS) {
       await task(batch, size);
       await pause();

@@ -6,6 +6,7 @@ import { isOf, type Entry } from '@/db/bundle';
 import type { Draft } from '@/db/draft';
 import type { Records } from '@/db/records';
 import { lastStampOf } from '@/db/stamps';
+import { groupBy } from '@ironcue/domain/collections';
 import { RESOURCES } from '@ironcue/domain/sync/resources';
 
 const SAMPLED_WORKOUTS = 10;
@@ -69,7 +70,10 @@ export async function undo(
   let done = 0;
 
   for (const resource of [...RESOURCES].reverse()) {
-    const own = lines.filter(line => line.resource === resource);
+    const own = groupBy(
+      lines.filter(line => line.resource === resource),
+      line => line.key
+    );
     const used = await inUse(resource);
 
     await inBatches(own, async (batch, size) => {

@@ -4,8 +4,7 @@ import {
   archiveQuery,
   currentExercises
 } from '@/features/library/library.repository';
-import { groupBy } from '@ironcue/domain/collections';
-import type { ExerciseMatch } from '@ironcue/domain/import/reading.types';
+import type { ExerciseMatch, Pace } from '@ironcue/domain/import/reading.types';
 import {
   exerciseSchema,
   type Exercise
@@ -89,26 +88,35 @@ export async function readOverlap(
 }
 
 /** Where most of each name's sets went. */
-function earlierMatches(
+export async function earlierMatches(
   workouts: Workout[],
-  overlap: Map<string, Workout>
-): Map<string, string> {
-  const pairs = workouts.flatMap(({ session, sets }) => {
+  overlap: Map<string, Workout>,
+  pace?: Pace
+): Promise<Map<string, string>> {
+  const votes = new Map<string, { key: string; id: string; sets: number }>();
+
+  for (const { session, sets } of workouts) {
     const stored = new Map(
       overlap.get(session.id)?.sets.map(set => [set.id, set.exerciseId])
     );
 
-    return sets.flatMap(({ id, exerciseId: key }): [string, string][] => {
-      const exerciseId = stored.get(id);
+    for (const { id: setId, exerciseId: key } of sets) {
+      const id = stored.get(setId);
 
-      return exerciseId ? [[key, exerciseId]] : [];
-    });
-  });
+      if (id) {
+        const pair = `${key}/${id}`;
+
+        votes.set(pair, { key, id, sets: (votes.get(pair)?.sets ?? 0) + 1 });
+      }
+    }
+
+    await pace?.(1);
+  }
 
   return new Map(
-    [...groupBy(pairs, pair => pair.join('/')).values()]
-      .sort((a, b) => a.length - b.length)
-      .flatMap(alike => alike.slice(0, 1))
+    [...votes.values()]
+      .sort((a, b) => a.sets - b.sets)
+      .map(({ key, id }) => [key, id])
   );
 }
 
@@ -116,11 +124,10 @@ function earlierMatches(
 export async function withEarlierChoices(
   store: LocalStore,
   proposals: ExerciseMatch[],
-  workouts: Workout[],
-  overlap: Map<string, Workout>
+  earlier: Map<string, string>
 ): Promise<ExerciseMatch[]> {
   const choices = new Map<string, Choice>([
-    ...earlierMatches(workouts, overlap),
+    ...earlier,
     ...(await store.local.get(CHOICES))
   ]);
 

@@ -1,5 +1,6 @@
 import type { Destination, Reader } from '@/features/import/import.types';
 import {
+  earlierMatches,
   readOverlap,
   readOwnExercises,
   withEarlierChoices
@@ -12,6 +13,7 @@ import { openLog } from '@ironcue/domain/import/open-log';
 import { readLog } from '@ironcue/domain/import/read-log';
 import type { Pace } from '@ironcue/domain/import/reading.types';
 import { recordsOf } from '@ironcue/domain/import/records';
+import type { Workout } from '@ironcue/domain/training/workout';
 
 export async function openLogReader(
   bytes: Uint8Array,
@@ -41,19 +43,24 @@ export async function openLogReader(
         ])
       );
       const overlap = await readOverlap(store, reading.workouts);
-      const workouts = reading.workouts.map(read => {
+      const workouts: Workout[] = [];
+
+      for (const read of reading.workouts) {
         const stored = overlap.get(read.session.id);
 
         // Ironcue's own CSV states its ids.
-        return stored && reading.source !== 'Ironcue'
-          ? alignedWith(stored, read, key => ids.get(key))
-          : read;
-      });
+        workouts.push(
+          stored && reading.source !== 'Ironcue'
+            ? alignedWith(stored, read, key => ids.get(key))
+            : read
+        );
+        await pace?.(1);
+      }
+
       const matches = await withEarlierChoices(
         store,
         proposals,
-        workouts,
-        overlap
+        await earlierMatches(workouts, overlap, pace)
       );
 
       return {
