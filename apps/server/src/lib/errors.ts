@@ -50,21 +50,12 @@ export class RateLimited extends Refusal {
   }
 }
 
-const MOST_FAULTS = 20;
-
-/** Only what a reply will show. One push can hold more faults than fit in memory. */
-export function shortened(error: Refusal | ZodError): Refusal | ZodError {
-  return error instanceof ZodError
-    ? new ZodError(error.issues.slice(0, MOST_FAULTS))
-    : error;
-}
-
 /** Each field with its sentence. A union is judged by its nearest branch. */
 function faultsOf(
   issues: z.core.$ZodIssue[],
   parent: PropertyKey[] = []
 ): [string, string][] {
-  return issues.slice(0, MOST_FAULTS).flatMap(issue => {
+  return issues.slice(0, 20).flatMap(issue => {
     const path = [...parent, ...issue.path];
     const [nearest] =
       issue.code === 'invalid_union'

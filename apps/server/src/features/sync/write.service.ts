@@ -8,6 +8,7 @@ import {
 } from '@ironcue/domain/sync/resources';
 import type { Executor } from '@server/db/prepared';
 import { exerciseHooks } from '@server/features/exercises/exercise-hooks.service';
+import { createBatchParser } from '@server/features/sync/batch-parser.utils';
 import { loadVersions } from '@server/features/sync/load.repository';
 import { saveVersions } from '@server/features/sync/save.repository';
 import type {
@@ -17,7 +18,6 @@ import type {
 } from '@server/features/sync/sync.types';
 import { sessionHooks } from '@server/features/workouts/session-hooks.service';
 import { setHooks } from '@server/features/workouts/set-hooks.service';
-import { shortened } from '@server/lib/errors';
 import { ZodError } from 'zod';
 
 const HOOKS: { [Name in Resource]?: WriteHooks<DataOf<Name>> } = {
@@ -51,7 +51,7 @@ export function orRejection<Result>(attempt: () => Result): Result | Rejection {
     return attempt();
   } catch (error) {
     if (error instanceof Refusal || error instanceof ZodError) {
-      return { status: 'rejected', error: shortened(error) };
+      return { status: 'rejected', error };
     }
 
     throw error;
@@ -82,11 +82,12 @@ export async function writeResource<Name extends Resource>(
 
   const batch = { db, userId, stored: loaded.stored };
   const completed = (await hooks.complete?.(batch, requested)) ?? requested;
+  const parse = createBatchParser<object>(RESOURCE_SCHEMAS[resource]);
   const writes = completed.map(({ id, updatedAt, data }) =>
     orRejection((): Write<Data> => ({
       id,
       updatedAt,
-      data: data && (RESOURCE_SCHEMAS[resource].parse(data) as Data)
+      data: data && (parse(data) as Data)
     }))
   );
   const guard = await hooks.guard?.(
