@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 /** `RUNS` and `SEED` make a longer or another run. */
-export function runs(usual: number) {
+export function runs(usual: number, variant = 0) {
   return {
-    seed: Number(process.env.SEED ?? 11),
+    seed: Number(process.env.SEED ?? 11) + variant,
     numRuns: Number(process.env.RUNS ?? usual),
     endOnFailure: true
   };
