@@ -27,4 +27,8 @@ test('imports a log from an empty History', async () => {
     await screen.findByText('3 workouts · 6 sets · 1 custom exercise')
   ).toBeOnTheScreen();
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+
+  await press('button', 'See history');
+  await press('button', 'See your latest, in March 2025');
+  expect(await screen.findAllByText('Evening')).toHaveLength(3);
 });

@@ -11,6 +11,7 @@ export const history = {
     markedMonth: '{{month}}, has workouts'
   },
   totals: { workouts: 'Workouts', time: 'Time', volume: 'Volume' },
+  latest: 'See your latest, in {{month}}',
   wholeMonth: 'Whole month',
   logPast: 'Log a past workout',
   empty: {

@@ -32,6 +32,7 @@ export function HistoryScreen(): ReactNode {
   const { day } = place;
   const month = place.month ?? monthOf(today);
   const trainedMonths = useTrainedMonths();
+  const latest = trainedMonths?.at(-1);
   const loaded = useHistoryMonth(month);
   const sessions = loaded?.sessions ?? [];
   const workoutDates = sessions.map(({ localDate }) => localDate);
@@ -40,11 +41,7 @@ export function HistoryScreen(): ReactNode {
     : sessions;
   const monthName = formatDate(`${loaded?.month ?? month}-01`, 'monthYear');
   // A workout logged further east can be dated after this device's today.
-  const lastDay = [
-    today,
-    ...workoutDates,
-    `${trainedMonths?.at(-1) ?? monthOf(today)}-01`
-  ]
+  const lastDay = [today, ...workoutDates, `${latest ?? monthOf(today)}-01`]
     .sort()
     .at(-1);
   const nothingIn = trainedMonths?.length === 0 ? 'ever' : 'month';
@@ -112,14 +109,26 @@ export function HistoryScreen(): ReactNode {
         }
         ListEmptyComponent={
           loaded ? (
-            <NothingHere
-              className="py-4"
-              icon={CalendarDays}
-              message={t(`history.empty.${day ? 'day' : nothingIn}`, {
-                month: monthName
-              })}
-              action={logPast}
-            />
+            <>
+              <NothingHere
+                className="py-4"
+                icon={CalendarDays}
+                message={t(`history.empty.${day ? 'day' : nothingIn}`, {
+                  month: monthName
+                })}
+                action={logPast}
+              />
+              {latest && latest < month && (
+                <Button
+                  variant="link"
+                  className="self-center"
+                  label={t('history.latest', {
+                    month: formatDate(`${latest}-01`, 'monthYear')
+                  })}
+                  onPress={() => setPlace({ month: latest })}
+                />
+              )}
+            </>
           ) : (
             <LoadingRows />
           )
