@@ -69,7 +69,9 @@ async function work(addresses: Addresses) {
 async function main() {
   const { addresses, close } = await startCluster();
 
+  // Ending in good order drops the database.
   process.on('SIGINT', () => (stopped = true));
+  process.on('SIGTERM', () => (stopped = true));
   await Promise.all(
     Array.from({ length: Math.min(workers, count) }, () => work(addresses))
   ).finally(close);
