@@ -5,8 +5,8 @@ import { createCapturingLogger } from '@test/fakes/logger';
 import { PASSWORD } from '@test/support/api-client';
 import { lastCode } from '@test/support/mail';
 import { startTestServer } from '@test/support/server';
-import { Client } from 'pg';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { Client, DatabaseError } from 'pg';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
 const { logger, lines } = createCapturingLogger();
 let server;
@@ -106,4 +106,16 @@ test('a database that is away gives 503, and the server recovers with it', async
   await admin.query(`alter database ${name} allow_connections true`);
 
   expect(await statuses()).toEqual([200, 200, 200]);
+});
+
+test('a database with no connection to spare gives 503', async () => {
+  const full = new DatabaseError('sorry, too many clients already', 0, 'error');
+
+  vi.spyOn(server.context.db.$client, 'query').mockRejectedValueOnce(
+    Object.assign(full, { code: '53300' })
+  );
+
+  expect(
+    await server.anonymous.post('/auth/code', { email: 'a@example.com' })
+  ).toMatchObject({ status: 503 });
 });

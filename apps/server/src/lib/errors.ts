@@ -6,6 +6,7 @@ import {
   type Problem
 } from '@ironcue/domain/problems';
 import type { ErrorRequestHandler } from 'express';
+import { DatabaseError } from 'pg';
 import { ZodError, type z } from 'zod';
 
 /** Any other refusal is a 422. */
@@ -90,9 +91,20 @@ export function describeError(
   };
 }
 
+/** PostgreSQL has no place for another connection. The health check may still find one that is open. */
+function isDatabaseFull(error: unknown): boolean {
+  const { cause = error } = error as Error;
+
+  return cause instanceof DatabaseError && cause.code === '53300';
+}
+
 function recognise(error: unknown): Refusal | ZodError {
   if (error instanceof Refusal || error instanceof ZodError) {
     return error;
+  }
+
+  if (isDatabaseFull(error)) {
+    return new Refusal('unavailable');
   }
 
   // Express and its body parser mark the client's faults with a status.
@@ -112,8 +124,11 @@ export function handleErrors(
   return async (error, _request, response, _next) => {
     let body = describeError(recognise(error));
 
-    if (body.code === 'internal') {
+    if (body.code === 'internal' || isDatabaseFull(error)) {
       response.err = error;
+    }
+
+    if (body.code === 'internal') {
       await checkHealth().catch(() => {
         body = describeError(new Refusal('unavailable'));
       });
