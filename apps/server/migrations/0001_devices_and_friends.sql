@@ -44,6 +44,7 @@ CREATE TABLE "heart_rate_chunks" (
 );
 --> statement-breakpoint
 DROP INDEX "notifications_from";--> statement-breakpoint
+DROP INDEX "sets_exercise";--> statement-breakpoint
 ALTER TABLE "unreviewed_workouts" ADD COLUMN "since" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "deleted_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "feed_items" ADD CONSTRAINT "feed_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -62,7 +63,9 @@ CREATE INDEX "friendships_from" ON "friendships" USING btree ("from_id","to_id")
 CREATE INDEX "friendships_to" ON "friendships" USING btree ("to_id","from_id");--> statement-breakpoint
 CREATE INDEX "heart_rate_chunks_revision" ON "heart_rate_chunks" USING btree ("user_id","revision") WHERE "heart_rate_chunks"."revision" is not null;--> statement-breakpoint
 CREATE INDEX "heart_rate_chunks_session" ON "heart_rate_chunks" USING btree ("user_id","session_id","id") WHERE "heart_rate_chunks"."session_id" is not null;--> statement-breakpoint
+CREATE INDEX "sessions_start" ON "sessions" USING btree ("user_id",("started_at"::timestamptz at time zone 'UTC')) WHERE ("sessions"."started_at"::timestamptz at time zone 'UTC') is not null;--> statement-breakpoint
 CREATE INDEX "sessions_discarded" ON "sessions" USING btree ("user_id","id") WHERE "sessions"."state" = 'discarded';--> statement-breakpoint
 CREATE INDEX "tombstones_sessions" ON "tombstones" USING btree ("user_id","id") WHERE "tombstones"."resource" = 'sessions';--> statement-breakpoint
 CREATE INDEX "users_deleted" ON "users" USING btree ("deleted_at") WHERE "users"."deleted_at" is not null;--> statement-breakpoint
-CREATE INDEX "notifications_from" ON "notifications" USING btree ("from_id","user_id");
+CREATE INDEX "notifications_from" ON "notifications" USING btree ("from_id","user_id");--> statement-breakpoint
+CREATE INDEX "sets_exercise" ON "sets" USING btree ("user_id","exercise_id","kind","reps","weight") WHERE "sets"."exercise_id" is not null;
