@@ -20,7 +20,7 @@ export const CODE_MAILS = {
     purpose: 'confirm',
     subject: 'Confirm your e-mail address for Ironcue',
     instruction:
-      'Confirm this address, so that you can get back to your log if you forget your password. In Ironcue, tap "Confirm your e-mail address" on Today, and enter:',
+      'A confirmed address gets you back to your log if you forget your password. In Ironcue, open the reminder on Today and enter this code:',
     otherwise:
       'If you don’t use Ironcue, someone may have mistyped their address. You can ignore this e-mail.'
   },

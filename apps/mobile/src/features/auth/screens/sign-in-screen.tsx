@@ -36,7 +36,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           <Image
             source={icon}
             accessibilityLabel={t('auth.logo')}
-            style={{ flex: 1 }}
+            style={{ width: '100%', height: '100%' }}
           />
         </View>
         <Text role="heading" variant="title">
