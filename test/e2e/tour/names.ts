@@ -4,8 +4,8 @@ export const NAMES = {
   trainer: 'Dana Whitfield-Vanderbilt de la Cruz',
   friend: 'Bartholomew Oyelaran-Castellanos Jr',
   liveClient: 'Jonas Weber',
-  exercise: 'Single-arm half-kneeling landmine press with a pause and a band',
-  workout: 'Upper body, heavy, with everything left over from last Thursday',
+  exercise: 'Single-arm half-kneeling landmine press with a long pause',
+  workout: 'Upper body, heavy, with everything left over from Thursday',
   liveWorkout: 'Lower body',
   externalWorkout: 'Evening run'
 };

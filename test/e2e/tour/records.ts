@@ -29,7 +29,7 @@ export function historyRecords() {
       name: NAMES.workout,
       movements: [first, { ...first, exerciseId: IDS.exercise }, ...others]
     }),
-    ...trainingDays(firstDate, WEEKS, { deload: 2, holiday: 3 }).flatMap(
+    ...trainingDays(firstDate, WEEKS, { deload: 2, holiday: WEEKS }).flatMap(
       (day, index) =>
         workoutRecords(UPPER_LOWER[index % UPPER_LOWER.length], day)
     ),
