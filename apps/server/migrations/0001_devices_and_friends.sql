@@ -43,6 +43,13 @@ CREATE TABLE "heart_rate_chunks" (
 	CONSTRAINT "heart_rate_chunks_key" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "restores" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lost_after" timestamp (3) with time zone NOT NULL,
+	"restored_at" timestamp (3) with time zone NOT NULL,
+	"deleted" text[] NOT NULL
+);
+--> statement-breakpoint
 DROP INDEX "notifications_from";--> statement-breakpoint
 DROP INDEX "sets_exercise";--> statement-breakpoint
 ALTER TABLE "unreviewed_workouts" ADD COLUMN "since" timestamp (3) with time zone;--> statement-breakpoint
