@@ -12,10 +12,6 @@ import { subscribe } from 'node:diagnostics_channel';
 
 const time = new AsyncLocalStorage<number>();
 const settings = readSettings(process.env);
-const logger = createLogger('silent');
-
-// The server logs what it swallows, and nobody reads its standard output.
-logger.error = console.error;
 
 subscribe('http.server.request.start', ({ request }) => {
   time.enterWith(Number(/simulatedNow=(\d+)/.exec(request.url)?.[1]));
@@ -25,7 +21,7 @@ subscribe('http.server.request.start', ({ request }) => {
 
 void startServer(settings, {
   clock: { now: () => new Date(time.getStore() || Date.now()) },
-  logger,
+  logger: createLogger('error', process.stderr),
   mailer: createFakeMailer(),
   model: createChatModel(settings),
   push: inboxGateway
