@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: LAUNCH_OPTIONS,
+    // Each device would store the whole app. See test/e2e/support/offline.ts.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure'
   }

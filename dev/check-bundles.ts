@@ -1,5 +1,11 @@
 // Exports the production app for all three platforms and the watch app, builds the
-// server, and fails if any bundle took in a file from dev/, test/ or bench/.
+// server, and fails if any bundle took in a file from dev/, test/ or bench/, or
+// if the browser's first load is over its budget.
+import {
+  FIRST_LOAD_BUDGET,
+  firstLoadScripts,
+  gzippedBytes
+} from '@dev/first-load';
 import { execSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -50,6 +56,19 @@ function check(bundle: string, inputs: string[]): void {
   );
 }
 
+function checkFirstLoad(webExport: string): void {
+  const bytes = gzippedBytes(firstLoadScripts(webExport));
+  const figure = `${bytes} bytes of JavaScript with gzip, of ${FIRST_LOAD_BUDGET} allowed`;
+
+  if (bytes > FIRST_LOAD_BUDGET) {
+    throw new Error(
+      `The first load is ${figure}. Move what can wait to apps/mobile/src/later/parts.ts.`
+    );
+  }
+
+  console.log(`first load: ${figure}`);
+}
+
 const output = mkdtempSync(join(tmpdir(), 'ironcue-export-'));
 
 try {
@@ -71,6 +90,8 @@ try {
       );
     }
   }
+
+  checkFirstLoad(join(output, 'mobile'));
 } finally {
   rmSync(output, { recursive: true, force: true });
 }

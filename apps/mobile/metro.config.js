@@ -1,6 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativewind } = require('nativewind/metro');
 
-module.exports = withNativewind(getDefaultConfig(__dirname), {
-  disableTypeScriptGeneration: true
-});
+const config = getDefaultConfig(__dirname);
+
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativewind(config, { disableTypeScriptGeneration: true });

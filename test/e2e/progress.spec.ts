@@ -10,6 +10,7 @@ import {
   text
 } from '@test/e2e/support/controls';
 import { test } from '@test/e2e/support/fixtures';
+import { openOffline } from '@test/e2e/support/offline';
 import { addExercise, finishWorkout, logSet } from '@test/e2e/support/workout';
 import { pushAll } from '@test/support/api-client';
 import { aWorkout, changesOf } from '@test/support/records';
@@ -200,14 +201,10 @@ test('the chart opens on recent sets when the last estimate is an old one', asyn
 });
 
 test('a first workout logged offline gets its achievements and its chart', async ({
-  app
+  account,
+  openDevice
 }) => {
-  await app.waitForFunction(() =>
-    performance
-      .getEntriesByType('resource')
-      .some(({ name }) => name.includes('skia-plot'))
-  );
-  await app.context().setOffline(true);
+  const app = await openOffline(openDevice, account);
 
   await tab(app, 'Progress').click();
   await button(app, 'Start a workout').click();
@@ -232,13 +229,12 @@ test('a chart that cannot be loaded keeps its readout and can be tried again', a
 
   const page = await openDevice(account);
 
-  await page.route('**/canvaskit.wasm', route => route.abort());
-  await page.reload();
+  await page.route('**/*.wasm', route => route.abort());
   await tab(page, 'Progress').click();
   await expect(text(page, /^The chart couldn’t be loaded/)).toBeVisible();
   await expectReadout(page, '116.7 kg');
 
-  await page.unroute('**/canvaskit.wasm');
+  await page.unroute('**/*.wasm');
   await button(page, 'Try again').click();
   await expect(page.locator('canvas')).toBeVisible();
 });

@@ -4,12 +4,6 @@ import { openApp } from '@test/screens/support/open-app';
 import { aWorkout, changesOf } from '@test/support/records';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-// Jest has no import().
-jest.mock('@/features/sharing/load-choices', () => ({
-  loadChoices: async () =>
-    jest.requireActual('@/features/sharing/components/share-choices')
-}));
-
 // Jest has no assets, so Skia gets one real font for every weight.
 jest.mock('@shopify/react-native-skia/lib/module/skia/core/Data', () => ({
   loadData: async (_, make) =>

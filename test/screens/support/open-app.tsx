@@ -1,3 +1,6 @@
+// Compiled now, or the first screen to need them would outlast its test's wait.
+import '@/later/parts';
+
 import { App } from '@/app';
 import { saveSignIn } from '@/features/auth/saved-sign-in.repository';
 import { createFakeAlarms } from '@test/fakes/alarms';

@@ -1,22 +1,16 @@
-import { usePlotPrefetch } from '@/components/chart/use-plot';
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { SharingWatch } from '@/features/clients/components/sharing-watch';
-import { ClientsScreen } from '@/features/clients/screens/clients-screen';
 import { useHealthSync } from '@/features/health/hooks/use-health-sync';
 import { useHeartRateRecording } from '@/features/heart-rate/hooks/use-heart-rate-recording';
-import { HistoryScreen } from '@/features/history/screens/history-screen';
-import { useReadersPrefetch } from '@/features/import/hooks/use-readers-prefetch';
 import { useNotifications } from '@/features/inbox/hooks/use-notifications';
-import { LibraryScreen } from '@/features/library/screens/library-screen';
 import { useLiveCoaching } from '@/features/live/hooks/use-live-coaching';
-import { ProgressScreen } from '@/features/progress/screens/progress-screen';
 import { useRestAlarm } from '@/features/rest/hooks/use-rest-alarm';
-import { SocialScreen } from '@/features/social/screens/social-screen';
 import { TodayScreen } from '@/features/today/screens/today-screen';
 import { WatchCompanion } from '@/features/watch/components/watch-companion';
 import { WorkoutBar } from '@/features/workout/components/workout-bar';
 import type { TabRoutes } from '@/lib/routes';
 import { useWideLayout } from '@/lib/use-wide-layout';
+import { laterScreen } from '@/navigation/later-screen';
 import { TabBar } from '@/navigation/tab-bar';
 import { useUser } from '@/providers/account-context';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
@@ -24,12 +18,16 @@ import type { ReactNode } from 'react';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const LibraryScreen = laterScreen('LibraryScreen');
+const HistoryScreen = laterScreen('HistoryScreen');
+const ProgressScreen = laterScreen('ProgressScreen');
+const SocialScreen = laterScreen('SocialScreen');
+const ClientsScreen = laterScreen('ClientsScreen');
+
 export function HomeTabs(): ReactNode {
   const { role } = useUser();
   const rail = useWideLayout();
 
-  usePlotPrefetch();
-  useReadersPrefetch();
   useRestAlarm();
   useLiveCoaching();
   useNotifications();

@@ -6,7 +6,7 @@ import { createPlatformHealth } from '@/services/health/platform-health';
 import { createPlatformMonitor } from '@/services/monitor/platform-monitor';
 import { platformNetwork } from '@/services/network/platform-network';
 import { createPlatformPush } from '@/services/push/platform-push';
-import { createSocketRealtime } from '@/services/realtime/socket-realtime';
+import { lazyRealtime } from '@/services/realtime/lazy-realtime';
 import type { Services } from '@/services/services';
 import { createPlatformStorage } from '@/services/storage/platform-storage';
 import { platformTokens } from '@/services/tokens/platform-tokens';
@@ -24,7 +24,11 @@ export function createPlatformServices(serverAddress: string): Services {
     monitor: createPlatformMonitor(),
     network: platformNetwork,
     push: createPlatformPush(),
-    realtime: createSocketRealtime(serverAddress),
+    realtime: lazyRealtime(async () =>
+      (
+        await import('@/services/realtime/socket-realtime')
+      ).createSocketRealtime(serverAddress)
+    ),
     storage: createPlatformStorage(),
     tokens: platformTokens,
     watch: createPlatformWatch()

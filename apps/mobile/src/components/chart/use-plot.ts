@@ -6,5 +6,3 @@ import { SkiaPlot } from '@/components/chart/skia-plot';
 export function usePlot(): PlotState {
   return { Plot: SkiaPlot };
 }
-
-export function usePlotPrefetch(): void {}

@@ -30,6 +30,8 @@ export const shared = {
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',
     unreachable: 'Can’t reach the server. Check your connection and try again.',
+    notDownloaded:
+      'This part of Ironcue hasn’t been downloaded yet. Check your connection and try again. What you logged is saved.',
     notSaved:
       'That wasn’t saved. Free some space on this device and try again.',
     unexpected: 'Something went wrong. Try again.',

@@ -1,6 +1,5 @@
 import { IconButton } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
-import { BodyMap } from '@/features/library/body/body-map';
 import {
   BrowserResults,
   type ResultsProps
@@ -8,11 +7,14 @@ import {
 import { FilterChips } from '@/features/library/components/filter-chips';
 import { NothingFound } from '@/features/library/components/nothing-found';
 import type { Browsing } from '@/features/library/hooks/use-browsing';
+import { later } from '@/later/later';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+const BodyMap = later('BodyMap');
 
 interface Props extends ResultsProps {
   browsing: Browsing;

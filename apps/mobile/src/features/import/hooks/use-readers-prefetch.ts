@@ -1,2 +1,0 @@
-/** A phone's bundle holds the readers already. */
-export function useReadersPrefetch(): void {}
