@@ -1,9 +1,9 @@
 import stylistic from '@stylistic/eslint-plugin';
 import expo from 'eslint-config-expo/flat.js';
-import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { boundaries } from './dev/lint/boundaries.mjs';
 import { phoneTraps } from './dev/lint/phone-traps.mjs';
+import { wording } from './dev/lint/wording.mjs';
 
 export default defineConfig([
   globalIgnores([
@@ -68,15 +68,11 @@ export default defineConfig([
     }
   },
   {
-    files: ['apps/mobile/src/**/*.tsx'],
-    plugins: { i18next },
-    rules: { 'i18next/no-literal-string': 'error' }
-  },
-  {
     // Playwright reads a fixture's needs from its destructured argument.
     files: ['test/e2e/**'],
     rules: { 'no-empty-pattern': 'off' }
   },
   boundaries,
-  phoneTraps
+  phoneTraps,
+  wording
 ]);

@@ -1,8 +1,9 @@
+/* eslint-disable wording/no-literal-label -- `title` and `label` are variants here */
 import { classes } from '@/lib/classes.utils';
 import type { Tone } from '@/theme/theme';
 import { TYPEFACES, type Weight } from '@/theme/typefaces';
 import { cva } from 'class-variance-authority';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
 
 const WEIGHTS = {
@@ -42,6 +43,7 @@ const styleOf = cva('', {
 });
 
 interface Props extends TextProps {
+  ref?: Ref<PlainText>;
   variant?: keyof typeof WEIGHTS;
   tone?: Tone;
   weight?: Weight;
@@ -60,6 +62,7 @@ export function Text({
 }: Props): ReactNode {
   return (
     <PlainText
+      aria-level={props.role === 'heading' ? 2 : undefined}
       {...props}
       className={classes(styleOf({ variant, tone }), className)}
       style={[
