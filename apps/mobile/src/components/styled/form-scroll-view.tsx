@@ -5,6 +5,7 @@ import {
   type ScrollViewProps,
   type View
 } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Room under a field for its message. */
 const CLEARANCE = 56;
@@ -17,6 +18,7 @@ export function FormScrollView({
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null!);
   const offset = useRef(0);
+  const animated = !useReducedMotion();
 
   useImperativeHandle(ref, () => scroller.current!);
 
@@ -27,7 +29,7 @@ export function FormScrollView({
         const y = Math.min(top, top + height + CLEARANCE - visibleHeight);
 
         if (y > offset.current) {
-          scroller.current?.scrollTo({ y });
+          scroller.current?.scrollTo({ y, animated });
         }
       }
     );

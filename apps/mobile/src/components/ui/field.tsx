@@ -2,16 +2,22 @@ import { Icon, type Glyph } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { TextEntry, type TextEntryProps } from '@/components/ui/text-entry';
 import { classes } from '@/lib/classes.utils';
+import { joinDetails } from '@/lib/number-format.utils';
 import { cva } from 'class-variance-authority';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 const frameOf = cva(
   'flex-row items-center gap-2 rounded-input border border-line bg-surface pl-3.5',
   {
     variants: {
-      focused: { true: 'border-ember' },
-      invalid: { true: 'border-alert' }
+      focused: { true: 'border-ember web:outline web:outline-ember' },
+      invalid: { true: 'border-alert web:outline-alert' }
     }
   }
 );
@@ -26,6 +32,13 @@ interface LabelledProps {
 }
 
 export function ErrorText({ children }: { children?: string }): ReactNode {
+  // A browser reads out an alert by itself; a phone has to be told.
+  useEffect(() => {
+    if (children) {
+      AccessibilityInfo.announceForAccessibility(children);
+    }
+  }, [children]);
+
   return children ? (
     <Text role="alert" variant="small" tone="alert">
       {children}
@@ -93,6 +106,7 @@ export function Field({
         {icon && <Icon glyph={icon} tone="quiet" size={18} />}
         <TextEntry
           aria-label={label}
+          accessibilityHint={joinDetails(unit, error ?? hint)}
           aria-invalid={Boolean(error)}
           {...props}
           className={classes(

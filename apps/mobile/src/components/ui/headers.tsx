@@ -1,5 +1,6 @@
 import { IconButton } from '@/components/ui/button';
 import type { Glyph } from '@/components/ui/icon';
+import { PageTitle } from '@/components/ui/page-title';
 import { PAGE_WIDTH } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes.utils';
@@ -25,9 +26,9 @@ function Titles({
 }: Props & { variant: 'title' | 'subheading' }): ReactNode {
   return (
     <View className="flex-1">
-      <Text role="heading" variant={variant} numberOfLines={titleLines}>
+      <PageTitle variant={variant} numberOfLines={titleLines}>
         {title}
-      </Text>
+      </PageTitle>
       {subtitle ? (
         <Text variant="small" tone="quiet" numberOfLines={1}>
           {subtitle}

@@ -31,6 +31,7 @@ export async function showActions(
               <ListRow
                 key={action.label}
                 aria-label={action.label}
+                accessibilityHint={action.detail}
                 title={action.label}
                 detail={action.detail}
                 icon={action.icon}
@@ -64,6 +65,7 @@ export function chooseOne<Value>(
               key={index}
               role="radio"
               aria-label={label}
+              accessibilityHint={detail}
               aria-checked={value === current}
               title={label}
               detail={detail}

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { askToDiscard } from '@/components/ui/use-leave-guard';
 import { SheetGuardContext } from '@/components/ui/use-sheet-guard';
 import { useDismissKey } from '@/lib/use-dismiss-key';
+import { useFocusHome } from '@/lib/use-focus-home';
 import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps
@@ -49,6 +50,7 @@ export function Sheet({
   const panel = useRef<BottomSheet>(null);
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+  const heading = useFocusHome(onTop);
   const tall = variant === 'tall';
   const [unsaved, setUnsaved] = useState(false);
 
@@ -84,11 +86,12 @@ export function Sheet({
     >
       <View className="flex-row items-center gap-2 pr-2 pb-1 pl-4">
         <Text
+          ref={heading}
           role="heading"
           variant="subheading"
           weight="semibold"
           numberOfLines={3}
-          className="flex-1"
+          className="flex-1 web:outline-none"
         >
           {title}
         </Text>

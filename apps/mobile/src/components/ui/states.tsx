@@ -64,7 +64,7 @@ export function LoadingRows({ rows = 3 }: { rows?: number }): ReactNode {
   const { t } = useTranslation();
 
   return (
-    <View role="progressbar" aria-label={t('common.loading')}>
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: rows }, (_, row) => (
         <View key={row} className="gap-2 py-3.5">
           <View className="h-3.5 w-2/5 rounded-tight bg-line" />

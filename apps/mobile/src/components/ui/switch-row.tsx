@@ -17,6 +17,7 @@ export function SwitchRow({ title, detail, on, onChange }: Props): ReactNode {
     <ListRow
       role="switch"
       aria-label={title}
+      accessibilityHint={detail}
       aria-checked={on}
       title={title}
       detail={detail}

@@ -2,9 +2,12 @@ import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { failureText } from '@/lib/failure.utils';
+import { useUndoKey } from '@/lib/use-undo-key';
+import { t } from 'i18next';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -40,6 +43,13 @@ export async function attempt(work: () => unknown): Promise<boolean> {
 }
 
 function NoticeCard({ message, failed, action }: Notice): ReactNode {
+  function act(): void {
+    Toast.hide();
+    void attempt(() => action?.run());
+  }
+
+  useUndoKey(action?.label === t('common.undo') ? act : undefined);
+
   return (
     <View className="w-full max-w-form px-4">
       <View
@@ -52,15 +62,7 @@ function NoticeCard({ message, failed, action }: Notice): ReactNode {
           {message}
         </Text>
         {action && (
-          <Button
-            compact
-            variant="link"
-            label={action.label}
-            onPress={() => {
-              Toast.hide();
-              void attempt(action.run);
-            }}
-          />
+          <Button compact variant="link" label={action.label} onPress={act} />
         )}
       </View>
     </View>
@@ -72,9 +74,19 @@ const CONFIG: ToastConfig = {
   notice: ({ isVisible, props }) => isVisible && <NoticeCard {...props} />
 };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 /** Below the header, clear of its buttons, the footer's and the keyboard. */
 export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
+  const still = useReducedMotion();
 
-  return <Toast config={CONFIG} type="notice" topOffset={top + 72} />;
+  return (
+    <Toast
+      config={CONFIG}
+      animationConfig={still ? AT_ONCE : undefined}
+      type="notice"
+      topOffset={top + 72}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { Image } from '@/components/styled/image';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { SubmitButton } from '@/components/ui/submit-button';
 import { Text } from '@/components/ui/text';
@@ -39,9 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
             style={{ width: '100%', height: '100%' }}
           />
         </View>
-        <Text role="heading" variant="title">
-          {t('common.appName')}
-        </Text>
+        <PageTitle variant="title">{t('common.appName')}</PageTitle>
         <Text tone="quiet">{t('auth.tagline')}</Text>
       </View>
       {endedFor !== undefined && (

@@ -32,7 +32,7 @@ function OpenEditor({
     ...options,
     onRefused() {
       Keyboard.dismiss();
-      scroller.current?.scrollTo({ y: 0 });
+      scroller.current?.scrollTo({ y: 0, animated: false });
     }
   });
   const addExercises = useAddExercises({ edit, mode: 'past' });

@@ -98,7 +98,7 @@ function MessagesCard({ messages }: { messages: Message[] }): ReactNode {
         <Text variant="small" tone="ember-ink">
           {title}
         </Text>
-        <ScrollView className="max-h-24">
+        <ScrollView className="max-h-24" tabIndex={0}>
           {[...messages].reverse().map(({ id, payload }) => (
             <Text key={id} weight={id === latest.id ? 'semibold' : 'regular'}>
               {payload.text}

@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { PageTitle } from '@/components/ui/page-title';
 import { Screen } from '@/components/ui/screen';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
@@ -32,9 +33,9 @@ function Recap({ workout }: { workout: Workout }): ReactNode {
         <View className="mb-2 h-14 w-14 items-center justify-center rounded-full border border-done bg-done-tint">
           <Icon glyph={Check} tone="done" size={28} />
         </View>
-        <Text role="heading" variant="title" className="text-center">
+        <PageTitle variant="title" className="text-center">
           {t('summary.title')}
-        </Text>
+        </PageTitle>
         <Text weight="semibold" className="max-w-full text-center">
           {workoutName(session)}
         </Text>

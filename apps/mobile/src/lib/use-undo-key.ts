@@ -1,0 +1,2 @@
+/** A phone has no such key. */
+export function useUndoKey(_undo: (() => void) | undefined): void {}
