@@ -16,6 +16,7 @@ import { inviteRoutes } from '@server/features/invites/invites.routes';
 import { linkRoutes } from '@server/features/links/links.routes';
 import { notificationRoutes } from '@server/features/notifications/notifications.routes';
 import { recordRoutes } from '@server/features/records/records.routes';
+import { restoreRoutes } from '@server/features/restore/restore.routes';
 import { syncRoutes } from '@server/features/sync/sync.routes';
 import { userRoutes } from '@server/features/users/users.routes';
 import type { Route } from '@server/lib/route';
@@ -26,6 +27,7 @@ export function allRoutes(context: Context): Route[] {
     signInRoutes,
     credentialRoutes,
     userRoutes,
+    restoreRoutes,
     exportRoutes,
     syncRoutes,
     recordRoutes,

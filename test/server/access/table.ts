@@ -59,6 +59,7 @@ const ACCOUNTS = [
   }),
   row(SIGNED_IN, 'POST /auth/logout'),
   ...ofOwner(SIGNED_IN, ['/users/me', '/users/me/export', '/sync/pull']),
+  row(SIGNED_IN, 'GET /lost-accounts/{owner}?createdAt={now}'),
   row(SIGNED_IN, 'PATCH /users/me', {
     id: '{owner}',
     displayName: 'Kim',

@@ -5,6 +5,7 @@ import type {
 } from '@ironcue/domain/export/backup-format';
 import type { Backup } from '@ironcue/domain/export/open-backup';
 import { withSession } from '@ironcue/domain/lifecycle/finish';
+import { FIRST_RUN, uniqueBodyStatId } from '@ironcue/domain/records/body-stat';
 import {
   isInHistory,
   lastActivityAt,
@@ -14,9 +15,6 @@ import {
 
 /** So early that whatever the account holds wins, even if this device has not pulled it. */
 const STAMP = '2000-01-01T00:00:00.000Z';
-
-/** The body weight given at first run, which has this id in every account. */
-const FIRST_RUN = 'first-run';
 
 interface Stamped<Item> {
   id: string;
@@ -87,9 +85,9 @@ export function restoreBackup(
   const sessionIds = new Set(workouts.map(({ session }) => session.id));
 
   function bodyStatId(id: string): string {
-    const unique = id === FIRST_RUN ? `${id}:${backup.ownerId}` : id;
+    const unique = uniqueBodyStatId(id, backup.ownerId);
 
-    return unique === `${FIRST_RUN}:${userId}` ? FIRST_RUN : unique;
+    return unique === uniqueBodyStatId(FIRST_RUN, userId) ? FIRST_RUN : unique;
   }
 
   return {

@@ -15,5 +15,13 @@ export const bodyStatSchema = z
     ...because('body_stat_empty')
   });
 
+/** The body weight given at first run, which has this id in every account. */
+export const FIRST_RUN = 'first-run';
+
+/** An id under which a body stat can move to another account. */
+export function uniqueBodyStatId(id: string, ownerId: string): string {
+  return id === FIRST_RUN ? `${id}:${ownerId}` : id;
+}
+
 export type BodyStatData = z.output<typeof bodyStatSchema>;
 export type BodyStat = BodyStatData & { id: string };

@@ -1,4 +1,5 @@
 import { add, survey } from '@/db/bulk/add';
+import { adopt } from '@/db/bulk/adopt';
 import type { Bulk } from '@/db/bulk/bulk.types';
 import { createReceipts } from '@/db/bulk/receipts';
 import { isUndone, undo } from '@/db/bulk/undo';
@@ -27,6 +28,8 @@ export function createBulk({ values, inTurn, records, clock }: Parts): Bulk {
 
         return add(records, arrivals, { now: now(), note, onProgress });
       }),
+    adopt: (storage, ownerId) =>
+      oneAtATime.runExclusive(() => adopt(records, storage, ownerId)),
     isUndone: async receipt => isUndone(records, await receipts.read(receipt)),
     undo: (receipt, options) =>
       oneAtATime.runExclusive(async () => {

@@ -1,3 +1,4 @@
+import type { KeyValueStore } from '@/services/storage/storage';
 import type { Resource } from '@ironcue/domain/sync/resources';
 
 export interface Arrival {
@@ -45,6 +46,11 @@ export interface Bulk {
     arrivals: Arrival[],
     options?: Progress & { receipt?: string }
   ): Promise<Counts>;
+  /**
+   * Merges in another account's store, which it only reads. Stamps and deletes
+   * come too, so the copies on several devices settle as they would by sync.
+   */
+  adopt(storage: KeyValueStore, ownerId: string): Promise<void>;
   undo(receipt: string, options: UndoOptions): Promise<Undone>;
   /** Whether another device's undo of the same workouts has removed them. */
   isUndone(receipt: string): Promise<boolean>;

@@ -1,21 +1,20 @@
 import type { LocalStore } from '@/db/store.types';
+import { FIRST_RUN } from '@ironcue/domain/records/body-stat';
 
-// One id, so that trying again after a taken username adds no second entry.
-const FIRST_ENTRY = 'first-run';
-
+/** Under one id, so that trying again after a taken username adds no second entry. */
 export async function saveFirstBodyWeight(
   { bodyStats }: LocalStore,
   date: string,
   weightKg: number | null
 ): Promise<void> {
   if (weightKg !== null) {
-    await bodyStats.put(FIRST_ENTRY, {
+    await bodyStats.put(FIRST_RUN, {
       date,
       weightKg,
       bodyFatPct: null,
       waistCm: null
     });
-  } else if (await bodyStats.get(FIRST_ENTRY)) {
-    await bodyStats.remove(FIRST_ENTRY);
+  } else if (await bodyStats.get(FIRST_RUN)) {
+    await bodyStats.remove(FIRST_RUN);
   }
 }

@@ -1,16 +1,31 @@
 import type { Services } from '@/services/services';
 import type { SignedIn } from '@ironcue/domain/accounts/credentials';
+import {
+  logOwnerSchema,
+  type LogOwner
+} from '@ironcue/domain/accounts/lost-account';
 import { userSchema, type User } from '@ironcue/domain/accounts/user';
 
 type Device = Pick<Services, 'storage' | 'tokens'>;
 
+const PROFILE_KEYS = 'profile:';
+
 function profileKey(userId: string): string {
-  return `profile:${userId}`;
+  return PROFILE_KEYS + userId;
 }
 
-/** A copy of the profile, so that the app opens without a network. */
+/** Lets the app open without a network. After a sign-out, it says whose log is here. */
 export function saveProfile({ storage }: Device, user: User): Promise<void> {
   return storage.device.set(profileKey(user.id), JSON.stringify(user));
+}
+
+export async function listLogOwners({ storage }: Device): Promise<LogOwner[]> {
+  const keys = await storage.device.keys(PROFILE_KEYS);
+  const profiles = await Promise.all(keys.map(key => storage.device.get(key)));
+
+  return profiles.flatMap(profile =>
+    profile ? logOwnerSchema.parse(JSON.parse(profile)) : []
+  );
 }
 
 export function forgetProfile(
@@ -58,6 +73,5 @@ export async function forgetSignIn(
 
   if (saved?.token === token) {
     await device.tokens.clear();
-    await forgetProfile(device, saved.userId);
   }
 }

@@ -64,6 +64,14 @@ export const auth = {
     bodyWeight: 'Body weight (optional)',
     action: 'Get started'
   },
+  lostLog: {
+    title: 'Your earlier log is on this device',
+    message:
+      'The server lost your earlier account, but what you logged is still here.',
+    action: 'Add it to this account',
+    confirmFirst: 'Confirm your e-mail to add it',
+    done: 'Your earlier log is back.'
+  },
   remove: {
     action: 'Remove from this device',
     title: 'Remove your log from this device?',

@@ -1,9 +1,10 @@
-import type { Transaction } from '@server/db/client';
+import type { Database, Transaction } from '@server/db/client';
 import { feedItems } from '@server/db/schema/feed';
 import { friendships } from '@server/db/schema/friendships';
 import { inviteCodes } from '@server/db/schema/invite-codes';
 import { mailedCodes } from '@server/db/schema/mailed-codes';
 import { notifications } from '@server/db/schema/notifications';
+import { restores } from '@server/db/schema/restores';
 import { sessions } from '@server/db/schema/sessions';
 import { signIns } from '@server/db/schema/sign-ins';
 import { syncCounters } from '@server/db/schema/sync';
@@ -20,6 +21,24 @@ export async function renewAllEpochs(tx: Transaction): Promise<void> {
     // A write that has read without the lock then starts again.
     revision: sql`${syncCounters.revision} + 1`
   });
+}
+
+export async function insertRestore(
+  tx: Transaction,
+  restoredAt: Date,
+  deleted: string[]
+): Promise<void> {
+  await tx.insert(restores).values({
+    lostAfter: sql`(select coalesce(max(${users.createdAt}), 'epoch') from ${users})`,
+    restoredAt,
+    deleted
+  });
+}
+
+export function listRestores(
+  db: Database
+): Promise<(typeof restores.$inferSelect)[]> {
+  return db.select().from(restores);
 }
 
 export async function deleteAllSecrets(tx: Transaction): Promise<void> {

@@ -2,9 +2,16 @@ import type { Context } from '@server/context';
 import {
   deleteAllSecrets,
   endAllSharing,
+  insertRestore,
+  listRestores,
   renewAllEpochs
 } from '@server/features/restore/restore.repository';
 import { markDeleted } from '@server/features/users/users.repository';
+import { digest } from '@server/lib/digest';
+
+function digestOf(id: string): string {
+  return digest(id.toLowerCase());
+}
 
 /**
  * A backup may hold access that was later withdrawn, and nothing says which,
@@ -18,6 +25,7 @@ export async function settleRestore(
     await renewAllEpochs(tx);
     await deleteAllSecrets(tx);
     await endAllSharing(tx, clock.now());
+    await insertRestore(tx, clock.now(), deletedIds.map(digestOf));
 
     return markDeleted(tx, deletedIds, clock.now());
   });
@@ -25,4 +33,20 @@ export async function settleRestore(
   events.emit('allSignInsEnded');
 
   return deleted;
+}
+
+/** A lost account has left no row, so the device that holds its log says when it was made. */
+export async function wasLost(
+  { db }: Context,
+  id: string,
+  createdAt: Date
+): Promise<boolean> {
+  const restores = await listRestores(db);
+
+  return (
+    restores.some(
+      ({ lostAfter, restoredAt }) =>
+        lostAfter < createdAt && createdAt < restoredAt
+    ) && !restores.some(({ deleted }) => deleted.includes(digestOf(id)))
+  );
 }

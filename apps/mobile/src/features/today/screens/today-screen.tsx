@@ -7,6 +7,7 @@ import { UpdateNotices } from '@/features/assignments/components/update-notices'
 import { useAgenda } from '@/features/assignments/hooks/use-agenda';
 import { useOwnAssignments } from '@/features/assignments/hooks/use-own-assignments';
 import { ConfirmEmailReminder } from '@/features/auth/components/confirm-email-reminder';
+import { LostLogOffer } from '@/features/auth/components/lost-log-offer';
 import { InboxButton } from '@/features/inbox/components/inbox-button';
 import { ProgrammesSection } from '@/features/programmes/components/programmes-section';
 import { SyncNotice } from '@/features/settings/components/sync-notice';
@@ -81,6 +82,7 @@ export function TodayScreen(): ReactNode {
       <ScrollView style={{ flexGrow: 0, maxHeight: '40%' }}>
         <View className="gap-2 px-4">
           <SyncNotice />
+          <LostLogOffer />
           <EndedNotices />
           <UpdateNotices />
           <View />
