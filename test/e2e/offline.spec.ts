@@ -35,6 +35,12 @@ function cachedPaths(page: Page) {
   });
 }
 
+function expectRelease(page: Page, name: string) {
+  return expect(
+    page.locator(`script[src$="${name}.js"]`).first()
+  ).toBeAttached();
+}
+
 /** Coming back to a tab has it look for a new release. */
 function fetchRelease(page: Page) {
   return page.evaluate(
@@ -133,8 +139,8 @@ test('a new release waits for the next opening, and an open page keeps its own f
 
   await field(page, 'E-mail').fill('half@typed');
 
-  for (const title of ['second', 'third']) {
-    await releases.deploy(title);
+  for (const name of ['second', 'third']) {
+    await releases.deploy(name);
     await fetchRelease(page);
   }
 
@@ -151,13 +157,13 @@ test('a new release waits for the next opening, and an open page keeps its own f
   }
 
   await page.reload();
-  await expect(page).toHaveTitle('third');
+  await expectRelease(page, 'third');
 
   await releases.deploy('fourth');
   await fetchRelease(page);
   await releases.close();
   await page.goto('/app/privacy');
-  await expect(page).toHaveTitle('fourth');
+  await expectRelease(page, 'fourth');
   await expect(heading(page, /^Privacy/)).toBeVisible();
   await expect
     .poll(async () => (await cachedPaths(page)).join())

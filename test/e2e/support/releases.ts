@@ -18,12 +18,10 @@ import { promisify } from 'node:util';
 const BUILD = resolve(process.env.BUILD_ROOT ?? '', 'apps/mobile/dist');
 const SCRIPTS = '/_expo/static/js/web/';
 
-/** The built app under another title, with every script renamed as a change would. */
-async function makeRelease(folder: string, title: string) {
+/** The built app with every script renamed as a change would. */
+async function makeRelease(folder: string, release: string) {
   const renamed = (text: string) =>
-    text
-      .replaceAll(/(?<=-[\da-f]{32})\.js/g, `${title}.js`)
-      .replace('<title>Ironcue', `<title>${title}`);
+    text.replaceAll(/(?<=-[\da-f]{32})\.js/g, `${release}.js`);
 
   await cp(BUILD, folder, {
     recursive: true,
@@ -61,10 +59,10 @@ export async function startReleaseServer() {
   return {
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     /** Resolves to the release's scripts. */
-    async deploy(title: string) {
-      const scripts = await makeRelease(join(folder, title), title);
+    async deploy(release: string) {
+      const scripts = await makeRelease(join(folder, release), release);
 
-      pages = serveWebApp(join(folder, title));
+      pages = serveWebApp(join(folder, release));
 
       return scripts;
     },
