@@ -15,6 +15,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 
 /** Their rows last for moments. */
 const FLEETING = ['public.socket_io_attachments', 'public.unreviewed_workouts'];
+const OF_NO_USER = ['public.restores'];
 
 it('leaves no row of a user who has used every feature, in any table', async ({
   server
@@ -27,7 +28,7 @@ it('leaves no row of a user who has used every feature, in any table', async ({
     (
       await Promise.all(leavers.map(leaver => tablesNaming(server, leaver)))
     ).flat();
-  const covered = [...(await naming()), ...FLEETING];
+  const covered = [...(await naming()), ...FLEETING, ...OF_NO_USER];
 
   // A new table fails here until `tryEverything` fills it.
   expect(
