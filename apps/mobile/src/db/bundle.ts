@@ -69,6 +69,10 @@ export function isOf<Name extends Resource>(
   return entry.resource === resource;
 }
 
+export function sessionIn(bundle: Bundle): Entry<'sessions'> | undefined {
+  return bundle.find(entry => isOf(entry, 'sessions'));
+}
+
 // Unchanged data gives the same record, so memoised rows do not render again.
 const recordsByData = new WeakMap<object, object>();
 

@@ -1,53 +1,84 @@
-import { isOf, partsOf, workoutOf } from '@/db/bundle';
+import { partsOf, sessionIn, workoutOf, type Bundle } from '@/db/bundle';
 import type { Revision } from '@/db/draft';
 import { LOCAL_KEYS } from '@/db/local-values';
 import type { Follower } from '@/db/records';
 import type { LocalValue } from '@/db/store.types';
 import type { Values } from '@/db/values';
 import { tickedSets } from '@ironcue/domain/lifecycle/finish';
+import type { Workout } from '@ironcue/domain/training/workout';
+import { workoutSchema } from '@ironcue/domain/training/workout-schema';
 import { z } from 'zod';
 
-/** Sessions that had ticked sets here when another device's Discard arrived. */
-export const DISCARDED_ELSEWHERE: LocalValue<string[]> = {
+/** Workouts with ticked sets, as they were here when another device's Discard or Delete arrived. */
+export const DISCARDED_ELSEWHERE: LocalValue<Workout[]> = {
   key: 'discarded-elsewhere',
-  schema: z.array(z.string()),
+  schema: z.array(workoutSchema),
   initial: []
 };
 
 const KEY = LOCAL_KEYS + DISCARDED_ELSEWHERE.key;
 
-function hidesTickedSets({ before, after }: Revision): boolean {
-  const fromServer = after.some(
-    entry =>
-      isOf(entry, 'sessions') &&
-      entry.data?.state === 'discarded' &&
-      !entry.unsent
-  );
-  const held = fromServer ? workoutOf(before) : null;
+function isHidden(bundle: Bundle): boolean {
+  const data = sessionIn(bundle)?.data;
 
+  return data === null || data?.state === 'discarded';
+}
+
+/** A workout whose Finish had synced was most likely deleted in full view. */
+function mayBeUnseen({ data, unsent }: Entry<'sessions'>): boolean {
   return (
-    held !== null && held.session.state !== 'discarded' && tickedSets(held) > 0
+    data?.origin === 'logged' &&
+    (data.state === 'active' || data.autoClosed || Boolean(unsent))
   );
+}
+
+function hiddenBy({ before, after }: Revision): Workout[] {
+  const held =
+    isHidden(after) &&
+    !sessionIn(after)?.unsent &&
+    !isHidden(before) &&
+    workoutOf(before);
+
+  return held && mayBeUnseen(sessionIn(before)!) && tickedSets(held) > 0
+    ? [held]
+    : [];
 }
 
 /** The other device may not have known of those sets, so the user is asked about them. */
 export function noteDiscardsFromElsewhere(values: Values): Follower {
-  return {
-    async prepare(revisions) {
-      const ids = revisions
-        .filter(hidesTickedSets)
-        .map(({ key }) => partsOf(key)[1]);
+  async function replace(ids: string[], added: Workout[]): Promise<void> {
+    if (ids.length > 0) {
+      const noted = (await values.read<Workout[]>(KEY)) ?? [];
+      const others = noted.filter(({ session }) => !ids.includes(session.id));
 
-      if (ids.length > 0) {
-        const noted = (await values.read<string[]>(KEY)) ?? [];
-
-        await values.write(KEY, [...new Set([...noted, ...ids])]);
+      if (added.length > 0 || others.length < noted.length) {
+        await values.write(KEY, [...others, ...added]);
       }
+    }
+  }
+
+  return {
+    prepare(revisions) {
+      const hidden = revisions.flatMap(hiddenBy);
+
+      return replace(
+        hidden.map(({ session }) => session.id),
+        hidden
+      );
     },
-    async follow(revisions, topics) {
-      if (revisions.some(hidesTickedSets)) {
+    follow(revisions, topics) {
+      const back = revisions.filter(
+        ({ before, after }) => isHidden(before) && !isHidden(after)
+      );
+
+      if (back.length + revisions.flatMap(hiddenBy).length > 0) {
         topics.add(`local:${DISCARDED_ELSEWHERE.key}`);
       }
+
+      return replace(
+        back.map(({ key }) => partsOf(key)[1]),
+        []
+      );
     }
   };
 }

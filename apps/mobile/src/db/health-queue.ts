@@ -1,4 +1,4 @@
-import { isOf, partsOf, recordsOf, type Bundle, type Entry } from '@/db/bundle';
+import { partsOf, recordsOf, sessionIn } from '@/db/bundle';
 import type { Revision } from '@/db/draft';
 import { LOCAL_KEYS } from '@/db/local-values';
 import type { Follower, InTurn } from '@/db/records';
@@ -17,10 +17,6 @@ export const WRITING_SINCE: LocalValue<string | null> = {
 export const HEALTH_QUEUE_TOPIC = 'local:health/queue';
 
 const KEY = `${LOCAL_KEYS}health/queue`;
-
-function sessionIn(bundle: Bundle): Entry<'sessions'> | undefined {
-  return bundle.find(entry => isOf(entry, 'sessions'));
-}
 
 /** False for a tick and for this device's own readings, so logging reads nothing more. */
 function mayMatter({ key, before, after, dataChanged }: Revision): boolean {

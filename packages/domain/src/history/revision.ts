@@ -1,4 +1,4 @@
-import { idSchema, nameSchema, noteSchema } from '@ironcue/domain/fields';
+import { nameSchema, noteSchema } from '@ironcue/domain/fields';
 import {
   changedFields,
   isSameList,
@@ -16,19 +16,14 @@ import {
   type TimingFault
 } from '@ironcue/domain/history/timing';
 import { Refusal } from '@ironcue/domain/problems';
-import { sessionSchema, type Session } from '@ironcue/domain/records/session';
-import { setSchema } from '@ironcue/domain/records/set-entry';
+import type { Session } from '@ironcue/domain/records/session';
 import {
   endOf,
   visibleSets,
   type Workout
 } from '@ironcue/domain/training/workout';
+import { workoutSchema } from '@ironcue/domain/training/workout-schema';
 import { z } from 'zod';
-
-const workoutSchema = z.object({
-  session: sessionSchema.safeExtend({ id: idSchema }),
-  sets: z.array(setSchema.extend({ id: idSchema }))
-});
 
 const detailsSchema = timingSchema.extend({
   name: z.string(),

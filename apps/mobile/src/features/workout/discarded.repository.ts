@@ -1,18 +1,22 @@
 import { DISCARDED_ELSEWHERE } from '@/db/discarded-elsewhere';
 import type { LocalStore, StoreQuery } from '@/db/store.types';
 import { finishWorkout } from '@/features/workout/workout.repository';
+import { finished } from '@ironcue/domain/lifecycle/finish';
 import type { Workout } from '@ironcue/domain/training/workout';
 
 export const discardedElsewhereQuery: StoreQuery<Workout[]> = {
   key: ['workout', 'discarded-elsewhere'],
   topics: [`local:${DISCARDED_ELSEWHERE.key}`, 'history'],
   async read({ local, workouts }) {
-    const ids = await local.get(DISCARDED_ELSEWHERE);
-    const found = await Promise.all(ids.map(id => workouts.get(id)));
+    const found = (await local.get(DISCARDED_ELSEWHERE)).map(async noted => {
+      const workout = await workouts.get(noted.session.id);
 
-    return found.flatMap(workout =>
-      workout?.session.state === 'discarded' ? workout : []
-    );
+      return workout && workout.session.state !== 'discarded'
+        ? []
+        : [workout ?? noted];
+    });
+
+    return (await Promise.all(found)).flat();
   }
 };
 
@@ -21,14 +25,22 @@ export async function answerDiscard(
   sessionId: string,
   answer: 'keep' | 'discard'
 ): Promise<void> {
-  if (answer === 'keep') {
+  const { local, workouts } = store;
+  const isAnswered = ({ session }: Workout): boolean =>
+    session.id === sessionId;
+  const noted = (await local.get(DISCARDED_ELSEWHERE)).find(isAnswered);
+
+  if (noted && answer === 'keep') {
+    if (!(await workouts.get(sessionId))) {
+      // A Delete leaves the sets, which may be newer than the noted ones.
+      await workouts.create({ ...finished(noted), sets: [] });
+    }
+
     await finishWorkout(store, sessionId);
   }
 
-  const ids = await store.local.get(DISCARDED_ELSEWHERE);
-
-  await store.local.set(
+  await local.set(
     DISCARDED_ELSEWHERE,
-    ids.filter(id => id !== sessionId)
+    (await local.get(DISCARDED_ELSEWHERE)).filter(each => !isAnswered(each))
   );
 }
