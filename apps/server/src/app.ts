@@ -13,6 +13,10 @@ import cors from 'cors';
 import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
 import { pipeline, Readable } from 'node:stream';
+import { constants } from 'node:zlib';
+
+// Replies are mostly ids, which more effort packs no smaller.
+const QUICK_BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
 
 export function createApp(
   context: Context,
@@ -34,7 +38,7 @@ export function createApp(
       exposedHeaders: 'Retry-After',
       maxAge: 7200
     }),
-    compression(),
+    compression({ brotli: QUICK_BROTLI }),
     readJsonBody()
   );
 

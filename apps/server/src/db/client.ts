@@ -5,6 +5,8 @@ import { Socket } from 'node:net';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
 
+export const CASING = 'snake_case';
+
 export type Database = NodePgDatabase & { $client: Pool };
 
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -30,9 +32,10 @@ export function openDatabase(settings: Settings, logger: Logger): Database {
     idleTimeoutMillis: Math.min((ms * 2) / 3, 10_000),
     stream: () => closingWhenSilent(ms),
     // PostgreSQL gives up as well, or a server that is cut off would keep its locks.
+    // Its JIT would spend longer compiling a query on large tables than running it.
     onConnect: client =>
       client.query(
-        `set statement_timeout = ${ms}; set idle_in_transaction_session_timeout = ${ms}`
+        `set statement_timeout = ${ms}; set idle_in_transaction_session_timeout = ${ms}; set jit = off`
       )
   });
 
@@ -43,5 +46,5 @@ export function openDatabase(settings: Settings, logger: Logger): Database {
   pool.on('error', () => undefined);
   reclaimLostConnections(pool);
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing: CASING });
 }

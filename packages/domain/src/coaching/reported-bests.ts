@@ -1,7 +1,7 @@
 import type { ExerciseIndex } from '@ironcue/domain/catalogue/exercise-index';
 import { groupBy } from '@ironcue/domain/collections';
 import { TRACKINGS } from '@ironcue/domain/records/exercise';
-import type { SetEntry } from '@ironcue/domain/records/set-entry';
+import type { LoggedLift } from '@ironcue/domain/social/summaries';
 import { newBests, personalBestSchema } from '@ironcue/domain/training/bests';
 import { countedPerformances } from '@ironcue/domain/training/performance';
 import { beats, scoreOf } from '@ironcue/domain/training/scores';
@@ -22,7 +22,7 @@ export type ReportedBest = z.output<typeof reportedBestSchema>;
  */
 export function reportedBests(
   workout: Workout,
-  earlier: SetEntry[],
+  earlier: LoggedLift[],
   { get, trackingOf }: ExerciseIndex
 ): ReportedBest[] {
   const earlierOf = groupBy(earlier, set => set.exerciseId);

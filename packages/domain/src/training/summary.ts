@@ -1,5 +1,6 @@
 import type { Session } from '@ironcue/domain/records/session';
 import {
+  countedPerformances,
   performancesOf,
   type Performance,
   type TrackingOf
@@ -29,11 +30,11 @@ export interface WorkoutSummary extends Pick<
 
 export function summarise(
   workout: Workout,
-  trackingOf: TrackingOf
+  trackingOf: TrackingOf,
+  performances = performancesOf(workout, trackingOf)
 ): WorkoutSummary {
   const { id, name, startedAt, localDate, origin, autoClosed, templateId } =
     workout.session;
-  const performances = performancesOf(workout, trackingOf);
   const end = Date.parse(endOf(workout));
 
   return {
@@ -55,4 +56,15 @@ export function summarise(
         trackingOf(exerciseId) === 'assisted' ? 0 : (top.maxWeight?.value ?? 0)
     }))
   };
+}
+
+/** `summarise` and `countedPerformances` together, going through the sets once. */
+export function summariseAndCount(
+  workout: Workout,
+  trackingOf: TrackingOf
+): { summary: WorkoutSummary; performances: Performance[] } {
+  const performances = countedPerformances(workout, trackingOf);
+  const known = performances.length > 0 ? performances : undefined;
+
+  return { summary: summarise(workout, trackingOf, known), performances };
 }

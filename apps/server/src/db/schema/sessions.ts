@@ -12,7 +12,7 @@ import {
   recordKeys
 } from '@server/db/record-table';
 import { checkItemCount, checkLength } from '@server/db/size-checks';
-import { gte, sql } from 'drizzle-orm';
+import { gte, sql, type SQL } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -26,6 +26,11 @@ import {
 } from 'drizzle-orm/pg-core';
 
 const { state, origin } = sessionSchema.shape;
+
+/** A start as `sessions_start` holds it. On the bare column, that index would lure look-ups by key. */
+export function startKey(instant: unknown): SQL {
+  return sql`(${instant}::timestamptz at time zone 'UTC')`;
+}
 
 export const sessions = pgTable(
   'sessions',
@@ -58,6 +63,9 @@ export const sessions = pgTable(
       table.startedAt,
       table.id
     ),
+    index('sessions_start')
+      .on(table.userId, startKey(table.startedAt))
+      .where(sql`${startKey(table.startedAt)} is not null`),
     index('sessions_active')
       .on(table.userId)
       .where(sql`${table.state} = 'active'`),

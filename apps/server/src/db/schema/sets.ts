@@ -39,7 +39,14 @@ export const sets = pgTable(
   table => [
     ...recordKeys('sets', table),
     ownerIndex('sets_session', table.userId, table.sessionId),
-    ownerIndex('sets_exercise', table.userId, table.exerciseId),
+    ownerIndex(
+      'sets_exercise',
+      table.userId,
+      table.exerciseId,
+      table.kind,
+      table.reps,
+      table.weight
+    ),
     checkRange('sets_weight', table.weight, { max: LIMITS.weightKg }),
     checkRange('sets_reps', table.reps, { max: LIMITS.reps }),
     checkRange('sets_seconds', table.seconds, { max: LIMITS.seconds }),

@@ -1,20 +1,15 @@
 import type { Database, Transaction } from '@server/db/client';
+import { createLookUp } from '@server/db/look-up';
 import { signIns } from '@server/db/schema/sign-ins';
 import type { Caller } from '@server/lib/route';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-/** Prepared once, since every request runs it. */
-export function prepareCallerLookUp(
-  db: Database
-): (tokenHash: string) => Promise<Caller | undefined> {
-  const statement = db
-    .select({ userId: signIns.userId, signInId: signIns.id })
-    .from(signIns)
-    .where(eq(signIns.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('caller_by_token');
-
-  return async tokenHash => (await statement.execute({ tokenHash }))[0];
-}
+export const lookUpCaller = createLookUp<{ tokenHash: string }, Caller | null>(
+  'caller by token',
+  sql`"tokenHash" text`,
+  sql`select json_build_object('userId', ${signIns.userId}, 'signInId', ${signIns.id})
+    from ${signIns} where ${signIns.tokenHash} = asked."tokenHash"`
+);
 
 export async function insertSignIn(
   tx: Transaction,

@@ -15,7 +15,7 @@ import { hashSecret } from '@server/features/auth/secrets.utils';
 import {
   deleteSignIn,
   insertSignIn,
-  prepareCallerLookUp
+  lookUpCaller
 } from '@server/features/auth/sign-in.repository';
 import { spend } from '@server/features/rate-limits/rate-limits.service';
 import {
@@ -28,10 +28,9 @@ import type { Authenticate, Caller } from '@server/lib/route';
 import { randomBytes } from 'node:crypto';
 
 export function createAuthenticator({ db }: Context): Authenticate {
-  const findCaller = prepareCallerLookUp(db);
-
   return async token => {
-    const caller = token && (await findCaller(digest(token)));
+    const caller =
+      token && (await lookUpCaller(db, { tokenHash: digest(token) }));
 
     if (!caller) {
       throw new Refusal('unauthorized');

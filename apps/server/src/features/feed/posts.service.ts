@@ -1,9 +1,12 @@
 import type { Session } from '@ironcue/domain/records/session';
 import { isPosted, postedAt } from '@ironcue/domain/social/feed';
 import { countBests, feedSummaryOf } from '@ironcue/domain/social/summaries';
+import {
+  findContenders,
+  findEarlierLifts
+} from '@server/features/bests/lifts.repository';
 import { loadExercises } from '@server/features/exercises/exercises.service';
 import { findReaderIds } from '@server/features/feed/feed.repository';
-import { findContenders } from '@server/features/feed/lifts.repository';
 import {
   deletePosts,
   saveBestCounts,
@@ -29,10 +32,14 @@ async function post(
   }
 
   const { trackingOf } = await loadExercises(tx, { userId });
-  const bests = countBests(
-    await findContenders(tx, userId, laterIds),
-    trackingOf
+  const later = await findContenders(tx, userId, since);
+  const earlier = await findEarlierLifts(
+    tx,
+    { userId },
+    later.map(({ exerciseId }) => exerciseId),
+    since
   );
+  const bests = countBests([...earlier, ...later], trackingOf);
   const counts = Object.fromEntries(
     laterIds.map(id => [id, bests.get(id) ?? 0])
   );

@@ -38,11 +38,16 @@ export function valueOf(column: Column): SQL<string> {
     : sql`${column}`;
 }
 
-/** A row's data as one JSON value, so that different tables fit one query. */
-export function dataOf<Data>(table: RecordTable): SQL<Data> {
+/** A select list of a row's data, under the domain's names. */
+export function dataColumns(table: RecordTable): SQL {
   const fields = Object.entries(getTableColumns(table))
     .filter(([key]) => !(key in recordColumns))
     .map(([key, column]) => sql`${valueOf(column)} as ${sql.identifier(key)}`);
 
-  return sql`(select to_json(data) from (select ${sql.join(fields, sql`, `)}) data)`;
+  return sql.join(fields, sql`, `);
+}
+
+/** A row's data as one JSON value, so that different tables fit one query. */
+export function dataOf<Data>(table: RecordTable): SQL<Data> {
+  return sql`(select to_json(data) from (select ${dataColumns(table)}) data)`;
 }

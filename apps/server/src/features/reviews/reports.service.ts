@@ -11,10 +11,10 @@ import type { Workout } from '@ironcue/domain/training/workout';
 import type { Context } from '@server/context';
 import type { Executor } from '@server/db/prepared';
 import type { LinkedClient } from '@server/features/access/access.types';
+import { findEarlierLifts } from '@server/features/bests/lifts.repository';
 import { loadExercises } from '@server/features/exercises/exercises.service';
 import { findNotifications } from '@server/features/notifications/notifications.repository';
 import { notify } from '@server/features/notifications/notifications.service';
-import { findEarlierLifts } from '@server/features/reviews/reviews.repository';
 import type { ServerWrite } from '@server/features/sync/sync.types';
 import { withSets } from '@server/features/workouts/workouts.service';
 import { digest } from '@server/lib/digest';
@@ -27,11 +27,14 @@ export async function bestsSeenByTrainer(
   workout: Workout,
   exercises: ExerciseIndex
 ): Promise<ReportedBest[]> {
-  return reportedBests(
-    workout,
-    await findEarlierLifts(db, client, workout),
-    exercises
+  const earlier = await findEarlierLifts(
+    db,
+    client,
+    workout.sets.map(({ exerciseId }) => exerciseId),
+    workout.session.startedAt
   );
+
+  return reportedBests(workout, earlier, exercises);
 }
 
 async function reportOf(

@@ -1,4 +1,5 @@
 import type { Database, Transaction } from '@server/db/client';
+import { transactionKeepingStatements } from '@server/db/prepared';
 import { syncCounters } from '@server/db/schema/sync';
 import { and, eq, sql } from 'drizzle-orm';
 
@@ -44,7 +45,7 @@ export function withCountersLocked<Result>(
   userIds: string[],
   work: (tx: Transaction) => Promise<Result>
 ): Promise<Result> {
-  return db.transaction(async tx => {
+  return transactionKeepingStatements(db, async tx => {
     await lockCounters(tx, userIds);
 
     return work(tx);

@@ -1,5 +1,10 @@
-import type { DataOf, Resource } from '@ironcue/domain/sync/resources';
-import { eachId, prepared, type Executor } from '@server/db/prepared';
+import {
+  RESOURCES,
+  type DataOf,
+  type Resource
+} from '@ironcue/domain/sync/resources';
+import { createLookUp } from '@server/db/look-up';
+import type { Executor } from '@server/db/prepared';
 import { syncCounters, tombstones } from '@server/db/schema/sync';
 import {
   dataOf,
@@ -7,9 +12,34 @@ import {
   valueOf
 } from '@server/features/records/tables.repository';
 import type { Versions } from '@server/features/sync/sync.types';
-import { eq, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
-const owner = sql.placeholder('userId');
+function versionsOf(resource: Resource): SQL {
+  const table = TABLES[resource];
+
+  return sql`select json_build_object('revision', ${syncCounters.revision}, 'stored', array(
+      select json_build_array(wanted.id, found) from unnest(asked.ids) wanted (id), lateral (
+        select ${valueOf(table.updatedAt)} as "updatedAt", ${dataOf(table)} as data, null as "parentId"
+        from ${table}
+        where ${table.userId} = asked."userId" and ${table.id} = wanted.id
+        union all
+        select ${valueOf(tombstones.updatedAt)}, null, ${tombstones.parentId}
+        from ${tombstones}
+        where ${tombstones.userId} = asked."userId" and ${tombstones.id} = wanted.id
+          and ${tombstones.resource} = ${resource}
+        limit 1) found))
+    from ${syncCounters} where ${syncCounters.userId} = asked."userId"`;
+}
+
+const LOOK_UPS = new Map(
+  RESOURCES.map(resource => [
+    resource,
+    createLookUp<
+      { userId: string; ids: string[] },
+      { revision: number; stored: [string, unknown][] } | null
+    >(`load ${resource}`, sql`"userId" uuid, ids text[]`, versionsOf(resource))
+  ])
+);
 
 /**
  * The records and tombstones under some ids, with the counter as it stood at
@@ -21,42 +51,10 @@ export async function loadVersions<Name extends Resource>(
   resource: Name,
   ids: string[]
 ): Promise<{ revision: number; stored: Versions<DataOf<Name>> } | undefined> {
-  const table = TABLES[resource];
-  const rows = await prepared(db, `load ${resource}`, () =>
-    db
-      .select({
-        revision: syncCounters.revision,
-        id: sql<string | null>`wanted.id`,
-        updatedAt: sql<string>`found.stamp`,
-        data: sql<DataOf<Name> | null>`found.data`,
-        parentId: sql<string | null>`found.parent_id`
-      })
-      .from(syncCounters)
-      .leftJoin(
-        sql`(${eachId('ids')} wanted (id) cross join lateral (
-          select ${valueOf(table.updatedAt)}, ${dataOf(table)}, null
-          from ${table}
-          where ${table.userId} = ${owner} and ${table.id} = wanted.id
-          union all
-          select ${valueOf(tombstones.updatedAt)}, null, ${tombstones.parentId}
-          from ${tombstones}
-          where ${tombstones.userId} = ${owner} and ${tombstones.id} = wanted.id
-            and ${tombstones.resource} = ${resource}
-          limit 1
-        ) found (stamp, data, parent_id))`,
-        sql`true`
-      )
-      .where(eq(syncCounters.userId, owner))
-  ).execute({ userId, ids: [...new Set(ids)] });
+  const lookUp = LOOK_UPS.get(resource)!;
+  const found = await lookUp(db, { userId, ids: [...new Set(ids)] });
 
-  return (
-    rows[0] && {
-      revision: rows[0].revision,
-      stored: new Map(
-        rows.flatMap(({ id, updatedAt, data, parentId }) =>
-          id === null ? [] : [[id, { updatedAt, data, parentId }]]
-        )
-      )
-    }
-  );
+  return found
+    ? { ...found, stored: new Map(found.stored) as Versions<DataOf<Name>> }
+    : undefined;
 }

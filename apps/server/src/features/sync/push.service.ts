@@ -22,12 +22,14 @@ import { describeError } from '@server/lib/errors';
 import type { Caller } from '@server/lib/route';
 import { z } from 'zod';
 
-const envelopeSchema = z.object({
-  resource: z.enum(RESOURCES),
-  id: idSchema,
-  updatedAt: instantSchema,
-  data: z.looseObject({}).nullable()
-});
+const envelopeSchema = z.compile(
+  z.object({
+    resource: z.enum(RESOURCES),
+    id: idSchema,
+    updatedAt: instantSchema,
+    data: z.looseObject({}).nullable()
+  })
+);
 
 const claimedIdSchema = z.object({ id: z.string() }).catch({ id: '' });
 

@@ -38,7 +38,7 @@ function remove(
   );
 }
 
-function saveStatement(db: Executor, resource: Resource) {
+function saveStatement(db: Executor, resource: Resource, deletes: boolean) {
   const table = TABLES[resource];
   const counter = db.$with('counter').as(
     db
@@ -55,6 +55,13 @@ function saveStatement(db: Executor, resource: Resource) {
       )
       .returning({ revision: syncCounters.revision })
   );
+  // Even with no rows, each of these has PostgreSQL open a table and its indexes.
+  const deletion = [
+    db
+      .$with('buried')
+      .as(upsert(db, tombstones, placeholder('dead'), counterMoved)),
+    db.$with('deleted').as(remove(db, table, 'deadIds'))
+  ];
 
   return db
     .with(
@@ -67,10 +74,7 @@ function saveStatement(db: Executor, resource: Resource) {
         .as(
           remove(db, tombstones, 'liveIds', eq(tombstones.resource, resource))
         ),
-      db
-        .$with('buried')
-        .as(upsert(db, tombstones, placeholder('dead'), counterMoved)),
-      db.$with('deleted').as(remove(db, table, 'deadIds')),
+      ...(deletes ? deletion : []),
       db.$with('marked', {}).as(markForReview(resource, counterMoved))
     )
     .select({ marked: sql<boolean>`exists (select from marked)` })
@@ -101,8 +105,10 @@ export async function saveVersions(
     );
   }
 
-  const [saved] = await prepared(db, `save ${resource}`, () =>
-    saveStatement(db, resource)
+  const deletes = dead.length > 0;
+  const name = `${deletes ? 'save and delete' : 'save'} ${resource}`;
+  const [saved] = await prepared(db, name, () =>
+    saveStatement(db, resource, deletes)
   ).execute({
     userId,
     seen,

@@ -18,7 +18,7 @@ import type {
 } from '@server/features/sync/sync.types';
 import { sessionHooks } from '@server/features/workouts/session-hooks.service';
 import { setHooks } from '@server/features/workouts/set-hooks.service';
-import { ZodError } from 'zod';
+import { z, ZodError } from 'zod';
 
 const HOOKS: { [Name in Resource]?: WriteHooks<DataOf<Name>> } = {
   exercises: exerciseHooks,
@@ -26,6 +26,13 @@ const HOOKS: { [Name in Resource]?: WriteHooks<DataOf<Name>> } = {
   sets: setHooks,
   'heart-rate-chunks': { parentOf: ({ sessionId }) => sessionId }
 };
+
+const SCHEMAS = new Map(
+  Object.entries(RESOURCE_SCHEMAS).map(([name, schema]) => [
+    name,
+    z.compile(schema)
+  ])
+);
 
 interface Rejection {
   status: 'rejected';
@@ -82,7 +89,7 @@ export async function writeResource<Name extends Resource>(
 
   const batch = { db, userId, stored: loaded.stored };
   const completed = (await hooks.complete?.(batch, requested)) ?? requested;
-  const parse = createBatchParser<object>(RESOURCE_SCHEMAS[resource]);
+  const parse = createBatchParser<object>(SCHEMAS.get(resource)!);
   const writes = completed.map(({ id, updatedAt, data }) =>
     orRejection((): Write<Data> => ({
       id,

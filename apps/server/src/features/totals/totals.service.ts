@@ -1,12 +1,11 @@
 import { compareText, groupBy } from '@ironcue/domain/collections';
 import {
   byStart,
-  countedPerformances,
   type Performance,
   type TrackingOf
 } from '@ironcue/domain/training/performance';
 import { standingOf } from '@ironcue/domain/training/standing';
-import { summarise } from '@ironcue/domain/training/summary';
+import { summariseAndCount } from '@ironcue/domain/training/summary';
 import type { Context } from '@server/context';
 import type { Scope } from '@server/features/access/access.types';
 import {
@@ -50,10 +49,9 @@ async function reread(
   const dropped = before.workouts.filter(({ sessionId }) =>
     stale.has(sessionId)
   );
-  const added = fresh.map(workout => ({
-    ...summarise(workout, trackingOf),
-    performances: countedPerformances(workout, trackingOf)
-  }));
+  const added = fresh
+    .map(workout => summariseAndCount(workout, trackingOf))
+    .map(({ summary, performances }) => ({ ...summary, performances }));
   const workouts = before.workouts
     .filter(({ sessionId }) => !stale.has(sessionId))
     .concat(added)
@@ -89,6 +87,10 @@ export async function loadTotals(
 
   if (!position) {
     return NONE;
+  }
+
+  if (known?.epoch === position.epoch && known.revision === position.revision) {
+    return { workouts: known.workouts, standings: known.standings };
   }
 
   const totals =

@@ -1,13 +1,18 @@
 import { groupBy } from '@ironcue/domain/collections';
 import type { Session, SessionData } from '@ironcue/domain/records/session';
-import type { SetData, SetEntry } from '@ironcue/domain/records/set-entry';
-import { eachId, prepared, type Executor } from '@server/db/prepared';
-import { sessions } from '@server/db/schema/sessions';
+import type { SetEntry } from '@ironcue/domain/records/set-entry';
+import { createLookUp } from '@server/db/look-up';
+import { prepared, type Executor } from '@server/db/prepared';
+import { sessions, startKey } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import { users } from '@server/db/schema/users';
 import type { Scope } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
-import { dataOf, valueOf } from '@server/features/records/tables.repository';
+import {
+  dataColumns,
+  dataOf,
+  valueOf
+} from '@server/features/records/tables.repository';
 import type { Versions } from '@server/features/sync/sync.types';
 import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
 
@@ -25,24 +30,25 @@ export async function findTimeZone(
   return user?.timeZone ?? 'UTC';
 }
 
+const lookUpSetCounts = createLookUp<
+  { userId: string; sessionIds: string[] },
+  [string, number][]
+>(
+  'count sets',
+  sql`"userId" uuid, "sessionIds" text[]`,
+  sql`select json_agg(json_build_array(wanted.id, (
+      select count(*) from ${sets} where ${sets.userId} = asked."userId" and ${sets.sessionId} = wanted.id)))
+    from unnest(asked."sessionIds") wanted (id)`
+);
+
 export async function countSets(
   db: Executor,
   userId: string,
   sessionIds: string[]
 ): Promise<Map<string, number>> {
-  const rows = await prepared(db, 'count sets', () =>
-    db
-      .select({
-        sessionId: sql<string>`wanted.id`,
-        count: db.$count(
-          sets,
-          and(eq(sets.userId, owner), eq(sets.sessionId, sql`wanted.id`))
-        )
-      })
-      .from(sql`${eachId('sessionIds')} wanted (id)`)
-  ).execute({ userId, sessionIds: [...new Set(sessionIds)] });
-
-  return new Map(rows.map(({ sessionId, count }) => [sessionId, count]));
+  return new Map(
+    await lookUpSetCounts(db, { userId, sessionIds: [...new Set(sessionIds)] })
+  );
 }
 
 export async function findActiveSessions(
@@ -107,7 +113,7 @@ export async function findSharedIds(
       and(
         eq(sessions.userId, userId),
         eq(sessions.shared, true),
-        since ? gte(sessions.startedAt, new Date(since)) : undefined
+        since ? gte(startKey(sessions.startedAt), startKey(since)) : undefined
       )
     );
 
@@ -133,19 +139,15 @@ export async function findCompletedSets(
   userId: string,
   { sessionIds }: { sessionIds?: string[] }
 ): Promise<Map<string, SetEntry[]>> {
-  const rows = await db
-    .select({ id: sets.id, data: dataOf<SetData>(sets) })
-    .from(sets)
-    .where(
-      and(
-        eq(sets.userId, userId),
-        eq(sets.completed, true),
-        sessionIds && sql`${sets.sessionId} = any(${sql.param(sessionIds)})`
-      )
-    );
-
-  return groupBy(
-    rows.map(({ id, data }) => ({ id, ...data })),
-    set => set.sessionId
+  const wanted = and(
+    eq(sets.userId, userId),
+    eq(sets.completed, true),
+    sessionIds && sql`${sets.sessionId} = any(${sql.param(sessionIds)})`
   );
+  // For a whole history, mapping each row or making JSON of it would cost more than reading it.
+  const { rows } = await db.execute<SetEntry>(
+    sql`select ${sets.id}, ${dataColumns(sets)} from ${sets} where ${wanted}`
+  );
+
+  return groupBy(rows, set => set.sessionId);
 }
