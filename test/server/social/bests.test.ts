@@ -1,7 +1,11 @@
 import { indexExercises } from '@ironcue/domain/catalogue/exercise-index';
 import { recordsSetBy } from '@ironcue/domain/lifecycle/records-set';
 import { isPosted } from '@ironcue/domain/social/feed';
-import { countedPerformances } from '@ironcue/domain/training/performance';
+import { bestsOf } from '@ironcue/domain/training/bests';
+import {
+  byStart,
+  countedPerformances
+} from '@ironcue/domain/training/performance';
 import { it, onDay } from '@test/server/social/support';
 import { feedOf } from '@test/support/friends';
 import { aWorkout, changesOf } from '@test/support/records';
@@ -33,13 +37,19 @@ const workout = record({
 });
 
 /** As the Summary screen counts them. */
-function bestsOf(workouts) {
+function countsOf(workouts) {
   const history = workouts.flatMap(one => countedPerformances(one, trackingOf));
   const beaten = history
     .flatMap(one =>
       recordsSetBy(
         one,
-        history.filter(({ exerciseId }) => exerciseId === one.exerciseId),
+        bestsOf(
+          history.filter(
+            other =>
+              other.exerciseId === one.exerciseId && byStart(other, one) < 0
+          ),
+          trackingOf(one.exerciseId)
+        ),
         trackingOf(one.exerciseId)
       )
     )
@@ -73,7 +83,7 @@ it('counts the same bests as the app, in whatever order workouts arrive', ({
 
       expect(
         new Map(items.map(item => [item.sessionId, item.summary.pbCount]))
-      ).toEqual(bestsOf(workouts));
+      ).toEqual(countsOf(workouts));
     }),
     { numRuns: 5, endOnFailure: true }
   ));

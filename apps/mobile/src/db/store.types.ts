@@ -8,6 +8,7 @@ import type { BodyStatData } from '@ironcue/domain/records/body-stat';
 import type { Exercise, ExerciseData } from '@ironcue/domain/records/exercise';
 import type { ProgrammeData } from '@ironcue/domain/records/programme';
 import type { TemplateData } from '@ironcue/domain/records/template';
+import type { Bests } from '@ironcue/domain/training/bests';
 import type { Performance } from '@ironcue/domain/training/performance';
 import type { Standing } from '@ironcue/domain/training/standing';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
@@ -74,6 +75,8 @@ export interface History {
   month(month: string): Promise<WorkoutSummary[]>;
   /** Oldest first. */
   performances(exerciseId: string): Promise<Performance[]>;
+  /** The records of its exercise that stood before it. */
+  bestsBefore(performance: Performance): Promise<Bests>;
   standings(): Promise<ReadonlyMap<string, Standing>>;
 }
 

@@ -1,35 +1,22 @@
 import type { Tracking } from '@ironcue/domain/records/exercise';
 import {
-  bestsOf,
   newBests,
   type Bests,
   type PersonalBest
 } from '@ironcue/domain/training/bests';
-import {
-  byStart,
-  type Performance
-} from '@ironcue/domain/training/performance';
+import type { Performance } from '@ironcue/domain/training/performance';
 
 export interface SetRecord extends PersonalBest {
   /** The difference from the record that it beat; null if there was none. */
   change: number | null;
 }
 
-/** The records that a performance set on its day, whatever came after it. */
+/** The records that a performance set, given those that stood on its day. */
 export function recordsSetBy(
   performance: Performance,
-  history: Performance[],
+  before: Bests,
   tracking: Tracking
 ): SetRecord[] {
-  const before = bestsOf(
-    history.filter(
-      other =>
-        other.sessionId !== performance.sessionId &&
-        byStart(other, performance) < 0
-    ),
-    tracking
-  );
-
   return newBests(before, performance, tracking).map(best => {
     const beaten = before[best.kind];
 

@@ -26,26 +26,40 @@ export type PersonalBest = z.output<typeof personalBestSchema>;
 
 export type Bests = Partial<Record<BestKind, PersonalBest>>;
 
+function bestOf(performance: Performance, kind: BestKind): PersonalBest {
+  const { exerciseId, sessionId, startedAt, localDate, top } = performance;
+  const { value, weight, reps } = top[kind]!;
+
+  return {
+    value,
+    weight,
+    reps,
+    exerciseId,
+    kind,
+    sessionId,
+    achievedAt: startedAt,
+    localDate
+  };
+}
+
+function setsRecord(
+  { top }: Performance,
+  record: number | undefined,
+  kind: BestKind,
+  tracking: Tracking
+): boolean {
+  return !!top[kind] && beats(top[kind].value, record, kind, tracking);
+}
+
 /** The records that a performance sets, given those that stood before it. */
 export function newBests(
   before: Bests,
   performance: Performance,
   tracking: Tracking
 ): PersonalBest[] {
-  const {
-    exerciseId,
-    sessionId,
-    startedAt: achievedAt,
-    localDate
-  } = performance;
-
-  return BEST_KINDS.flatMap(kind => {
-    const top = performance.top[kind];
-
-    return top && beats(top.value, before[kind]?.value, kind, tracking)
-      ? [{ ...top, exerciseId, kind, sessionId, achievedAt, localDate }]
-      : [];
-  });
+  return BEST_KINDS.filter(kind =>
+    setsRecord(performance, before[kind]?.value, kind, tracking)
+  ).map(kind => bestOf(performance, kind));
 }
 
 /** One exercise's records. On a tie the earliest set holds it. */
@@ -56,8 +70,10 @@ export function bestsOf(
   const bests: Bests = {};
 
   for (const performance of [...performances].sort(byStart)) {
-    for (const best of newBests(bests, performance, tracking)) {
-      bests[best.kind] = best;
+    for (const kind of BEST_KINDS) {
+      if (setsRecord(performance, bests[kind]?.value, kind, tracking)) {
+        bests[kind] = bestOf(performance, kind);
+      }
     }
   }
 

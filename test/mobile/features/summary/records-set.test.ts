@@ -2,14 +2,14 @@ import { recordsSetQuery } from '@/features/summary/summary.repository';
 import { openTestStore, workoutNamed } from '@test/mobile/db/support';
 import { expect, it } from 'vitest';
 
-/** The records that each of these daily sets made, once all are stored. */
+/** The records that each of these sets made, two to a year, once all are stored. */
 async function changesBy(sets: object[]) {
   const { store } = await openTestStore();
 
   for (const [day, set] of sets.entries()) {
     await store.workouts.create(
       workoutNamed(`day${day}`, [set], {
-        startedAt: `2026-03-1${day}T17:00:00.000Z`
+        startedAt: `202${day >> 1}-03-1${day}T17:00:00.000Z`
       })
     );
   }

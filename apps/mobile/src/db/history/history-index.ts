@@ -50,7 +50,7 @@ export function createHistoryIndex(
   { trackingOf, retrackedBy }: CustomExercises
 ): HistoryIndex {
   const index = createIndexValues(values);
-  const history = readShelves(index);
+  const history = readShelves(index, trackingOf);
 
   // By month, because an external session has a summary but no performances.
   async function sessionsWith(exerciseIds: Set<string>): Promise<string[]> {

@@ -7,13 +7,12 @@ import { monthOf } from '@ironcue/domain/dates';
 import { withoutHealthCopies } from '@ironcue/domain/health/copies';
 import {
   byStart,
-  countedPerformances,
   type Performance,
   type TrackingOf
 } from '@ironcue/domain/training/performance';
 import { standingOf } from '@ironcue/domain/training/standing';
 import {
-  summarise,
+  summariseAndCount,
   type WorkoutSummary
 } from '@ironcue/domain/training/summary';
 import { isInHistory, type Workout } from '@ironcue/domain/training/workout';
@@ -39,6 +38,10 @@ export interface Stale {
   shelves: string[];
 }
 
+function yearOf({ startedAt }: Row): string {
+  return startedAt.slice(0, 4);
+}
+
 export function placementsOf(
   workout: Workout | null,
   trackingOf: TrackingOf
@@ -48,6 +51,7 @@ export function placementsOf(
   }
 
   const { id: sessionId, startedAt, assignmentId } = workout.session;
+  const { summary, performances } = summariseAndCount(workout, trackingOf);
   const completed =
     assignmentId && isOwnFinish(workout.session)
       ? [
@@ -62,10 +66,10 @@ export function placementsOf(
     ...completed,
     {
       shelf: `month/${monthOf(workout.session.localDate)}`,
-      row: summarise(workout, trackingOf)
+      row: summary
     },
-    ...countedPerformances(workout, trackingOf).map(row => ({
-      shelf: `exercise/${row.exerciseId}/${row.startedAt.slice(0, 4)}`,
+    ...performances.map(row => ({
+      shelf: `exercise/${row.exerciseId}/${yearOf(row)}`,
       row
     }))
   ];
@@ -161,7 +165,10 @@ export async function reshelve(
   }
 }
 
-export function readShelves(index: IndexValues): History {
+export function readShelves(
+  index: IndexValues,
+  trackingOf: TrackingOf
+): History {
   return {
     months: async () =>
       (await index.read<Line<true>>('months')).map(([month]) => month),
@@ -176,6 +183,21 @@ export function readShelves(index: IndexValues): History {
       );
 
       return shelves.flat();
+    },
+    async bestsBefore(performance) {
+      const { exerciseId } = performance;
+      const tracking = trackingOf(exerciseId);
+      const year = yearOf(performance);
+      const [years, shelf] = await Promise.all([
+        index.read<Line<Standing>>(`years/${exerciseId}`),
+        index.read<Performance>(`exercise/${exerciseId}/${year}`)
+      ]);
+      const earlier = shelf.filter(row => byStart(row, performance) < 0);
+      const standings = years
+        .flatMap(([name, standing]) => (name < year ? standing : []))
+        .concat(standingOf(earlier, tracking) ?? []);
+
+      return overallStanding(standings, tracking)?.bests ?? {};
     },
     standings: async () =>
       new Map(await index.read<Line<Standing>>('standings'))

@@ -30,7 +30,7 @@ export function recordsSetQuery(sessionId: string): StoreQuery<SetRecord[]> {
         contenders.map(async performance =>
           recordsSetBy(
             performance,
-            await history.performances(performance.exerciseId),
+            await history.bestsBefore(performance),
             trackingOf(performance.exerciseId)
           )
         )
