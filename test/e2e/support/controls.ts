@@ -24,6 +24,10 @@ export function sheet(page: Page) {
   return page.getByRole('dialog');
 }
 
+export function dialog(page: Page, name: string) {
+  return page.getByRole('dialog', { name, exact: true });
+}
+
 export async function signIn(page: Page, { email, password }) {
   await field(page, 'E-mail').fill(email);
   await field(page, 'Password').fill(password);
