@@ -16,7 +16,7 @@ export interface Call {
 }
 
 /** Storage answers in microtasks, so by then every device is waiting for a call or a timer. */
-export const untilQuiet = () => setImmediate();
+const untilQuiet = () => setImmediate();
 
 export function ignoreStorageFailure(error: unknown) {
   if (!(error instanceof StorageFailure)) {
