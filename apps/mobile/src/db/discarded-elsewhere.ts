@@ -1,4 +1,10 @@
-import { partsOf, sessionIn, workoutOf, type Bundle } from '@/db/bundle';
+import {
+  partsOf,
+  sessionIn,
+  workoutOf,
+  type Bundle,
+  type Entry
+} from '@/db/bundle';
 import type { Revision } from '@/db/draft';
 import { LOCAL_KEYS } from '@/db/local-values';
 import type { Follower } from '@/db/records';
