@@ -1,5 +1,6 @@
 import type { InTurn } from '@/db/records';
 import type { LocalValues, Topic } from '@/db/store.types';
+import { localTopic } from '@/db/topics';
 import type { Values } from '@/db/values';
 
 export const LOCAL_KEYS = 'local/';
@@ -21,7 +22,7 @@ export function createLocalValues(
         // Reading first protects a value that is unreadable or of a newer format.
         await values.read(LOCAL_KEYS + key);
         await values.write(LOCAL_KEYS + key, schema.parse(value));
-        notify(new Set([`local:${key}` as const]));
+        notify(new Set([localTopic({ key })]));
       })
   };
 }

@@ -4,6 +4,7 @@ import type {
   StoreQuery,
   Topic
 } from '@/db/store.types';
+import { localQuery } from '@/db/topics';
 import { useStore } from '@/providers/account-context';
 import {
   keepPreviousData,
@@ -39,11 +40,7 @@ export function useLocalValue<Value>(
   slot: LocalValue<Value>
 ): [Value, (value: Value) => Promise<void>] {
   const store = useStore();
-  const stored = useStoreQuery({
-    key: ['local', slot.key],
-    topics: [`local:${slot.key}`],
-    read: ({ local }) => local.get(slot)
-  });
+  const stored = useStoreQuery(localQuery(slot));
 
   return [
     stored === undefined ? slot.initial : stored,

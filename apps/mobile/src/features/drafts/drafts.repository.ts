@@ -1,4 +1,4 @@
-import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import type { LocalStore, LocalValue } from '@/db/store.types';
 import type { z } from 'zod';
 
 export type DraftSlot<Draft> = LocalValue<Draft | null>;
@@ -13,16 +13,6 @@ export function draftSlot<Draft>(
     key: `${kind}-draft/${id ?? ''}`,
     schema: schema.nullable(),
     initial: null
-  };
-}
-
-export function keptDraftQuery<Draft>(
-  slot: DraftSlot<Draft>
-): StoreQuery<Draft | null> {
-  return {
-    key: ['local', slot.key],
-    topics: [`local:${slot.key}`],
-    read: ({ local }) => local.get(slot)
   };
 }
 

@@ -1,5 +1,6 @@
 import { WRITING_SINCE } from '@/db/health-queue';
 import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import { localTopic } from '@/db/topics';
 import type { Access } from '@/services/health/health-store';
 import { z } from 'zod';
 
@@ -90,7 +91,7 @@ export const healthStateQuery: StoreQuery<HealthState> = {
     ...Object.values(ON_SINCE),
     ...Object.values(TROUBLE),
     LAST_IMPORT
-  ].map(({ key }) => `local:${key}` as const),
+  ].map(localTopic),
   read: async store => ({
     read: await readSwitch(store, 'read'),
     write: await readSwitch(store, 'write'),

@@ -1,4 +1,5 @@
 import { HEALTH_QUEUE_TOPIC } from '@/db/health-queue';
+import { localTopic } from '@/db/topics';
 import { leaveForLater } from '@/db/values';
 import { readSwitch, TROUBLE } from '@/features/health/health.repository';
 import {
@@ -55,7 +56,7 @@ export function followHealthStore(
     }
 
     for (const access of BOTH) {
-      if (topics.has(`local:${TROUBLE[access].key}`)) {
+      if (topics.has(localTopic(TROUBLE[access]))) {
         planRetry(access).catch(leaveForLater);
       }
     }

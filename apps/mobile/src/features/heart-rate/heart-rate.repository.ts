@@ -4,6 +4,7 @@ import type {
   StoreQuery,
   Topic
 } from '@/db/store.types';
+import { localTopic, onWriteTo } from '@/db/topics';
 import { leaveForLater } from '@/db/values';
 import type { ServerQuery } from '@/providers/server-query';
 import { readAllPages } from '@/services/api/read-all-pages';
@@ -46,7 +47,7 @@ function follow(
     }, leaveForLater);
   }
 
-  const unsubscribe = store.subscribe(topics => topics.has(topic) && check());
+  const unsubscribe = onWriteTo(store, [topic], check);
 
   check();
 
@@ -59,7 +60,7 @@ function follow(
 export function followPairedId(store: LocalStore, onId: OnId): () => void {
   return follow(
     store,
-    `local:${PAIRED_MONITOR.key}`,
+    localTopic(PAIRED_MONITOR),
     () => store.local.get(PAIRED_MONITOR),
     onId
   );

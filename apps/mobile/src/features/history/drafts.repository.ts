@@ -1,4 +1,5 @@
-import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import type { LocalStore, LocalValue } from '@/db/store.types';
+import { localQuery } from '@/db/topics';
 import {
   revisionSchema,
   type Revision
@@ -19,17 +20,14 @@ const draftSchema = z.object({
 export type DraftSubject = z.output<typeof subjectSchema>;
 export type KeptDraft = z.output<typeof draftSchema>;
 
+// One list rather than a slot each, so that History can show them all.
 const DRAFTS: LocalValue<KeptDraft[]> = {
   key: 'workout-drafts',
   schema: z.array(draftSchema),
   initial: []
 };
 
-export const draftsQuery: StoreQuery<KeptDraft[]> = {
-  key: ['history', 'drafts'],
-  topics: [`local:${DRAFTS.key}`],
-  read: ({ local }) => local.get(DRAFTS)
-};
+export const draftsQuery = localQuery(DRAFTS);
 
 function keyOf(subject: DraftSubject): string {
   return 'date' in subject

@@ -1,4 +1,5 @@
 import type { LocalValue, StoreQuery } from '@/db/store.types';
+import { localTopic } from '@/db/topics';
 import { z } from 'zod';
 
 const pastImportSchema = z.object({
@@ -28,7 +29,7 @@ interface ListedImport {
 
 export const pastImportsQuery: StoreQuery<ListedImport[]> = {
   key: ['past-imports'],
-  topics: [`local:${PAST_IMPORTS.key}`, 'history'],
+  topics: [localTopic(PAST_IMPORTS), 'history'],
   read: async ({ local, bulk }) =>
     Promise.all(
       (await local.get(PAST_IMPORTS)).map(async past => ({

@@ -4,6 +4,7 @@ import type {
   StoreQuery,
   Topic
 } from '@/db/store.types';
+import { localTopic } from '@/db/topics';
 import type { Api } from '@/services/api/api';
 import type {
   MarkRead,
@@ -27,7 +28,7 @@ const MARKS: LocalValue<Marks> = {
   initial: { ids: [], upTo: '' }
 };
 
-const MARKS_TOPIC: Topic = `local:${MARKS.key}`;
+const MARKS_TOPIC = localTopic(MARKS);
 const TOPICS: Topic[] = ['notifications', MARKS_TOPIC];
 
 export type Notice = Notification & { unread: boolean };

@@ -1,4 +1,5 @@
 import type { LocalStore, LocalValue } from '@/db/store.types';
+import { localTopic, onWriteTo } from '@/db/topics';
 import type { NotificationEvent } from '@ironcue/domain/coaching/notification';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
@@ -31,9 +32,5 @@ export function onMutedChange(
   store: LocalStore,
   listener: () => void
 ): () => void {
-  return store.subscribe(written => {
-    if (written.has(`local:${MUTED.key}`)) {
-      listener();
-    }
-  });
+  return onWriteTo(store, [localTopic(MUTED)], listener);
 }

@@ -1,4 +1,5 @@
 import type { LocalStore, Standing, StoreQuery } from '@/db/store.types';
+import { onWriteTo } from '@/db/topics';
 import {
   indexExercises,
   type ExerciseIndex
@@ -27,11 +28,7 @@ export function watchExercises(
   store: LocalStore,
   listener: () => void
 ): () => void {
-  return store.subscribe(topics => {
-    if (topics.has('exercises')) {
-      listener();
-    }
-  });
+  return onWriteTo(store, ['exercises'], listener);
 }
 
 export const standingsQuery: StoreQuery<ReadonlyMap<string, Standing>> = {

@@ -1,4 +1,5 @@
 import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import { localTopic, onWriteTo } from '@/db/topics';
 import { prepareBlocks } from '@/features/logging/logging.repository';
 import {
   acceptAddition,
@@ -46,7 +47,7 @@ export interface Waiting {
 
 export const waitingQuery: StoreQuery<Waiting> = {
   key: ['live', 'waiting'],
-  topics: ['active', `local:${TRAY.key}`],
+  topics: ['active', localTopic(TRAY)],
   async read({ local, workouts }) {
     const [{ cues }, workout] = await Promise.all([
       local.get(TRAY),
@@ -78,11 +79,7 @@ export function onWaitingChange(
   store: LocalStore,
   listener: () => void
 ): () => void {
-  return store.subscribe(written => {
-    if (waitingQuery.topics.some(topic => written.has(topic))) {
-      listener();
-    }
-  });
+  return onWriteTo(store, waitingQuery.topics, listener);
 }
 
 const changes = new Mutex();

@@ -1,4 +1,5 @@
 import type { LocalStore } from '@/db/store.types';
+import { onWriteTo } from '@/db/topics';
 import { loadSignIn } from '@/features/auth/saved-sign-in.repository';
 import type { MonitorLink } from '@/features/heart-rate/monitor-link.service';
 import {
@@ -124,11 +125,7 @@ export function accompanyWatch(options: Options): Companion {
   }
 
   const subscriptions = [
-    store.subscribe(written => {
-      if (SHOWN_TOPICS.some(topic => written.has(topic))) {
-        check();
-      }
-    }),
+    onWriteTo(store, SHOWN_TOPICS, check),
     sync.subscribe(() => inbox.size > 0 && check()),
     // The readings set the pace, since Android stops timers behind a locked screen.
     monitor.subscribe(({ reading }) => {

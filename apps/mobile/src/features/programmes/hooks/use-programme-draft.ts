@@ -1,8 +1,5 @@
-import {
-  draftSlot,
-  keptDraftQuery,
-  type DraftSlot
-} from '@/features/drafts/drafts.repository';
+import { localQuery } from '@/db/topics';
+import { draftSlot, type DraftSlot } from '@/features/drafts/drafts.repository';
 import {
   useNamedDraft,
   type NamedDraft
@@ -51,7 +48,7 @@ export function useProgrammeSource(
   const stored = useStoreQuery(programmeQuery(id));
   const storedTemplates = useStoreQuery(templatesQuery);
   const slot = draftSlot('programme', programmeDraftSchema, programmeId);
-  const kept = useStoreQuery(keptDraftQuery(slot));
+  const kept = useStoreQuery(localQuery(slot));
 
   return stored === undefined || kept === undefined || !storedTemplates
     ? undefined

@@ -1,8 +1,5 @@
-import {
-  draftSlot,
-  keptDraftQuery,
-  type DraftSlot
-} from '@/features/drafts/drafts.repository';
+import { localQuery } from '@/db/topics';
+import { draftSlot, type DraftSlot } from '@/features/drafts/drafts.repository';
 import {
   useNamedDraft,
   type NamedDraft
@@ -35,7 +32,7 @@ function slotOf(templateId: string | null): DraftSlot<TemplateDraft> {
 export function useKeptDraft(
   templateId: string | null
 ): TemplateDraft | null | undefined {
-  return useStoreQuery(keptDraftQuery(slotOf(templateId)));
+  return useStoreQuery(localQuery(slotOf(templateId)));
 }
 
 export function useTemplateDraft({
