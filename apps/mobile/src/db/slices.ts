@@ -1,3 +1,5 @@
+import { pause } from '@/lib/pause';
+
 const SLICE = 50;
 
 /**
@@ -10,7 +12,7 @@ export async function inSlices(
 ): Promise<void> {
   for (let start = 0; start < keys.length; start += SLICE) {
     if (start > 0) {
-      await new Promise(resolve => setTimeout(resolve));
+      await pause();
     }
 
     await task(keys.slice(start, start + SLICE));

@@ -54,7 +54,7 @@ function rowsOf(workout: Workout, exercises: ExerciseIndex): Row[] {
   });
 }
 
-// Papa Parse is fetched on demand in a browser, and this has to work offline.
+// Not Papa Parse: shared with the importer's chunk, it would join the first load.
 // All text is quoted, as some spreadsheets split at a semicolon or a tab too.
 function cellOf(value: Row[Column]): string {
   return value && typeof value === 'string'

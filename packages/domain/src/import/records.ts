@@ -12,10 +12,8 @@ import { LIMITS } from '@ironcue/domain/limits';
 import type { Measure } from '@ironcue/domain/logging/measures';
 import type { Block } from '@ironcue/domain/records/session';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
+import { LONG_AGO } from '@ironcue/domain/sync/conflicts';
 import { roundTo } from '@ironcue/domain/units';
-
-// Not its first use, which differs between overlapping exports.
-const EXERCISE_STAMP = '2000-01-01T00:00:00.000Z';
 
 const SYMBOLS = { weight: 'kg', reps: '×', seconds: 's', metres: 'm' };
 
@@ -83,7 +81,8 @@ export async function recordsOf(
       .filter(({ match }) => !match)
       .map(({ custom: { id, ...data } }) => ({
         id,
-        updatedAt: EXERCISE_STAMP,
+        // Not its first use, which differs between overlapping exports.
+        updatedAt: LONG_AGO,
         data
       })),
     workouts

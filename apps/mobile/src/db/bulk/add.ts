@@ -1,5 +1,5 @@
 import { admit, type Admission } from '@/db/bulk/admission';
-import { countIn, inBatches, pause } from '@/db/bulk/batches';
+import { countIn, inBatches } from '@/db/bulk/batches';
 import type { Arrival, Counts, Progress, Survey } from '@/db/bulk/bulk.types';
 import type { Line } from '@/db/bulk/receipts';
 import {
@@ -12,6 +12,7 @@ import {
 import type { Records } from '@/db/records';
 import { locate, type Located } from '@/db/replica';
 import { lastStampOf } from '@/db/stamps';
+import { pause } from '@/lib/pause';
 import { idSchema } from '@ironcue/domain/fields';
 import { RESOURCE_SCHEMAS, RESOURCES } from '@ironcue/domain/sync/resources';
 

@@ -1,13 +1,9 @@
 import type { Counts } from '@/db/bulk/bulk.types';
+import { pause } from '@/lib/pause';
 import type { Resource } from '@ironcue/domain/sync/resources';
 
 const BATCH_ITEMS = 600;
 const BATCH_KEYS = 40;
-
-/** Lets a tap be heard and a frame be drawn. */
-export function pause(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve));
-}
 
 /** A key's items stay in one batch, so a workout is written whole or not at all. */
 export async function inBatches<Item>(

@@ -1,5 +1,6 @@
 import { isOf, type Entry } from '@/db/bundle';
 import { lastStampOf } from '@/db/stamps';
+import { LONG_AGO } from '@ironcue/domain/sync/conflicts';
 
 // A tombstone carries nothing but its stamp. An undo and an import after it
 // each move the record's given stamp on by 1 ms, whereas the user's own delete
@@ -8,9 +9,7 @@ import { lastStampOf } from '@/db/stamps';
 
 const WINDOW_MS = 200;
 
-/** A backup's stamp. It also stands in for one in the future, which the server refuses. */
-const LONG_AGO = '2000-01-01T00:00:00.000Z';
-
+/** The server refuses a stamp in the future. */
 export function notAhead(stamp: string, now: string): string {
   return stamp > now ? LONG_AGO : stamp;
 }

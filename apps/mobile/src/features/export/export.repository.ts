@@ -1,5 +1,5 @@
-import { pause } from '@/db/bulk/batches';
 import type { LocalStore } from '@/db/store.types';
+import { pause } from '@/lib/pause';
 import { ApiError, Unreachable, type Api } from '@/services/api/api';
 import type { OutgoingFile } from '@/services/files/files';
 import { indexExercises } from '@ironcue/domain/catalogue/exercise-index';

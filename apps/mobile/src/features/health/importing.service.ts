@@ -7,6 +7,7 @@ import {
   noteRecent,
   readRecent
 } from '@/features/health/late-heart-rate.service';
+import { pause } from '@/lib/pause';
 import type { Grant } from '@/services/health/health-store';
 import { groupBy } from '@ironcue/domain/collections';
 import { monthOf, shiftDate } from '@ironcue/domain/dates';
@@ -17,14 +18,12 @@ import {
   type ExternalSession
 } from '@ironcue/domain/health/external';
 import { isSameWorkout, spanOf } from '@ironcue/domain/health/span';
-
-// Earlier than any edit or deletion, so these win on every device.
-const STAMP = '2000-01-01T00:00:00.000Z';
+import { LONG_AGO } from '@ironcue/domain/sync/conflicts';
 
 type Recordings = [ExternalSession, ...ExternalSession[]];
 
 function arrivalOf({ id, ...data }: ExternalSession): Arrival {
-  return { resource: 'sessions', id, updatedAt: STAMP, data };
+  return { resource: 'sessions', id, updatedAt: LONG_AGO, data };
 }
 
 /** A watch often records the very workout that was logged here. */
@@ -144,7 +143,7 @@ export async function importWorkouts(
       added += month.added;
       known.push(...month.known);
       // The phone's storage answers at once, so taps need this pause.
-      await new Promise(resolve => setTimeout(resolve));
+      await pause();
     }
 
     ({ cursor, more } = page);

@@ -16,9 +16,9 @@ import type {
 import { loadReaders } from '@/features/import/load-readers';
 import { paceBy, partOf } from '@/features/import/pace.utils';
 import type { PastImport } from '@/features/import/past-imports';
-import { catchUp, untilSynced } from '@/features/import/sync-waits.utils';
 import type { PickedFile } from '@/services/files/files';
 import type { SyncEngine } from '@/sync/sync.types';
+import { syncWithin, untilSynced } from '@/sync/waits';
 import type { Answers, Pace } from '@ironcue/domain/import/reading.types';
 import { t } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -32,6 +32,8 @@ export interface ImportFlow {
   confirm(preview: Preview): Promise<void>;
   undo(past: PastImport): Promise<void>;
 }
+
+const SYNC_WAIT_MS = 2000;
 
 export function createImportFlow(
   destination: Destination,
@@ -104,7 +106,8 @@ export function createImportFlow(
     answers: Answers,
     pace: Pace
   ): Promise<Step> {
-    await catchUp(sync);
+    // Another device's import or undo changes what is new.
+    await syncWithin(sync, SYNC_WAIT_MS);
 
     return {
       name: 'previewing',

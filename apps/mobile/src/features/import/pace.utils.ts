@@ -1,4 +1,4 @@
-import { pause } from '@/db/bulk/batches';
+import { pause } from '@/lib/pause';
 import type { Pace } from '@ironcue/domain/import/reading.types';
 
 const SLICE_MS = 30;

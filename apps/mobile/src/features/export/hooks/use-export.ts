@@ -6,7 +6,8 @@ import {
 } from '@/features/export/export.repository';
 import { useAccount, useUser } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
-import type { SyncEngine, SyncState } from '@/sync/sync.types';
+import type { SyncState } from '@/sync/sync.types';
+import { syncWithin } from '@/sync/waits';
 import { t } from 'i18next';
 import { useState } from 'react';
 
@@ -21,18 +22,6 @@ export type ExportState =
     };
 
 const SYNC_WAIT_MS = 5000;
-
-async function catchUp(sync: SyncEngine): Promise<SyncState> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-
-  await Promise.race([
-    sync.syncNow(),
-    new Promise(resolve => (timer = setTimeout(resolve, SYNC_WAIT_MS)))
-  ]);
-  clearTimeout(timer);
-
-  return sync.state();
-}
 
 async function mayGoAhead({
   phase,
@@ -55,7 +44,9 @@ export function useExport(format: ExportFormat): [ExportState, () => void] {
   const [state, setState] = useState<ExportState>({ stage: 'idle' });
 
   async function run(): Promise<ExportState> {
-    const synced = await catchUp(sync);
+    await syncWithin(sync, SYNC_WAIT_MS);
+
+    const synced = sync.state();
 
     if (!(await mayGoAhead(synced))) {
       return { stage: 'idle' };

@@ -1,17 +1,14 @@
 import type { SyncEngine } from '@/sync/sync.types';
 
-const CATCH_UP_MS = 2000;
+/** Syncs now, but waits no longer than this for a slow network. */
+export async function syncWithin(sync: SyncEngine, ms: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-/** Another device's import or undo changes what is new. A slow network is not waited for. */
-export function catchUp(sync: SyncEngine): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(resolve, CATCH_UP_MS);
-
-    void sync.syncNow().then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
+  await Promise.race([
+    sync.syncNow(),
+    new Promise(resolve => (timer = setTimeout(resolve, ms)))
+  ]);
+  clearTimeout(timer);
 }
 
 /** However long that takes. */
