@@ -12,10 +12,14 @@ export async function runNightly(context: Context): Promise<number> {
   await purgeDeletedAccounts(context);
   // Before the check, so that no finished workout is taken for a missed one.
   await reviewLeftovers(context);
+
+  const missed = await checkMissed(context);
+
+  // Last, so that tidying that runs out of time holds up nothing that users see.
   await forgetOldInvites(context);
   await dropOrphanedHeartRate(context);
 
-  return checkMissed(context);
+  return missed;
 }
 
 const JOBS = [
