@@ -72,6 +72,13 @@ export const sharingSchema = userSchema.pick({
   shareBodyStats: true
 });
 
+/** In the order shown to both client and trainer. */
+export const SHARING_SWITCHES: (keyof Sharing)[] = [
+  'shareHistory',
+  'shareBodyStats',
+  'allowLive'
+];
+
 export type Invite = z.output<typeof inviteSchema>;
 export type InvitePreview = z.output<typeof invitePreviewSchema>;
 export type Sharing = z.output<typeof sharingSchema>;

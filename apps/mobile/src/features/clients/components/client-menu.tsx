@@ -12,13 +12,12 @@ import { useClient } from '@/features/clients/hooks/use-clients';
 import { useOwnedSheets } from '@/features/clients/hooks/use-owned-sheets';
 import { useUnlinkClient } from '@/features/clients/hooks/use-unlink-client';
 import type { Client } from '@ironcue/domain/coaching/client';
+import { SHARING_SWITCHES } from '@ironcue/domain/coaching/invite';
 import { t } from 'i18next';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
-
-const SWITCHES = ['shareHistory', 'shareBodyStats', 'allowLive'] as const;
 
 function SharedRow({ title, on }: { title: string; on: boolean }): ReactNode {
   return (
@@ -44,7 +43,7 @@ function WhatIsShared({ opened }: { opened: Client }): ReactNode {
           on
           title={t('clients.sharing.since', { date: linkDateText(client) })}
         />
-        {SWITCHES.map(name => (
+        {SHARING_SWITCHES.map(name => (
           <SharedRow
             key={name}
             on={client[name]}

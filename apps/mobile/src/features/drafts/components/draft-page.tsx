@@ -1,13 +1,16 @@
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { PageHeader } from '@/components/ui/headers';
+import { showActions } from '@/components/ui/menu';
 import { Screen } from '@/components/ui/screen';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useNavigation } from '@react-navigation/native';
+import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileX from 'lucide-react-native/icons/file-x';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +23,9 @@ interface Props extends PropsWithChildren {
   /** Such as "6 exercises". */
   size: string;
   footer: ReactNode;
-  onMenu(storedName: string): void;
+  actions: { duplicate(): unknown; remove(storedName: string): unknown };
+  /** Menu entries above Duplicate and Delete. */
+  menu?: Parameters<typeof showActions>[1];
 }
 
 /** The frame round an editor, which also tells when its record was deleted elsewhere. */
@@ -31,13 +36,32 @@ export function DraftPage({
   unsaved,
   size,
   footer,
-  onMenu,
+  actions,
+  menu = [],
   children
 }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleted = !isNew && stored === null;
   const title = t(`${kind}.editor.${isNew ? 'newTitle' : 'title'}`);
+
+  function openMenu(name: string): Promise<void> {
+    return showActions(name, [
+      ...menu,
+      {
+        label: t('templates.editor.duplicate'),
+        detail: unsaved ? t(`${kind}.editor.duplicateUnsaved`) : undefined,
+        icon: Copy,
+        run: actions.duplicate
+      },
+      {
+        label: t('common.delete'),
+        icon: Trash2,
+        danger: true,
+        run: () => actions.remove(name)
+      }
+    ]);
+  }
 
   if (deleted && !unsaved) {
     return (
@@ -68,7 +92,7 @@ export function DraftPage({
             <IconButton
               icon={Ellipsis}
               label={t('common.more')}
-              onPress={() => onMenu(stored.name)}
+              onPress={() => openMenu(stored.name)}
             />
           )}
         </PageHeader>

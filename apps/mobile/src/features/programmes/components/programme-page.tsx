@@ -1,5 +1,4 @@
 import { Field } from '@/components/ui/field';
-import { showActions } from '@/components/ui/menu';
 import { DraftPage } from '@/features/drafts/components/draft-page';
 import { ProgrammeFooter } from '@/features/programmes/components/programme-footer';
 import { WeekList } from '@/features/programmes/components/week-list';
@@ -10,8 +9,6 @@ import {
   type ProgrammeSource
 } from '@/features/programmes/hooks/use-programme-draft';
 import { templatesById } from '@ironcue/domain/programmes/draft';
-import Copy from 'lucide-react-native/icons/copy';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,30 +23,12 @@ export function ProgrammePage({
   const templates = templatesById(storedTemplates, draft.templates);
   const actions = useProgrammeActions(source, open, templates);
 
-  function openMenu(name: string): Promise<void> {
-    return showActions(name, [
-      {
-        label: t('templates.editor.duplicate'),
-        detail: unsaved ? t('programmes.editor.duplicateUnsaved') : undefined,
-        icon: Copy,
-        run: actions.duplicate
-      },
-      {
-        label: t('common.delete'),
-        icon: Trash2,
-        danger: true,
-        run: () => actions.remove(name)
-      }
-    ]);
-  }
-
   return (
     <DraftPage
       kind="programmes"
       isNew={programmeId === null}
-      {...{ stored, unsaved }}
+      {...{ stored, unsaved, actions }}
       size={t('programmes.weeks', { count: draft.weeks.length })}
-      onMenu={openMenu}
       footer={
         <ProgrammeFooter
           saved={stored !== null && !unsaved}

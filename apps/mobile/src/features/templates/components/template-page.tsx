@@ -1,5 +1,4 @@
 import { Button } from '@/components/ui/button';
-import { showActions } from '@/components/ui/menu';
 import { DraftPage } from '@/features/drafts/components/draft-page';
 import { TemplateEditor } from '@/features/templates/components/template-editor';
 import { useTemplateActions } from '@/features/templates/hooks/use-template-actions';
@@ -9,9 +8,7 @@ import {
 } from '@/features/templates/hooks/use-template-draft';
 import { useUser } from '@/providers/account-context';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import Copy from 'lucide-react-native/icons/copy';
 import Play from 'lucide-react-native/icons/play';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,41 +24,24 @@ export function TemplatePage({
   const { role } = useUser();
   const { templateId, stored } = source;
   const { draft, unsaved, nameError, edit } = open;
-
-  function openMenu(name: string): Promise<void> {
-    return showActions(name, [
-      {
-        label: t(
-          role === 'trainer'
-            ? 'assignments.assign.title'
-            : 'assignments.assign.template.own'
-        ),
-        detail: unsaved ? t('assignments.assign.savesFirst') : undefined,
-        icon: CalendarPlus,
-        run: actions.assign
-      },
-      {
-        label: t('templates.editor.duplicate'),
-        detail: unsaved ? t('templates.editor.duplicateUnsaved') : undefined,
-        icon: Copy,
-        run: actions.duplicate
-      },
-      {
-        label: t('common.delete'),
-        icon: Trash2,
-        danger: true,
-        run: () => actions.remove(name)
-      }
-    ]);
-  }
+  const assign = {
+    label: t(
+      role === 'trainer'
+        ? 'assignments.assign.title'
+        : 'assignments.assign.template.own'
+    ),
+    detail: unsaved ? t('assignments.assign.savesFirst') : undefined,
+    icon: CalendarPlus,
+    run: actions.assign
+  };
 
   return (
     <DraftPage
       kind="templates"
       isNew={templateId === null}
-      {...{ stored, unsaved }}
+      {...{ stored, unsaved, actions }}
       size={t('counts.exercises', { count: draft.items.length })}
-      onMenu={openMenu}
+      menu={[assign]}
       footer={
         <View className="flex-row gap-2">
           <Button

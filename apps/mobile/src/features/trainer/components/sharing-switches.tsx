@@ -1,10 +1,11 @@
 import { Ruled } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
-import type { Sharing } from '@ironcue/domain/coaching/invite';
+import {
+  SHARING_SWITCHES,
+  type Sharing
+} from '@ironcue/domain/coaching/invite';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-
-const SWITCHES = ['shareHistory', 'shareBodyStats', 'allowLive'] as const;
 
 interface Props {
   sharing: Sharing;
@@ -16,7 +17,7 @@ export function SharingSwitches({ sharing, onChange }: Props): ReactNode {
 
   return (
     <Ruled>
-      {SWITCHES.map(name => (
+      {SHARING_SWITCHES.map(name => (
         <SwitchRow
           key={name}
           title={t(`trainer.sharing.${name}.title`)}
