@@ -17,7 +17,7 @@ const argumentsSchema = z.object({
   /** Of the first schedule. Each further one takes the next. */
   seed: whole.default(1),
   workers: whole.default(Math.min(availableParallelism() + 1, 8)),
-  minutes: whole.default(30),
+  minutes: whole.default(120),
   break: z.enum(Object.keys(SABOTAGES)).optional()
 });
 
