@@ -1,5 +1,6 @@
 import { pageOf } from '@ironcue/domain/api';
-import { notificationReplySchema } from '@ironcue/domain/coaching/notification';
+import { notificationSchema } from '@ironcue/domain/coaching/notification';
+import { idSchema, instantSchema } from '@ironcue/domain/fields';
 import { assign, inDays, link, saveTemplate } from '@test/support/coaching';
 import { changeOf } from '@test/support/records';
 import { it as base, createLifter, deletionOf } from '@test/support/sync';
@@ -26,6 +27,12 @@ export function refusalOf({ status, body }) {
 export async function itemsOf(account, path: string) {
   return (await account.get(path)).body.items;
 }
+
+const notificationReplySchema = notificationSchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  updatedAt: instantSchema
+});
 
 export async function inboxOf(account) {
   return pageOf(notificationReplySchema).parse(

@@ -17,23 +17,28 @@ export function formatNumber(value: number): string {
   return NUMBER.format(value);
 }
 
+/** Takes a value that is in that unit already. */
+export function formatMeasure(
+  value: number,
+  unit: Units | DistanceUnit
+): string {
+  return t('format.measure', {
+    value: formatNumber(value),
+    unit: t(`units.${unit}`)
+  });
+}
+
 /** "102.5 kg". Volumes take 0 decimals and estimates 1. */
 export function formatWeight(
   kg: number,
   units: Units,
   decimals?: number
 ): string {
-  return t('format.measure', {
-    value: formatNumber(fromKg(kg, units, decimals)),
-    unit: t(`units.${units}`)
-  });
+  return formatMeasure(fromKg(kg, units, decimals), units);
 }
 
 export function formatDistance(metres: number, unit: DistanceUnit): string {
-  return t('format.measure', {
-    value: formatNumber(fromMetres(metres, unit)),
-    unit: t(`units.${unit}`)
-  });
+  return formatMeasure(fromMetres(metres, unit), unit);
 }
 
 /** "45 s", "52 min" or "1 h 51 min". */

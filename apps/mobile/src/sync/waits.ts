@@ -28,3 +28,15 @@ export function untilSynced(sync: SyncEngine): Promise<void> {
     check();
   });
 }
+
+/** Hears each time the device has caught up with the server. */
+export function onPulled(sync: SyncEngine, listener: () => void): () => void {
+  let last = sync.state().lastSyncedAt;
+
+  return sync.subscribe(() => {
+    if (sync.state().lastSyncedAt !== last) {
+      last = sync.state().lastSyncedAt;
+      listener();
+    }
+  });
+}

@@ -79,12 +79,6 @@ export const notificationSchema = z.object({
   readAt: instantSchema.nullable()
 });
 
-export const notificationReplySchema = notificationSchema.extend({
-  id: idSchema,
-  userId: idSchema,
-  updatedAt: instantSchema
-});
-
 /** `upTo` is the `createdAt` of the newest one seen, so a later one stays unread. */
 export const markReadSchema = z.union([
   z.object({ ids: z.array(idSchema).max(LIMITS.pageSize) }),

@@ -6,15 +6,13 @@ import type {
 import type { Backup } from '@ironcue/domain/export/open-backup';
 import { withSession } from '@ironcue/domain/lifecycle/finish';
 import { FIRST_RUN, uniqueBodyStatId } from '@ironcue/domain/records/body-stat';
+import { LONG_AGO } from '@ironcue/domain/sync/conflicts';
 import {
   isInHistory,
   lastActivityAt,
   visibleSets,
   type Workout
 } from '@ironcue/domain/training/workout';
-
-/** So early that whatever the account holds wins, even if this device has not pulled it. */
-const STAMP = '2000-01-01T00:00:00.000Z';
 
 interface Stamped<Item> {
   id: string;
@@ -41,7 +39,7 @@ function stamped<Item extends { id: string }>({
   id,
   ...data
 }: Item): Stamped<Item> {
-  return { id, updatedAt: STAMP, data };
+  return { id, updatedAt: LONG_AGO, data };
 }
 
 /** Only a `logged` workout reaches a trainer's inbox or the health store. */
@@ -97,7 +95,7 @@ export function restoreBackup(
     bodyStats: backup.bodyStats.map(stat =>
       stamped({ ...stat, id: bodyStatId(stat.id) })
     ),
-    workouts: workouts.map(workout => ({ ...workout, updatedAt: STAMP })),
+    workouts: workouts.map(workout => ({ ...workout, updatedAt: LONG_AGO })),
     heartRateChunks: backup.heartRateChunks
       .filter(({ sessionId }) => sessionIds.has(sessionId))
       .map(stamped)

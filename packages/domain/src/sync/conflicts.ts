@@ -1,7 +1,10 @@
 import type { SessionData } from '@ironcue/domain/records/session';
 import type { DataOf, Resource, Version } from '@ironcue/domain/sync/resources';
 
-/** A stamp that loses to any edit or deletion. Stored records carry it, so it can never change. */
+/**
+ * A stamp for records brought in from outside. It loses to any edit or deletion,
+ * even one not yet pulled. Stored records carry it, so it can never change.
+ */
 export const LONG_AGO = '2000-01-01T00:00:00.000Z';
 
 interface LiveSession {

@@ -1,12 +1,12 @@
 import { followTrainer } from '@/features/live/coached.service';
 import {
-  acceptProposal,
   answerCues,
   dropOthersCues,
   keepCues,
   readTray,
   waitingQuery
 } from '@/features/live/cues.repository';
+import { acceptProposal } from '@/features/live/proposals.repository';
 import { createReporter } from '@/features/live/reports.service';
 import { beginRest } from '@/features/rest/rest.repository';
 import { createSocketRealtime } from '@/services/realtime/socket-realtime';

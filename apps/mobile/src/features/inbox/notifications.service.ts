@@ -2,16 +2,17 @@ import { announce } from '@/features/inbox/announce.service';
 import { onInboxChange } from '@/features/inbox/inbox.repository';
 import { MUTED, onMutedChange } from '@/features/inbox/muted.repository';
 import type { Reader } from '@/features/inbox/notice-format.utils';
-import { carryOn, onPulled } from '@/features/inbox/upkeep.utils';
 import {
   onRemindersChange,
   readReminders
 } from '@/features/reminders/reminders.repository';
 import { scheduleReminders } from '@/features/reminders/reminders.service';
 import { claimPermissionQuestion } from '@/features/rest/rest.repository';
+import { carryOn } from '@/lib/carry-on';
 import type { Account } from '@/providers/account-context';
 import type { PushGateway } from '@/services/push/push';
 import type { Services } from '@/services/services';
+import { onPulled } from '@/sync/waits';
 import { localDateOf } from '@ironcue/domain/dates';
 import { Mutex } from 'async-mutex';
 

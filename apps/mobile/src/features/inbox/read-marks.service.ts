@@ -4,8 +4,9 @@ import {
   postMarks,
   readMarks
 } from '@/features/inbox/inbox.repository';
-import { carryOn, onPulled } from '@/features/inbox/upkeep.utils';
+import { carryOn } from '@/lib/carry-on';
 import type { Account } from '@/providers/account-context';
+import { onPulled } from '@/sync/waits';
 import { Mutex } from 'async-mutex';
 
 /** Tells the server what was read here: at once, and after each pull until it knows. */

@@ -1,9 +1,6 @@
 import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
 import { localTopic, onWriteTo } from '@/db/topics';
-import { prepareBlocks } from '@/features/logging/logging.repository';
 import {
-  acceptAddition,
-  acceptAdjustment,
   statusOf,
   withAnswer,
   withCue,
@@ -16,9 +13,7 @@ import {
   liveEventSchema,
   type Answer
 } from '@ironcue/domain/live/events';
-import { targetsSchema } from '@ironcue/domain/records/plan';
 import type { Workout } from '@ironcue/domain/training/workout';
-import type { Units } from '@ironcue/domain/units';
 import { replaceEqualDeep } from '@tanstack/query-core';
 import { Mutex } from 'async-mutex';
 import { z } from 'zod';
@@ -165,40 +160,4 @@ export function forgetAnswer(store: LocalStore, sent: Answer): Promise<void> {
         accepted !== sent.accepted
     )
   }));
-}
-
-async function editFor(
-  store: LocalStore,
-  proposal: Proposal,
-  units: Units
-): Promise<(workout: Workout) => Workout> {
-  if (proposal.type === 'adjust') {
-    return workout => acceptAdjustment(workout, proposal);
-  }
-
-  const { sessionId, payload } = proposal;
-  const prefilled = await prepareBlocks(store, {
-    sessionId,
-    units,
-    slots: [
-      { ...payload, supersetGroup: null, plan: targetsSchema.parse(payload) }
-    ]
-  });
-
-  return workout => acceptAddition(workout, proposal, prefilled);
-}
-
-/** The change comes first: after a kill between the two writes, accepting again adds nothing. */
-export async function acceptProposal(
-  store: LocalStore,
-  proposal: Proposal,
-  units: Units,
-  now: Date
-): Promise<void> {
-  await store.workouts.update(
-    proposal.sessionId,
-    await editFor(store, proposal, units),
-    proposal.at
-  );
-  await answerCues(store, [proposal], true, now);
 }

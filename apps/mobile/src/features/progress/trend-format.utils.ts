@@ -1,6 +1,6 @@
 import type { ValueScale } from '@/components/chart/chart-layout.utils';
 import { bestLabel } from '@/features/library/best-format.utils';
-import { formatNumber } from '@/lib/number-format.utils';
+import { formatMeasure } from '@/lib/number-format.utils';
 import { formatClock } from '@ironcue/domain/clock';
 import type { TrendView } from '@ironcue/domain/progress/trends';
 import type { Exercise } from '@ironcue/domain/records/exercise';
@@ -8,7 +8,6 @@ import {
   distanceUnitOf,
   fromKg,
   fromMetres,
-  type DistanceUnit,
   type Units
 } from '@ironcue/domain/units';
 import { t } from 'i18next';
@@ -22,14 +21,6 @@ interface TrendFormat {
 }
 
 const WEIGHT_DECIMALS = { volume: 0, est1RM: 1, maxWeight: 2 };
-
-function inUnit(unit: Units | DistanceUnit): TrendFormat['format'] {
-  return value =>
-    t('format.measure', {
-      value: formatNumber(value),
-      unit: t(`units.${unit}`)
-    });
-}
 
 export function trendFormat(
   view: TrendView,
@@ -52,13 +43,13 @@ export function trendFormat(
       return {
         scale: 'decimal',
         convert: metres => fromMetres(metres, distanceUnit),
-        format: inUnit(distanceUnit)
+        format: distance => formatMeasure(distance, distanceUnit)
       };
     default:
       return {
         scale: 'decimal',
         convert: kg => fromKg(kg, units, WEIGHT_DECIMALS[view]),
-        format: inUnit(units)
+        format: weight => formatMeasure(weight, units)
       };
   }
 }

@@ -1,4 +1,5 @@
 import type { LocalStore, LocalValue, StoreQuery } from '@/db/store.types';
+import { localTopic, onWriteTo } from '@/db/topics';
 import { MUTED } from '@/features/inbox/muted.repository';
 import {
   restFrom,
@@ -47,9 +48,9 @@ export const restingQuery: StoreQuery<Resting | null> = {
   key: ['rest'],
   topics: [
     'active',
-    `local:${LAST_REST.key}`,
-    `local:${REST_SOUND.key}`,
-    `local:${MUTED.key}`
+    localTopic(LAST_REST),
+    localTopic(REST_SOUND),
+    localTopic(MUTED)
   ],
   async read({ workouts, local }) {
     const [workout, last, sound, muted] = await Promise.all([
@@ -69,11 +70,7 @@ export function onRestingChange(
   store: LocalStore,
   listener: () => void
 ): () => void {
-  return store.subscribe(written => {
-    if (restingQuery.topics.some(topic => written.has(topic))) {
-      listener();
-    }
-  });
+  return onWriteTo(store, restingQuery.topics, listener);
 }
 
 // Each of two quick taps on +30 s must start from the other's result.

@@ -1,4 +1,5 @@
 import type { LocalStore, Topic } from '@/db/store.types';
+import { localTopic } from '@/db/topics';
 import { DEFAULT_REST, restingQuery } from '@/features/rest/rest.repository';
 import { formatSet } from '@/lib/number-format.utils';
 import { tickedSets } from '@ironcue/domain/lifecycle/finish';
@@ -18,7 +19,7 @@ const SETS_AHEAD = 50;
 export const SHOWN_TOPICS: Topic[] = [
   ...restingQuery.topics,
   'history',
-  `local:${DEFAULT_REST.key}`
+  localTopic(DEFAULT_REST)
 ];
 
 export interface Wording {

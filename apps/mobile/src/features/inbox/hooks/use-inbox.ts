@@ -8,7 +8,7 @@ import {
 } from '@/features/inbox/inbox.repository';
 import { targetOf } from '@/features/inbox/notice-format.utils';
 import { actionFor } from '@/features/inbox/open-target.utils';
-import { carryOn } from '@/features/inbox/upkeep.utils';
+import { carryOn } from '@/lib/carry-on';
 import { useStore, useUser } from '@/providers/account-context';
 import { useStoreQuery } from '@/providers/store-query';
 import { useIsFocused, useNavigation } from '@react-navigation/native';

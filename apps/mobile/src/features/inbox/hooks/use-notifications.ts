@@ -5,7 +5,7 @@ import {
 } from '@/features/inbox/notifications.service';
 import { actionFor } from '@/features/inbox/open-target.utils';
 import { sendReadMarks } from '@/features/inbox/read-marks.service';
-import { carryOn } from '@/features/inbox/upkeep.utils';
+import { carryOn } from '@/lib/carry-on';
 import { useAccount, useUser } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
 import { useNavigation } from '@react-navigation/native';

@@ -1,10 +1,10 @@
 import { attempt } from '@/components/ui/toast';
 import {
-  acceptProposal,
   answerCues,
   waitingQuery,
   type Waiting
 } from '@/features/live/cues.repository';
+import { acceptProposal } from '@/features/live/proposals.repository';
 import { settleEntries } from '@/features/logging/unsaved-entries.store';
 import { useStore, useUnits } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';

@@ -1,9 +1,9 @@
-import { carryOn } from '@/features/inbox/upkeep.utils';
 import {
   FEED_COPY,
   keepFeedCopy,
   readFeedPage
 } from '@/features/social/feed.repository';
+import { carryOn } from '@/lib/carry-on';
 import { useAccount, useSyncState } from '@/providers/account-context';
 import { serverKey } from '@/providers/server-query';
 import { useLocalValue } from '@/providers/store-query';

@@ -1,12 +1,12 @@
 import { attemptOnce } from '@/components/ui/attempt-once';
 import { ask } from '@/components/ui/question';
 import { markAssignedRead } from '@/features/inbox/inbox.repository';
-import { carryOn } from '@/features/inbox/upkeep.utils';
 import {
   activeWorkoutQuery,
   beginWorkout,
   type WorkoutSource
 } from '@/features/workout/workout.repository';
+import { carryOn } from '@/lib/carry-on';
 import { workoutName } from '@/lib/workout-name.utils';
 import { useStore, useUser } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
