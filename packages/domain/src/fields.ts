@@ -8,10 +8,15 @@ function inCalendar(value: string): boolean {
   return /^(19|2\d)/.test(value);
 }
 
+function inUtc(value: string): string {
+  // Nearly all are already, and a first sync reads hundreds of thousands.
+  return /\.\d{3}Z$/.test(value) ? value : (new Date(value).toJSON() ?? value);
+}
+
 /** Normalised to UTC with milliseconds, so instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true, ...because('bad_instant') })
-  .overwrite(value => new Date(value).toJSON() ?? value)
+  .overwrite(inUtc)
   .refine(inCalendar, because('bad_instant'));
 
 export const dateSchema = z.iso

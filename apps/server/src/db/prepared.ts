@@ -52,9 +52,9 @@ export async function transactionKeepingStatements<Result>(
 }
 
 /**
- * A placeholder's ids as rows. The subquery hides how many there are: knowing
+ * A placeholder's list as rows. The subquery hides how many there are: knowing
  * that, PostgreSQL would plan the statement afresh on each run.
  */
-export function eachId(placeholder: string): SQL {
-  return sql`unnest((select ${sql.placeholder(placeholder)}::text[]))`;
+export function each(placeholder: string, type = 'text'): SQL {
+  return sql`unnest((select ${sql.placeholder(placeholder)}::${sql.raw(type)}[]))`;
 }

@@ -1,6 +1,6 @@
 import type { Executor } from '@server/db/prepared';
 import { programmeRuns } from '@server/db/schema/assignments';
-import { upsert } from '@server/features/sync/rows.repository';
+import { columnsOf, upsert } from '@server/features/sync/rows.repository';
 import { and, inArray } from 'drizzle-orm';
 
 export type Run = typeof programmeRuns.$inferSelect;
@@ -22,5 +22,5 @@ export function findRuns(
 }
 
 export async function saveRuns(db: Executor, runs: Run[]): Promise<void> {
-  await upsert(db, programmeRuns, JSON.stringify(runs));
+  await upsert(db, programmeRuns).execute(columnsOf(programmeRuns, runs));
 }

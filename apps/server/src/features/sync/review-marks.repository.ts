@@ -1,5 +1,5 @@
 import type { Resource } from '@ironcue/domain/sync/resources';
-import { eachId } from '@server/db/prepared';
+import { each } from '@server/db/prepared';
 import { feedItems } from '@server/db/schema/feed';
 import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
@@ -14,7 +14,7 @@ const linkedAt = sql`(select ${users.linkedAt} from ${users} where ${users.id} =
 // too: its review may be making the first item, which this statement cannot see.
 const hasPosted = sql`exists (select from ${feedItems} where ${feedItems.userId} = ${owner}
   union all select from ${unreviewedWorkouts} where ${unreviewedWorkouts.userId} = ${owner})`;
-const touched = sql`${eachId('sessionIds')} touched (id)`;
+const touched = sql`${each('sessionIds')} touched (id)`;
 
 // A tick gets no further than one look at its session's key.
 const MARKS: Partial<Record<Resource, SQL>> = {

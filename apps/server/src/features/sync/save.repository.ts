@@ -1,5 +1,5 @@
 import type { Resource } from '@ironcue/domain/sync/resources';
-import { eachId, prepared, type Executor } from '@server/db/prepared';
+import { each, prepared, type Executor } from '@server/db/prepared';
 import { syncCounters, tombstones } from '@server/db/schema/sync';
 import {
   TABLES,
@@ -7,12 +7,21 @@ import {
 } from '@server/features/records/tables.repository';
 import { markForReview } from '@server/features/sync/review-marks.repository';
 import {
+  columnsOf,
   rowOf,
   upsert,
   type RowKey
 } from '@server/features/sync/rows.repository';
 import type { Touched, Versions } from '@server/features/sync/sync.types';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+
+interface Basis {
+  /** The counter when `stored` was read. */
+  seen: number;
+  stored: Versions<object>;
+  now: Date;
+  touched?: Touched;
+}
 
 const { placeholder } = sql;
 const counterMoved = sql`exists (select from counter)`;
@@ -23,7 +32,7 @@ function remove(
   ids: string,
   only?: SQL
 ) {
-  const listed = sql`${eachId(ids)} listed`;
+  const listed = sql`${each(ids)} listed`;
 
   return db.delete(table).where(
     and(
@@ -38,7 +47,11 @@ function remove(
   );
 }
 
-function saveStatement(db: Executor, resource: Resource, deletes: boolean) {
+function saveStatement(
+  db: Executor,
+  resource: Resource,
+  withTombstones: boolean
+) {
   const table = TABLES[resource];
   const counter = db.$with('counter').as(
     db
@@ -56,25 +69,21 @@ function saveStatement(db: Executor, resource: Resource, deletes: boolean) {
       .returning({ revision: syncCounters.revision })
   );
   // Even with no rows, each of these has PostgreSQL open a table and its indexes.
-  const deletion = [
+  const tombstoneSteps = [
     db
-      .$with('buried')
-      .as(upsert(db, tombstones, placeholder('dead'), counterMoved)),
+      .$with('restored')
+      .as(
+        remove(db, tombstones, 'restoredIds', eq(tombstones.resource, resource))
+      ),
+    db.$with('buried').as(upsert(db, tombstones, counterMoved)),
     db.$with('deleted').as(remove(db, table, 'deadIds'))
   ];
 
   return db
     .with(
       counter,
-      db
-        .$with('written')
-        .as(upsert(db, table, placeholder('live'), counterMoved)),
-      db
-        .$with('restored')
-        .as(
-          remove(db, tombstones, 'liveIds', eq(tombstones.resource, resource))
-        ),
-      ...(deletes ? deletion : []),
+      db.$with('written').as(upsert(db, table, counterMoved)),
+      ...(withTombstones ? tombstoneSteps : []),
       db.$with('marked', {}).as(markForReview(resource, counterMoved))
     )
     .select({ marked: sql<boolean>`exists (select from marked)` })
@@ -92,7 +101,7 @@ export async function saveVersions(
   userId: string,
   resource: Resource,
   changed: Versions<object>,
-  { seen, now, touched }: { seen: number; now: Date; touched?: Touched }
+  { seen, stored, now, touched }: Basis
 ): Promise<{ marked: boolean } | undefined> {
   const live: RowKey[] = [];
   const dead: RowKey[] = [];
@@ -105,10 +114,13 @@ export async function saveVersions(
     );
   }
 
-  const deletes = dead.length > 0;
-  const name = `${deletes ? 'save and delete' : 'save'} ${resource}`;
+  const restoredIds = live
+    .map(({ id }) => id)
+    .filter(id => stored.get(id)?.data === null);
+  const withTombstones = dead.length + restoredIds.length > 0;
+  const name = `save ${resource}${withTombstones ? ' and tombstones' : ''}`;
   const [saved] = await prepared(db, name, () =>
-    saveStatement(db, resource, deletes)
+    saveStatement(db, resource, withTombstones)
   ).execute({
     userId,
     seen,
@@ -119,10 +131,10 @@ export async function saveVersions(
     since: touched?.since,
     posted: touched?.posted,
     assigned: touched?.assigned,
-    live: JSON.stringify(live),
-    liveIds: live.map(({ id }) => id),
-    dead: JSON.stringify(dead),
-    deadIds: dead.map(({ id }) => id)
+    restoredIds,
+    deadIds: dead.map(({ id }) => id),
+    ...columnsOf(TABLES[resource], live),
+    ...(withTombstones && columnsOf(tombstones, dead))
   });
 
   return saved;

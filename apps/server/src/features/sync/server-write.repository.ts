@@ -7,6 +7,7 @@ import {
   type RecordTable
 } from '@server/features/records/tables.repository';
 import {
+  columnsOf,
   rowOf,
   upsert,
   type RowKey
@@ -67,14 +68,14 @@ export async function saveServerChanges(
     }
 
     if (live.length > 0) {
-      await upsert(tx, table, JSON.stringify(live));
+      await upsert(tx, table).execute(columnsOf(table, live));
       await tx
         .delete(tombstones)
         .where(and(eq(tombstones.resource, resource), among(tombstones, live)));
     }
 
     if (dead.length > 0) {
-      await upsert(tx, tombstones, JSON.stringify(dead));
+      await upsert(tx, tombstones).execute(columnsOf(tombstones, dead));
       await tx.delete(table).where(among(table, dead));
     }
   }

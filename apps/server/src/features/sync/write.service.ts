@@ -139,6 +139,7 @@ export async function writeResource<Name extends Resource>(
 
     const saved = await saveVersions(db, userId, resource, changed, {
       seen: loaded.revision,
+      stored: loaded.stored,
       now,
       touched: hooks.touched?.(batch, changed)
     });
