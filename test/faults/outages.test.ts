@@ -12,7 +12,9 @@ let proxies;
 let servers;
 
 function startBehind({ url }, PORT = '0') {
-  return startServerProcess(url, { env: { PORT, DATABASE_TIMEOUT: '3' } });
+  return startServerProcess(url, {
+    env: { PORT, DATABASE_TIMEOUT: '3', DATABASE_CONNECTIONS: '6' }
+  });
 }
 
 const urls = () => servers.map(({ url }) => url);

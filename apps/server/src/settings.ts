@@ -8,6 +8,8 @@ const settingsSchema = z.object({
     error:
       'Set it to a PostgreSQL address: postgres://user:password@host/database'
   }),
+  /** The most that requests and jobs hold at a time. Exports alone may hold two. */
+  DATABASE_CONNECTIONS: z.coerce.number().int().min(3).max(1000).default(10),
   /** In seconds. */
   DATABASE_TIMEOUT: z.coerce.number().int().min(1).max(DAY_SECONDS).default(15),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),

@@ -13,6 +13,7 @@ import {
   strong,
   strongRow
 } from '@test/domain/import/logs';
+import { runs } from '@test/support/junk';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -162,7 +163,7 @@ describe('generated input', () => {
       fc.asyncProperty(fc.array(row), rows =>
         expectStorable(strong({}, ...rows))
       ),
-      { seed: 10, numRuns: Number(process.env.RUNS ?? 60) }
+      runs(60)
     ));
 
   it('gives such records or a refusal, however a file is damaged', () =>
@@ -190,6 +191,6 @@ describe('generated input', () => {
           );
         }
       ),
-      { seed: 10, numRuns: Number(process.env.RUNS ?? 100) }
+      runs(100)
     ));
 });

@@ -6,6 +6,9 @@ import { getTableName } from 'drizzle-orm';
 import { once } from 'node:events';
 import type { PoolClient } from 'pg';
 
+/** One listens. More senders would only queue, since PostgreSQL commits one `NOTIFY` at a time. */
+const DATABASE_CONNECTIONS = 3;
+
 interface SocketAdapter {
   adapter: ReturnType<typeof createAdapter>;
   close(): Promise<void>;
@@ -31,7 +34,10 @@ export async function openSocketAdapter(
   { settings, logger }: Context,
   onRejoined: () => void
 ): Promise<SocketAdapter> {
-  const pool = openDatabase(settings, logger).$client;
+  const pool = openDatabase(
+    { ...settings, DATABASE_CONNECTIONS },
+    logger
+  ).$client;
   const timeoutMs = settings.DATABASE_TIMEOUT * 1000;
   let cutOff = false;
   let rejoinedAt = -Infinity;
