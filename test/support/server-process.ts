@@ -25,7 +25,7 @@ export async function startServerProcess(
       // A log that nobody reads would fill the pipe and stall the server.
       setImmediate(() => child.stdout.resume());
 
-      return { url, kill };
+      return { url, kill, pid: child.pid };
     }
   }
 
