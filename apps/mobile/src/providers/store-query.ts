@@ -9,9 +9,13 @@ import { useStore } from '@/providers/account-context';
 import {
   keepPreviousData,
   useQuery,
+  useQueryClient,
   type Query,
   type QueryClient
 } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+const SCOPE = 'store';
 
 /**
  * Reads from the device and again after each write to the query's topics.
@@ -24,7 +28,7 @@ export function useStoreQuery<Result>(
   const store = useStore();
 
   return useQuery({
-    queryKey: ['store', ...key],
+    queryKey: [SCOPE, ...key],
     queryFn: () => read(store),
     meta: { topics },
     networkMode: 'always',
@@ -33,6 +37,20 @@ export function useStoreQuery<Result>(
     throwOnError: true,
     placeholderData: keepPrevious ? keepPreviousData : undefined
   }).data;
+}
+
+/** Renders in the task that stored the write, where useQuery's timer can lose a frame. */
+export function useUrgentStoreQuery<Result>(
+  query: StoreQuery<Result>
+): Result | undefined {
+  const client = useQueryClient();
+
+  useSyncExternalStore(
+    listener => client.getQueryCache().subscribe(listener),
+    () => client.getQueryData([SCOPE, ...query.key])
+  );
+
+  return useStoreQuery(query);
 }
 
 /** The slot's initial value stands in until the stored one is read. */

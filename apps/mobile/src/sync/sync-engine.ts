@@ -27,6 +27,8 @@ interface Options {
   network: Network;
   connection: RealtimeConnection;
   clock: Clock;
+  /** Starts the push that follows a write, which may wait for the screen. */
+  pushWhenFree?(push: () => void): void;
   /** The engine has stopped. Every unsent change is still in the store. */
   onUnauthorized(): void;
 }
@@ -38,6 +40,7 @@ export function startSync({
   network,
   connection,
   clock,
+  pushWhenFree = push => push(),
   onUnauthorized
 }: Options): SyncEngine {
   const { replica } = store;
@@ -142,6 +145,12 @@ export function startSync({
     }
   }
 
+  function pushWritten(): void {
+    if (online && !waiting) {
+      void run(true);
+    }
+  }
+
   const subscriptions = [
     store.subscribe(topics => {
       if (topics.has('recovered')) {
@@ -149,8 +158,8 @@ export function startSync({
       } else if (topics.has('outbox')) {
         status.update();
 
-        if (online && !waiting) {
-          void run(true);
+        if (!running) {
+          pushWhenFree(pushWritten);
         }
       }
     }),

@@ -1,4 +1,5 @@
 import { openStore } from '@/db/open-store';
+import { afterPaint } from '@/lib/after-paint';
 import type { Account } from '@/providers/account-context';
 import { refreshQueriesOnNews, worthRetrying } from '@/providers/server-query';
 import { refreshQueriesOnWrite } from '@/providers/store-query';
@@ -57,6 +58,7 @@ export async function openAccount(
     network,
     connection,
     clock,
+    pushWhenFree: afterPaint,
     onUnauthorized
   });
   const queryClient = new QueryClient({

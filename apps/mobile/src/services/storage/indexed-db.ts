@@ -34,16 +34,17 @@ export function openIndexedDb(name: string): KeyValueStore {
     const database = await connect().finally(() => {
       batch = undefined;
     });
-    const { store, done } = database.transaction(STORE, 'readwrite', {
+    const transaction = database.transaction(STORE, 'readwrite', {
       durability: 'strict'
     });
+    const { store, done } = transaction;
+    const writes = [...values].map(([key, value]) =>
+      value === null ? store.delete(key) : store.put(value, key)
+    );
 
-    await Promise.all([
-      done,
-      ...[...values].map(([key, value]) =>
-        value === null ? store.delete(key) : store.put(value, key)
-      )
-    ]);
+    // Or the flush would wait until the page is free to hear of each write.
+    transaction.commit();
+    await Promise.all([done, ...writes]);
   }
 
   // Writes asked for together share a transaction, and so one flush to disk.

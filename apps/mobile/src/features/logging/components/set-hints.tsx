@@ -1,6 +1,9 @@
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { formatNumber } from '@/lib/number-format.utils';
+import { useEditor } from '@/features/logging/editor-context';
+import { formatNumber, formatSet } from '@/lib/number-format.utils';
+import type { Exercise } from '@ironcue/domain/records/exercise';
+import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import { t } from 'i18next';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
@@ -9,13 +12,22 @@ import { View } from 'react-native';
 interface Props {
   /** The row's accessible name. */
   row: string;
+  exercise: Exercise;
   /** What was done in this place last time. */
-  last: string | undefined;
+  last: SetEntry | undefined;
   rpe: number | null;
   isBest: boolean;
 }
 
-export function SetHints({ row, last, rpe, isBest }: Props): ReactNode {
+export function SetHints({
+  row,
+  exercise,
+  last,
+  rpe,
+  isBest
+}: Props): ReactNode {
+  const { units } = useEditor();
+
   return (
     <View
       pointerEvents="none"
@@ -23,7 +35,7 @@ export function SetHints({ row, last, rpe, isBest }: Props): ReactNode {
     >
       {last ? (
         <Text variant="small" tone="quiet" className="shrink">
-          {t('logging.last', { set: last })}
+          {t('logging.last', { set: formatSet(last, exercise, units) })}
         </Text>
       ) : null}
       {isBest && (

@@ -22,7 +22,7 @@ interface Props {
   set: SetEntry;
   number: number;
   exercise: Exercise;
-  last: string | undefined;
+  last: SetEntry | undefined;
   bests: Bests;
   isNext: boolean;
   isBest: boolean;
@@ -57,7 +57,13 @@ export function SetLine({
   const status = completed ? 'done' : waiting;
   const error = fields.find(field => field.error)?.error;
   const hints = (
-    <SetHints row={row} last={last} rpe={set.rpe} isBest={isBest} />
+    <SetHints
+      row={row}
+      exercise={exercise}
+      last={last}
+      rpe={set.rpe}
+      isBest={isBest}
+    />
   );
 
   function openMenu(): void {

@@ -8,7 +8,6 @@ import { useStopwatches } from '@/features/logging/hooks/use-stopwatches';
 import { columnTitle } from '@/features/logging/measure-format.utils';
 import { appendRow } from '@/features/logging/row-edits';
 import { classes } from '@/lib/classes.utils';
-import { formatSet } from '@/lib/number-format.utils';
 import { measuresOf } from '@ironcue/domain/logging/measures';
 import { rowNumbers } from '@ironcue/domain/logging/outline';
 import type { Exercise } from '@ironcue/domain/records/exercise';
@@ -72,9 +71,7 @@ export function SetTable({
   const { width, fontScale } = useWindowDimensions();
   const timed =
     editor.mode === 'live' && measuresOf(exercise).includes('seconds');
-  const hints = matchPrevious(sets, previous).map(
-    last => last && formatSet(last, exercise, editor.units)
-  );
+  const hints = matchPrevious(sets, previous);
   const numbers = rowNumbers(sets);
   const toDo = sets.find(set => !set.completed);
 

@@ -3,7 +3,7 @@ import { attempt } from '@/components/ui/toast';
 import { t } from 'i18next';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -14,11 +14,17 @@ interface Props {
   children(swiped: boolean): ReactNode;
 }
 
+// Swipeable sets up its gestures on each render, so a changed row goes around it.
+const RowContext = createContext<ReactNode>(null);
+
+function Row(): ReactNode {
+  return use(RowContext);
+}
+
 /** A swipe to the left uncovers Copy and Delete. Until then they are out of Tab's and a screen reader's way. */
 export function SwipeActions({ onCopy, onDelete, children }: Props): ReactNode {
   const [swiped, setSwiped] = useState(false);
-
-  return (
+  const swipeable = (
     <Swipeable
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setSwiped(true)}
@@ -52,7 +58,9 @@ export function SwipeActions({ onCopy, onDelete, children }: Props): ReactNode {
         </View>
       )}
     >
-      {children(swiped)}
+      <Row />
     </Swipeable>
   );
+
+  return <RowContext value={children(swiped)}>{swipeable}</RowContext>;
 }

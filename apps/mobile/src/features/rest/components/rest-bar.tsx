@@ -38,24 +38,26 @@ export function RestBar(): ReactNode {
   const { t } = useTranslation();
   const countdown = useCountdown();
 
+  if (!countdown) {
+    return null;
+  }
+
   return (
-    countdown && (
-      <View className="-mt-1.5 -mr-3 -mb-0.5 flex-row items-center">
-        <Touchable
-          aria-label={t('rest.left', { time: formatClock(countdown.seconds) })}
-          className="min-h-11 flex-1 flex-row items-center gap-2.5"
-          onPress={openCountdown}
-        >
-          <Digits seconds={countdown.seconds} />
-          <Meter
-            tone="rest"
-            share={shareLeft(countdown.rest, countdown.seconds)}
-            className="flex-1"
-          />
-        </Touchable>
-        <ShiftRestButton compact variant="link" tone="rest" />
-        <SkipRestButton compact variant="link" tone="rest" />
-      </View>
-    )
+    <View className="-mt-1.5 -mr-3 -mb-0.5 flex-row items-center">
+      <Touchable
+        aria-label={t('rest.left', { time: formatClock(countdown.seconds) })}
+        className="min-h-11 flex-1 flex-row items-center gap-2.5"
+        onPress={openCountdown}
+      >
+        <Digits seconds={countdown.seconds} />
+        <Meter
+          tone="rest"
+          share={shareLeft(countdown.rest, countdown.seconds)}
+          className="flex-1"
+        />
+      </Touchable>
+      <ShiftRestButton compact variant="link" tone="rest" />
+      <SkipRestButton compact variant="link" tone="rest" />
+    </View>
   );
 }

@@ -10,11 +10,12 @@ import { useSharing } from '@/features/live/hooks/use-sharing';
 import { useBehindOnSync } from '@/features/settings/hooks/use-behind-on-sync';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
 import { editSessionText } from '@/features/workout/components/session-text-sheet';
+import { useShownWorkout } from '@/features/workout/shown-workout-context';
 import { formatWeight, joinDetails } from '@/lib/number-format.utils';
 import { workoutName } from '@/lib/workout-name.utils';
 import { useUnits } from '@/providers/account-context';
+import type { Session } from '@ironcue/domain/records/session';
 import { summarise } from '@ironcue/domain/training/summary';
-import type { Workout } from '@ironcue/domain/training/workout';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -43,23 +44,27 @@ function NotSyncedSign(): ReactNode {
   );
 }
 
-export function WorkoutHeader({
-  workout,
-  onDiscard
-}: {
-  workout: Workout;
-  onDiscard(): Promise<void>;
-}): ReactNode {
+function Totals(): ReactNode {
   const { t } = useTranslation();
   const units = useUnits();
   const { trackingOf } = useExerciseIndex();
-  const { session } = workout;
-  const sharing = useSharing(session);
-  const { sets, volumeKg } = summarise(workout, trackingOf);
-  const totals = joinDetails(
+  const { sets, volumeKg } = summarise(useShownWorkout(), trackingOf);
+
+  return joinDetails(
     t('counts.sets', { count: sets }),
     volumeKg > 0 && formatWeight(volumeKg, units, 0)
   );
+}
+
+export function WorkoutHeader({
+  session,
+  onDiscard
+}: {
+  session: Session;
+  onDiscard(): Promise<void>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const sharing = useSharing(session);
 
   function openMenu(): Promise<void> {
     return showActions(workoutName(session), [
@@ -94,7 +99,7 @@ export function WorkoutHeader({
       title={workoutName(session)}
       subtitle={
         <Text variant="small" tone="quiet" tabular>
-          <ElapsedTime since={session.startedAt} /> · {totals}
+          <ElapsedTime since={session.startedAt} /> · <Totals />
         </Text>
       }
       back={{ label: t('workout.minimise'), icon: ChevronDown }}

@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { DisconnectedBanner } from '@/features/heart-rate/components/disconnected-banner';
 import { TrainerBanner } from '@/features/live/components/trainer-banner';
 import { WorkoutEditor } from '@/features/logging/components/workout-editor';
+import type { EditWorkout } from '@/features/logging/editor-context';
 import { useAddExercises } from '@/features/logging/hooks/use-add-exercises';
 import { RestBar } from '@/features/rest/components/rest-bar';
 import { useRestControls } from '@/features/rest/hooks/use-rest';
@@ -16,7 +17,8 @@ import { WorkoutHeader } from '@/features/workout/components/workout-header';
 import { useEndWorkout } from '@/features/workout/hooks/use-end-workout';
 import { useScreenAwake } from '@/features/workout/hooks/use-screen-awake';
 import { useEditWorkout } from '@/features/workout/hooks/use-workout';
-import type { Workout } from '@ironcue/domain/training/workout';
+import { useShownWorkout } from '@/features/workout/shown-workout-context';
+import type { Session } from '@ironcue/domain/records/session';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -24,17 +26,39 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+function Exercises({ edit }: { edit: EditWorkout }): ReactNode {
+  const { t } = useTranslation();
+  const workout = useShownWorkout();
+  const { restAfter } = useRestControls();
+
+  return (
+    <>
+      {workout.session.blocks.length + workout.sets.length === 0 && (
+        <NothingHere
+          className="grow"
+          icon={Dumbbell}
+          message={t('workout.empty')}
+        />
+      )}
+      <WorkoutEditor
+        workout={workout}
+        mode="live"
+        edit={edit}
+        onSetDone={restAfter}
+      />
+    </>
+  );
+}
+
 export function WorkoutInProgress({
-  workout
+  session
 }: {
-  workout: Workout;
+  session: Session;
 }): ReactNode {
-  const { session, sets } = workout;
   const { t } = useTranslation();
   const edit = useEditWorkout(session.id);
   const addExercises = useAddExercises({ edit, mode: 'live' });
   const { finish, discard } = useEndWorkout(session.id);
-  const { restAfter } = useRestControls();
 
   useScreenAwake();
 
@@ -42,7 +66,7 @@ export function WorkoutInProgress({
     <Screen
       header={
         <>
-          <WorkoutHeader workout={workout} onDiscard={discard} />
+          <WorkoutHeader session={session} onDiscard={discard} />
           <TrainerBanner className="px-4 pt-3 pb-1" />
         </>
       }
@@ -79,19 +103,7 @@ export function WorkoutInProgress({
           </Text>
         </Touchable>
       ) : null}
-      {session.blocks.length + sets.length === 0 && (
-        <NothingHere
-          className="grow"
-          icon={Dumbbell}
-          message={t('workout.empty')}
-        />
-      )}
-      <WorkoutEditor
-        workout={workout}
-        mode="live"
-        edit={edit}
-        onSetDone={restAfter}
-      />
+      <Exercises edit={edit} />
     </Screen>
   );
 }

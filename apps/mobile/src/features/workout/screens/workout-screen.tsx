@@ -6,6 +6,7 @@ import {
 } from '@/features/workout/components/ended-elsewhere';
 import { WorkoutInProgress } from '@/features/workout/components/workout-in-progress';
 import { useWorkoutInProgress } from '@/features/workout/hooks/use-workout';
+import { ShownWorkoutContext } from '@/features/workout/shown-workout-context';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,13 @@ export function WorkoutScreen(): ReactNode {
   }
 
   if (workout) {
-    return <WorkoutInProgress key={workout.session.id} workout={workout} />;
+    const { session } = workout;
+
+    return (
+      <ShownWorkoutContext value={workout}>
+        <WorkoutInProgress key={session.id} session={session} />
+      </ShownWorkoutContext>
+    );
   }
 
   if (workout === undefined) {
