@@ -69,6 +69,8 @@ test('a trainer sees the heart rate in the list, live and afterwards', async ({
   await tab(coach, 'Clients').click();
   await button(coach, /^Watch Maya live · .* · 132 bpm$/).click();
   await expect(group(coach, 'Heart rate')).toContainText('132bpm');
+  // The set itself: it has a peak only if the trainer saw readings before its tick.
+  await phone.waitForTimeout(3000);
   await checkbox(phone, 'Squat set 1 done').click();
   await expect(text(coach, 'Set 1 · peak 132 bpm')).toBeVisible();
 
