@@ -1,3 +1,4 @@
+import { Covered } from '@/components/ui/covered';
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { SharingWatch } from '@/features/clients/components/sharing-watch';
 import { useHealthSync } from '@/features/health/hooks/use-health-sync';
@@ -14,7 +15,8 @@ import { laterScreen } from '@/navigation/later-screen';
 import { TabBar } from '@/navigation/tab-bar';
 import { useUser } from '@/providers/account-context';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useNavigationState } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -23,6 +25,23 @@ const HistoryScreen = laterScreen('HistoryScreen');
 const ProgressScreen = laterScreen('ProgressScreen');
 const SocialScreen = laterScreen('SocialScreen');
 const ClientsScreen = laterScreen('ClientsScreen');
+
+/** A browser leaves the other tabs in the page, where Tab would reach them. */
+function TabPage({
+  name,
+  children
+}: PropsWithChildren<{ name: string }>): ReactNode {
+  const behind = useNavigationState(
+    ({ routes, index }) => routes[index]?.name !== name
+  );
+
+  return (
+    <Covered covered={behind} className="flex-1">
+      <CrashGuard>{children}</CrashGuard>
+      <WorkoutBar />
+    </Covered>
+  );
+}
 
 export function HomeTabs(): ReactNode {
   const { role } = useUser();
@@ -45,11 +64,8 @@ export function HomeTabs(): ReactNode {
           tabBarPosition: rail ? 'left' : 'bottom'
         }}
         tabBar={props => <TabBar {...props} rail={rail} />}
-        screenLayout={({ children }) => (
-          <>
-            <CrashGuard>{children}</CrashGuard>
-            <WorkoutBar />
-          </>
+        screenLayout={({ route, children }) => (
+          <TabPage name={route.name}>{children}</TabPage>
         )}
       >
         <Tabs.Screen name="Today" component={TodayScreen} />

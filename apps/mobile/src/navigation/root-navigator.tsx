@@ -19,6 +19,7 @@ import { useTheme } from '@/theme/theme';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -36,11 +37,7 @@ const STAGES = {
   Home: (
     <>
       <Stack.Screen name="Home" component={HomeTabs} />
-      <Stack.Screen
-        name="Workout"
-        component={WorkoutScreen}
-        options={{ animation: 'slide_from_bottom' }}
-      />
+      <Stack.Screen name="Workout" component={WorkoutScreen} />
       <Stack.Screen name="Summary" component={laterScreen('SummaryScreen')} />
       <Stack.Screen
         name="SessionDetail"
@@ -102,6 +99,7 @@ const STAGES = {
 export function RootNavigator(): ReactNode {
   const user = use(UserContext);
   const { scheme, palette } = useTheme();
+  const still = useReducedMotion();
   const signedInStage = user?.username ? 'Home' : 'FirstRun';
   const stage = user ? signedInStage : 'SignIn';
   const theme = {
@@ -123,7 +121,11 @@ export function RootNavigator(): ReactNode {
     >
       <SheetHost>
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            ...(route.name === 'Workout' && { animation: 'slide_from_bottom' }),
+            ...(still && { animation: 'none' })
+          })}
           screenListeners={{ focus: dismissSheets }}
           screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
         >

@@ -1,26 +1,27 @@
 import {
   DateAxis,
   Grid,
-  Guide,
   PLOT_HEIGHT,
   PLOT_INSET,
   ValueAxis
 } from '@/components/chart/chart-axes';
 import {
   layOutChart,
-  nearestSpot,
   type ValueScale
 } from '@/components/chart/chart-layout.utils';
-import { describeChart } from '@/components/chart/chart-text.utils';
-import type { ChartPoint, Spot } from '@/components/chart/chart.types';
+import {
+  describeChart,
+  describePoint
+} from '@/components/chart/chart-text.utils';
+import type { ChartPoint } from '@/components/chart/chart.types';
+import { Scrubber } from '@/components/chart/scrubber';
 import { usePlot } from '@/components/chart/use-plot';
 import { Failed } from '@/components/ui/states';
 import { formatNumber } from '@/lib/number-format.utils';
 import { useTheme } from '@/theme/theme';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 export interface LineChartProps {
   label: string;
@@ -30,60 +31,6 @@ export interface LineChartProps {
   scale?: ValueScale;
   /** The index under the finger, or null when it lifts. */
   onPoint(index: number | null): void;
-}
-
-/** Lies over the plot, so that a drag renders nothing else again. */
-function Scrubber({
-  label,
-  spots,
-  onPoint
-}: Pick<LineChartProps, 'label' | 'onPoint'> & { spots: Spot[] }): ReactNode {
-  const [width, setWidth] = useState(0);
-  const [held, setHeld] = useState<number | null>(null);
-  const spot = held === null ? undefined : spots[held];
-
-  function hold(index: number | null): void {
-    setHeld(index);
-    onPoint(index);
-  }
-
-  function follow({ x, y }: { x: number; y: number }): void {
-    hold(
-      nearestSpot(spots, {
-        x: (x - PLOT_INSET) / (width - 2 * PLOT_INSET),
-        y: 1 - (y - PLOT_INSET) / (PLOT_HEIGHT - 2 * PLOT_INSET)
-      })
-    );
-  }
-
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-6, 6])
-      .failOffsetY([-8, 8])
-      .onBegin(follow)
-      .onUpdate(follow)
-      .onFinalize(() => hold(null)),
-    Gesture.Hover()
-      .runOnJS(true)
-      .onUpdate(follow)
-      .onFinalize(() => hold(null))
-  );
-
-  return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        collapsable={false}
-        className="absolute inset-0"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        {spot && <Guide {...spot} />}
-      </View>
-    </GestureDetector>
-  );
 }
 
 /** The plot alone, with its text alternative. The caller draws the readout. */
@@ -118,8 +65,15 @@ export function LineChart({
           ) : (
             <ActivityIndicator aria-hidden color={palette.quiet} />
           )}
+          <View
+            accessible
+            role="img"
+            aria-label={describeChart(label, points, formatValue)}
+            className="absolute inset-0"
+          />
           <Scrubber
-            label={describeChart(label, points, formatValue)}
+            label={label}
+            describe={index => describePoint(points[index]!, formatValue)}
             spots={spots}
             onPoint={onPoint}
           />

@@ -8,9 +8,10 @@
   transition-duration: 120ms;
 }
 
+/* Not orange, like the next set's borders, and partly inside, where nothing clips it. */
 .press-surface:focus-visible {
-  outline: 2px solid var(--ember-ink);
-  outline-offset: 1px;
+  outline: 2px solid var(--ink);
+  outline-offset: -1px;
 }
 
 @media (prefers-reduced-motion: reduce) {

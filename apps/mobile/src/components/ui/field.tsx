@@ -3,14 +3,10 @@ import { Text } from '@/components/ui/text';
 import { TextEntry, type TextEntryProps } from '@/components/ui/text-entry';
 import { classes } from '@/lib/classes.utils';
 import { joinDetails } from '@/lib/number-format.utils';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { cva } from 'class-variance-authority';
-import {
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode
-} from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 const frameOf = cva(
   'flex-row items-center gap-2 rounded-input border border-line bg-surface pl-3.5',
@@ -32,12 +28,7 @@ interface LabelledProps {
 }
 
 export function ErrorText({ children }: { children?: string }): ReactNode {
-  // A browser reads out an alert by itself; a phone has to be told.
-  useEffect(() => {
-    if (children) {
-      AccessibilityInfo.announceForAccessibility(children);
-    }
-  }, [children]);
+  useAnnouncement(children);
 
   return children ? (
     <Text role="alert" variant="small" tone="alert">

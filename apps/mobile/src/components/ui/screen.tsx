@@ -26,6 +26,8 @@ interface Props extends PropsWithChildren {
   footer?: ReactNode;
   /** False when the content is a list that scrolls, and pads, itself. */
   scroll?: boolean;
+  /** With no control to tab to, the text itself takes focus, so that keys scroll it. */
+  textOnly?: boolean;
   scrollRef?: RefObject<ScrollView | null>;
   className?: string;
 }
@@ -34,6 +36,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  textOnly,
   scrollRef,
   className,
   children
@@ -58,6 +61,7 @@ export function Screen({
         {scroll ? (
           <FormScrollView
             ref={scroller}
+            tabIndex={textOnly ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{
               flexGrow: 1,

@@ -7,6 +7,7 @@ import { attempt } from '@/components/ui/toast';
 import { adviceFor, type Advice } from '@/features/health/advice.utils';
 import { useHealthSettings } from '@/features/health/hooks/use-health-settings';
 import { formatRecentDate, formatTimeOfDay } from '@/lib/date-format.utils';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useToday } from '@/lib/use-clock';
 import type { PhoneHealthStore } from '@/services/health/health-store';
 import { localDateOf } from '@ironcue/domain/dates';
@@ -23,6 +24,8 @@ function AdviceNote({
   advice
 }: Props & { advice: Advice | null }): ReactNode {
   const { t } = useTranslation();
+
+  useAnnouncement(advice?.text);
 
   return (
     advice && (

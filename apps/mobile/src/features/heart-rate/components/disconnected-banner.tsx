@@ -4,10 +4,11 @@ import { Text } from '@/components/ui/text';
 import { FaultAdvice } from '@/features/heart-rate/components/fault-advice';
 import { useLinkState } from '@/features/heart-rate/hooks/use-monitor-link';
 import { usePairedMonitor } from '@/features/heart-rate/hooks/use-paired-monitor';
+import { useAnnouncement } from '@/lib/use-announcement';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
 function Banner(): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +17,7 @@ function Banner(): ReactNode {
   const [dismissed, setDismissed] = useState(false);
   const title = t('heartRate.link.disconnected');
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     !dismissed && (

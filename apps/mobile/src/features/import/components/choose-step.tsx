@@ -8,6 +8,8 @@ import { PastImportList } from '@/features/import/components/past-import-list';
 import { StepScreen } from '@/features/import/components/step-screen';
 import { useImportFlow } from '@/features/import/hooks/use-import-flow';
 import type { StepOf } from '@/features/import/import.types';
+import { joinDetails } from '@/lib/number-format.utils';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useServices } from '@/providers/services-context';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -19,6 +21,8 @@ export function ChooseStep({ failure }: StepOf<'choosing'>): ReactNode {
   const { t } = useTranslation();
   const { files } = useServices();
   const { open } = useImportFlow();
+
+  useAnnouncement(joinDetails(failure?.title, failure?.cause));
 
   async function choose(): Promise<void> {
     const picked = await files.pick();

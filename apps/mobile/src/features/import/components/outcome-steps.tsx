@@ -9,6 +9,8 @@ import { useUndoImport } from '@/features/import/hooks/use-undo-import';
 import { formatCounts } from '@/features/import/import-format.utils';
 import type { StepOf } from '@/features/import/import.types';
 import { SyncStatusRow } from '@/features/settings/components/sync-status-row';
+import { joinDetails } from '@/lib/number-format.utils';
+import { useAnnouncement } from '@/lib/use-announcement';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -21,6 +23,8 @@ function Outcome({
   detail,
   children
 }: PropsWithChildren<{ title: string; detail: string }>): ReactNode {
+  useAnnouncement(joinDetails(title, detail));
+
   return (
     <View className="w-full max-w-form grow justify-center gap-6 self-center">
       <View role="alert" className="items-center gap-1">

@@ -21,6 +21,7 @@ export function PrivacyScreen(): ReactNode {
 
   return (
     <Screen
+      textOnly
       header={<PageHeader title={t('settings.privacy.title')} />}
       className="gap-6"
     >
