@@ -28,8 +28,7 @@ export const ACCOUNT_STOPS: Stop[] = [
     route: 'FirstRun',
     who: 'newcomer',
     path: 'welcome',
-    heading: 'Welcome',
-    views: { client: [choose('Client')] }
+    heading: 'Welcome'
   },
   {
     route: 'Settings',

@@ -6,7 +6,8 @@ const LEAST_TARGET = 44;
 const CONTROLS =
   'a, button, input, textarea, [role="checkbox"], [role="radio"], [role="switch"], [role="tab"], [role="slider"]';
 
-export async function violations(page: Page) {
+/** Of every WCAG 2.2 AA rule, or of the one named. */
+export async function violations(page: Page, rule?: string) {
   // The builder would send and compile all of axe twice for each run.
   const present = await page.evaluate(() => 'axe' in window);
   const results = await new AxeBuilder({
@@ -14,8 +15,10 @@ export async function violations(page: Page) {
     axeSource: present ? ';' : undefined
   })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_22_AA)
+    .options({
+      resultTypes: ['violations'],
+      runOnly: rule ? [rule] : WCAG_22_AA
+    })
     .analyze();
 
   return results.violations.flatMap(({ id, nodes }) =>
@@ -44,6 +47,19 @@ export function smallTargets(page: Page) {
           ),
       LEAST_TARGET
     );
+}
+
+/** How much taller the window must be for nothing in front to scroll. */
+export function hiddenHeight(page: Page) {
+  return page.evaluate(() =>
+    Math.max(
+      0,
+      ...[...document.querySelectorAll('div:not([aria-hidden="true"] *)')]
+        .filter(box => box.scrollHeight > box.clientHeight)
+        .filter(box => /auto|scroll/.test(getComputedStyle(box).overflowY))
+        .map(box => box.scrollHeight - box.clientHeight)
+    )
+  );
 }
 
 /** Changes the system's theme to the other one, which it returns. */

@@ -109,7 +109,7 @@ export const TRAINING_STOPS: Stop[] = [
       'exercise menu': [press('Squat options')],
       order: [press('Squat options'), press('Reorder exercises')],
       effort: [press('Squat set 1 options'), press('Rate effort (RPE)')],
-      plates: [press('Plate calculator')],
+      plates: [press('Squat set 1 options'), press('Plate calculator')],
       exercises: [press('Add exercise')],
       rest: [
         page =>

@@ -49,6 +49,7 @@ async function addLiveClient(url: string, trainer) {
       { completed: true },
       {},
       {},
+      { exerciseId: 'pull-up', weight: 0 },
       { exerciseId: 'plank', weight: 0, reps: 0, seconds: 60 }
     ]
   });
