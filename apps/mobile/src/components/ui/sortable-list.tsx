@@ -11,6 +11,7 @@ import ReorderableList, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 const SLIDE_MS = 160;
+const UNSEEN_PX = 0.05;
 
 interface Props<Item> {
   items: Item[];
@@ -65,18 +66,30 @@ export function SortableList<Item>({
   footer
 }: Props<Item>): ReactNode {
   const [pan] = useState(verticalPan);
-  // A browser reports no layout for a row that only shifts, so rows mount again.
   const [layouts, setLayouts] = useState(0);
-  const measuredRows = useRef<number>(null);
+  const [known, setKnown] = useState({ items, unmoved: items });
+  const measuredHeight = useRef(0);
   const dropped = useRef<ReorderableListDragEndEvent>(null);
 
-  // The index in the key already covers rows that come, go or move.
-  function remeasure(): void {
-    if (measuredRows.current === items.length) {
+  if (known.items !== items) {
+    const sameRows = known.items.length === items.length;
+
+    setKnown({ items, unmoved: sameRows ? known.unmoved : items });
+    setLayouts(layouts + 1);
+  }
+
+  // A row that moved mounts again, to shed its drag. One that others push along does not.
+  function keyAt(item: Item, index: number): string {
+    const key = keyOf(item);
+
+    return `${key}/${index - known.unmoved.findIndex(each => keyOf(each) === key)}`;
+  }
+
+  function remeasure(_width: number, height: number): void {
+    if (measuredHeight.current !== height) {
+      measuredHeight.current = height;
       setLayouts(count => count + 1);
     }
-
-    measuredRows.current = items.length;
   }
 
   function applyDrop(): void {
@@ -95,10 +108,10 @@ export function SortableList<Item>({
     setTimeout(() => requestAnimationFrame(applyDrop), SLIDE_MS * 2);
   }
 
-  return (
+  const list = (
     <ReorderableList
       data={items}
-      keyExtractor={(item, index) => `${keyOf(item)}/${index}/${layouts}`}
+      keyExtractor={keyAt}
       renderItem={({ item, index }) => renderRow(item, index, GRIP)}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -115,5 +128,17 @@ export function SortableList<Item>({
         onContentSizeChange: remeasure
       })}
     />
+  );
+
+  // A browser reports no layout for a row that only shifts, so its width is nudged too.
+  return Platform.OS === 'web' ? (
+    <View
+      className="shrink grow"
+      style={{ paddingRight: (layouts % 4) * UNSEEN_PX }}
+    >
+      {list}
+    </View>
+  ) : (
+    list
   );
 }

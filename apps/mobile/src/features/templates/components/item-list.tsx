@@ -32,7 +32,8 @@ export function ItemList({ items, edits }: Props): ReactNode {
       keyOf={({ key }) => key}
       renderRow={(item, index, grip) => (
         <ItemRow
-          {...{ item, index, grip, edits }}
+          {...{ item, grip, edits }}
+          isFirst={index === 0}
           nextId={items[index + 1]?.exerciseId}
           linked={isLinkedToNext(items, index)}
         />

@@ -23,7 +23,8 @@ import { View } from 'react-native';
 
 interface Props {
   item: DraftItem;
-  index: number;
+  /** Not its index, which would draw it again whenever a row above comes or goes. */
+  isFirst: boolean;
   /** The exercise of the row below, if there is one. */
   nextId: string | undefined;
   linked: boolean;
@@ -33,7 +34,7 @@ interface Props {
 
 export function ItemRow({
   item,
-  index,
+  isFirst,
   nextId,
   linked,
   grip,
@@ -49,7 +50,7 @@ export function ItemRow({
     : item.restSeconds === 0 && t('templates.row.noRest');
 
   function openTargets(): Promise<void> {
-    return editTargets(edits.itemsFrom(index), exerciseOf, edits.put);
+    return editTargets(edits.itemsFrom(item), exerciseOf, edits.put);
   }
 
   function openMenu(): Promise<void> {
@@ -59,15 +60,15 @@ export function ItemRow({
         icon: SlidersHorizontal,
         run: openTargets
       },
-      index > 0 && {
+      !isFirst && {
         label: t('templates.row.up'),
         icon: ArrowUp,
-        run: () => edits.move(index, index - 1)
+        run: () => edits.shift(item, -1)
       },
       nextId !== undefined && {
         label: t('templates.row.down'),
         icon: ArrowDown,
-        run: () => edits.move(index, index + 1)
+        run: () => edits.shift(item, 1)
       },
       {
         label: t('templates.row.swap'),
@@ -117,7 +118,7 @@ export function ItemRow({
             next: exerciseOf(nextId).name
           })}
           linked={linked}
-          onToggle={() => edits.toggleLink(index)}
+          onToggle={() => edits.toggleLink(item)}
         />
       )}
     </View>

@@ -19,13 +19,14 @@ import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 
 export interface ItemEdits {
-  itemsFrom(index: number): DraftItem[];
+  itemsFrom(item: DraftItem): DraftItem[];
   add(): Promise<void>;
   put(item: DraftItem): void;
   swap(item: DraftItem): Promise<void>;
   remove(item: DraftItem): void;
   move(from: number, to: number): void;
-  toggleLink(index: number): void;
+  shift(item: DraftItem, by: -1 | 1): void;
+  toggleLink(item: DraftItem): void;
 }
 
 export function useItemEdits(
@@ -45,9 +46,18 @@ export function useItemEdits(
     edit(now => now.map(other => (other.key === item.key ? item : other)));
   }
 
+  function placeOf({ key }: DraftItem): number {
+    return shown.current.findIndex(item => item.key === key);
+  }
+
+  function move(from: number, to: number): void {
+    edit(now => moveSlot(now, from, to));
+  }
+
   return {
     put,
-    itemsFrom: index => shown.current.slice(index),
+    move,
+    itemsFrom: item => shown.current.slice(placeOf(item)),
     async add() {
       const picked = await pickExercises();
       const room = LIMITS.templateExercises - shown.current.length;
@@ -90,7 +100,7 @@ export function useItemEdits(
     },
     remove(item) {
       const { name } = exerciseOf(item.exerciseId);
-      const place = shown.current.indexOf(item);
+      const place = placeOf(item);
 
       // Its partner keeps its group until the save, so Undo restores the superset.
       edit(now => now.filter(({ key }) => key !== item.key));
@@ -101,7 +111,11 @@ export function useItemEdits(
         }
       });
     },
-    move: (from, to) => edit(now => moveSlot(now, from, to)),
-    toggleLink: index => edit(now => toggleLinkToNext(now, index))
+    shift: (item, by) => move(placeOf(item), placeOf(item) + by),
+    toggleLink(item) {
+      const place = placeOf(item);
+
+      edit(now => toggleLinkToNext(now, place));
+    }
   };
 }
