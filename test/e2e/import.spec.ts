@@ -10,6 +10,7 @@ import {
 } from '@test/e2e/support/controls';
 import { test } from '@test/e2e/support/fixtures';
 import { chooseFile, openImport } from '@test/e2e/support/importing';
+import { openOffline } from '@test/e2e/support/offline';
 import { addExercise } from '@test/e2e/support/workout';
 import { createAccount, pushAll } from '@test/support/api-client';
 import { aWorkout, changeOf, changesOf } from '@test/support/records';
@@ -27,14 +28,11 @@ async function listOf(account, resource: string) {
 }
 
 test('a log imported offline, with one match changed, reaches a second device', async ({
-  app,
   account,
   openDevice
 }) => {
-  await app.waitForFunction(() =>
-    performance.getEntries().some(({ name }) => name.includes('/open-file-'))
-  );
-  await app.context().setOffline(true);
+  const app = await openOffline(openDevice, account);
+
   await tab(app, 'History').click();
   await button(app, /^Import your history/).click();
   await chooseFile(app, 'shopping.csv', 'Item,Price\nMilk,2');
