@@ -26,6 +26,7 @@ const test = base.extend({
 });
 
 const TALLEST = 2400;
+const NARROWEST = 320;
 const FIRST_SCREEN = /^(Ironcue|Welcome|Today)$/;
 
 async function audit(page: Page, name: string) {
@@ -46,6 +47,14 @@ async function audit(page: Page, name: string) {
   const theme = await switchTheme(page);
 
   expect.soft(await violations(page), `${name}, now ${theme}`).toEqual([]);
+  await page.setViewportSize(phone);
+}
+
+async function expectToFitNarrowest(page: Page) {
+  const phone = page.viewportSize();
+
+  await page.setViewportSize({ ...phone, width: NARROWEST });
+  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', NARROWEST);
   await page.setViewportSize(phone);
 }
 
@@ -71,6 +80,7 @@ async function visit(page: Page, stop: Stop, address: string) {
   await page.goForward();
   await expectAt(page, stop);
   expect.soft(await page.title()).toContain(stop.heading);
+  await expectToFitNarrowest(page);
 
   await eachView(page, stop, name => audit(page, name));
 

@@ -13,7 +13,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Today: Dumbbell,
@@ -24,6 +24,9 @@ const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Clients: ClipboardList
 };
 
+/** What the longest label needs at the usual font size. */
+const LABEL_WIDTH = 56;
+
 export function TabBar({
   state,
   navigation,
@@ -31,6 +34,8 @@ export function TabBar({
   rail
 }: BottomTabBarProps & { rail: boolean }): ReactNode {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const room = width / state.routes.length / LABEL_WIDTH;
 
   return (
     <View
@@ -68,7 +73,7 @@ export function TabBar({
           >
             <View
               className={classes(
-                'h-8 w-14 items-center justify-center rounded-full',
+                'h-8 w-14 max-w-[85%] items-center justify-center rounded-full',
                 selected ? 'bg-ember-tint' : 'bg-surface'
               )}
             >
@@ -79,7 +84,7 @@ export function TabBar({
               weight="semibold"
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={Math.min(Math.max(room, 1), 1.3)}
             >
               {t(`tabs.${name}`)}
             </Text>

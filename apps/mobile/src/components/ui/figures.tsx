@@ -1,6 +1,7 @@
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes.utils';
+import { useCrampedLayout } from '@/lib/use-cramped-layout';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,18 +9,21 @@ interface Props {
   figures: { label: string; value: string }[];
 }
 
-/** Two or three totals side by side, with a rule between each two. */
+/** Two or three totals side by side, with a rule between each two. Large text stacks them. */
 export function FigureRow({ figures }: Props): ReactNode {
+  const stacked = useCrampedLayout();
+
   return (
-    <View className="flex-row">
+    <View className={stacked ? 'gap-1 px-4' : 'flex-row'}>
       {figures.map(({ label, value }, index) => (
         <View
           key={label}
           accessible
-          className={classes(
-            'flex-1 px-1',
-            index > 0 && 'border-l border-line'
-          )}
+          className={
+            stacked
+              ? 'flex-row flex-wrap items-center justify-between gap-x-3'
+              : classes('flex-1 px-1', index > 0 && 'border-l border-line')
+          }
         >
           <Text variant="small" tone="quiet" className="text-center">
             {label}

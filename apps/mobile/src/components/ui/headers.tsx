@@ -2,7 +2,7 @@ import { IconButton } from '@/components/ui/button';
 import type { Glyph } from '@/components/ui/icon';
 import { PageTitle } from '@/components/ui/page-title';
 import { PAGE_WIDTH } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { classes } from '@/lib/classes.utils';
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -26,11 +26,20 @@ function Titles({
 }: Props & { variant: 'title' | 'subheading' }): ReactNode {
   return (
     <View className="flex-1">
-      <PageTitle variant={variant} numberOfLines={titleLines}>
+      <PageTitle
+        variant={variant}
+        numberOfLines={titleLines}
+        maxFontSizeMultiplier={MAX_PINNED_SCALE}
+      >
         {title}
       </PageTitle>
       {subtitle ? (
-        <Text variant="small" tone="quiet" numberOfLines={1}>
+        <Text
+          variant="small"
+          tone="quiet"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PINNED_SCALE}
+        >
           {subtitle}
         </Text>
       ) : null}

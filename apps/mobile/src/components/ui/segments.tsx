@@ -27,7 +27,7 @@ export function Segments<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className={classes('flex-row rounded-input bg-line', className)}
+      className={classes('flex-row flex-wrap rounded-input bg-line', className)}
     >
       {options.map(option => (
         <Touchable
@@ -35,7 +35,7 @@ export function Segments<Value extends string>({
           role="radio"
           aria-label={labelOf(option)}
           aria-checked={option === value}
-          className="min-h-11 min-w-11 shrink grow p-[3px]"
+          className="min-h-11 max-w-full min-w-11 grow p-[3px]"
           onPress={() => {
             haptic('selection');
             onChange(option);
@@ -50,7 +50,7 @@ export function Segments<Value extends string>({
             <Text
               variant="small"
               weight={option === value ? 'bold' : 'regular'}
-              numberOfLines={1}
+              className="text-center"
             >
               {labelOf(option)}
             </Text>

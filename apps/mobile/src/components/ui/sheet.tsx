@@ -91,7 +91,7 @@ export function Sheet({
           variant="subheading"
           weight="semibold"
           numberOfLines={3}
-          className="flex-1 web:outline-none"
+          className="min-w-0 flex-1 web:outline-none"
         >
           {title}
         </Text>

@@ -30,7 +30,7 @@ export function NothingHere({
       <View className="h-14 w-14 items-center justify-center rounded-full border border-line bg-surface">
         <Icon glyph={icon} tone="quiet" size={24} />
       </View>
-      <Text tone="quiet" className="max-w-form text-center">
+      <Text tone="quiet" className="max-w-80 text-center web:text-balance">
         {message}
       </Text>
       {action && (

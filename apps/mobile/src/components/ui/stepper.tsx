@@ -45,7 +45,7 @@ export function Stepper({
     <View
       role="group"
       aria-label={label}
-      className="flex-row items-center justify-between rounded-input bg-fill"
+      className="flex-row items-center justify-between rounded-input border border-line bg-fill"
     >
       <IconButton
         compact

@@ -4,7 +4,7 @@ import type { Tone } from '@/theme/theme';
 import { TYPEFACES, type Weight } from '@/theme/typefaces';
 import { cva } from 'class-variance-authority';
 import type { ReactNode, Ref } from 'react';
-import { Text as PlainText, type TextProps } from 'react-native';
+import { PixelRatio, Text as PlainText, type TextProps } from 'react-native';
 
 const WEIGHTS = {
   display: 'bold',
@@ -16,6 +16,20 @@ const WEIGHTS = {
   caption: 'regular',
   label: 'medium'
 } satisfies Record<string, Weight>;
+
+/** How far text follows the phone's font size. */
+export const MAX_TEXT_SCALE = 2;
+
+/** For text that never scrolls away, and so must leave room for the page. */
+export const MAX_PINNED_SCALE = 1.3;
+
+// As in both systems' own apps, large type grows less than small.
+const MAX_SCALES: Partial<Record<keyof typeof WEIGHTS, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.4,
+  subheading: 1.6
+};
 
 const styleOf = cva('', {
   variants: {
@@ -49,6 +63,7 @@ interface Props extends TextProps {
   weight?: Weight;
   /** Digits of one width, for numbers that change or line up. */
   tabular?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
@@ -56,14 +71,22 @@ export function Text({
   tone = variant === 'label' ? 'quiet' : 'ink',
   weight,
   tabular,
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_SCALES[variant] ?? MAX_TEXT_SCALE,
   className,
   style,
   ...props
 }: Props): ReactNode {
+  // Larger text gets more lines, so that no more of it is cut.
+  const scale = Math.min(PixelRatio.getFontScale(), maxFontSizeMultiplier);
+  const lines = numberOfLines && Math.round(numberOfLines * Math.max(1, scale));
+
   return (
     <PlainText
       aria-level={props.role === 'heading' ? 2 : undefined}
       {...props}
+      numberOfLines={lines}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={classes(styleOf({ variant, tone }), className)}
       style={[
         { fontFamily: TYPEFACES[weight ?? WEIGHTS[variant]] },

@@ -32,8 +32,11 @@ function DateLine({
   name: string | undefined;
 }): ReactNode {
   return (
-    <View accessible className="flex-row items-baseline gap-3">
-      <Text tone={name ? 'ink' : 'alert'} className="flex-1">
+    <View
+      accessible
+      className="flex-row flex-wrap items-baseline justify-between gap-x-3"
+    >
+      <Text tone={name ? 'ink' : 'alert'} className="shrink">
         {joinDetails(
           name ?? t('assignments.assign.deletedTemplate'),
           loadPercent !== 100 &&

@@ -83,7 +83,7 @@ export function ScheduleList({
       ListEmptyComponent={
         <View className="px-4">
           {assignments ? (
-            <NothingHere icon={CalendarDays} {...empty} />
+            <NothingHere className="pt-20" icon={CalendarDays} {...empty} />
           ) : (
             waiting
           )}

@@ -44,7 +44,7 @@ export function ClientRow({ client, selected, onOpen }: Props): ReactNode {
       trailing={null}
       className={classes(
         'mx-2 rounded-input px-2',
-        selected ? 'bg-ember-tint' : 'bg-page'
+        selected ? 'bg-ember-tint' : 'bg-transparent'
       )}
       onPress={() => onOpen(id)}
     />

@@ -1,4 +1,4 @@
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { PageHeader } from '@/components/ui/headers';
 import { Hairline } from '@/components/ui/list-row';
 import { LongList } from '@/components/ui/long-list';
@@ -10,8 +10,10 @@ import { useInbox, useUnreadCount } from '@/features/inbox/hooks/use-inbox';
 import { formatUnread } from '@/features/inbox/notice-format.utils';
 import type { ScreenProps } from '@/lib/routes';
 import { useToday } from '@/lib/use-clock';
+import { useCrampedLayout } from '@/lib/use-cramped-layout';
 import { useUser } from '@/providers/account-context';
 import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +23,12 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const today = useToday();
   const unread = useUnreadCount();
   const { notices, showOlder, open, markOne, markAll } = useInbox();
+  const cramped = useCrampedLayout();
+  const markingAll = {
+    label: t('inbox.markAllRead'),
+    disabled: !notices,
+    onPress: markAll
+  };
   const toSettings = {
     label: t('inbox.openSettings'),
     onPress: () => navigation.navigate('Settings')
@@ -37,15 +45,12 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
             t('inbox.unreadCount', { unread: formatUnread(unread) })
           }
         >
-          {unread > 0 && (
-            <Button
-              compact
-              variant="link"
-              label={t('inbox.markAllRead')}
-              disabled={!notices}
-              onPress={markAll}
-            />
-          )}
+          {unread > 0 &&
+            (cramped ? (
+              <IconButton variant="link" icon={CheckCheck} {...markingAll} />
+            ) : (
+              <Button compact variant="link" {...markingAll} />
+            ))}
         </PageHeader>
       }
     >

@@ -1,6 +1,6 @@
 import { Badge } from '@/components/ui/badge';
 import { PageHeader } from '@/components/ui/headers';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { LiveMark } from '@/features/live/components/live-badge';
 import type { RoomState } from '@/features/live/room.service';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
@@ -18,7 +18,12 @@ export function MonitorHeader({ phase, room }: RoomState): ReactNode {
       title={room?.clientName || t('live.monitor.title')}
       subtitle={
         room && (
-          <Text variant="small" tone="quiet" tabular>
+          <Text
+            variant="small"
+            tone="quiet"
+            tabular
+            maxFontSizeMultiplier={MAX_PINNED_SCALE}
+          >
             {workoutName(room.session)}
             {phase !== 'ended' && (
               <>

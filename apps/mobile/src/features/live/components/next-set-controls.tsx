@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/button';
+import { useCrampedLayout } from '@/lib/use-cramped-layout';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { CueStatusBadge } from '@/features/live/components/sent-cues';
@@ -33,6 +34,7 @@ interface SuggestionProps {
 }
 
 function Suggestion({ from, hasReps, monitor }: SuggestionProps): ReactNode {
+  const column = useCrampedLayout() ? 'w-full' : 'grow basis-36';
   const { roomKey, units, live } = monitor;
   const { send, busy } = useSendCue(roomKey, 'adjust');
   const [draft, setDraft] = useState<Omit<Adjustment['payload'], 'setId'>>({});
@@ -46,7 +48,7 @@ function Suggestion({ from, hasReps, monitor }: SuggestionProps): ReactNode {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-36">
+        <View className={column}>
           <Stepper
             label={t('live.monitor.weight')}
             value={weight}
@@ -68,7 +70,7 @@ function Suggestion({ from, hasReps, monitor }: SuggestionProps): ReactNode {
           />
         </View>
         {hasReps && (
-          <View className="grow basis-36">
+          <View className={column}>
             <Stepper
               label={t('live.monitor.reps')}
               value={reps}

@@ -1,7 +1,7 @@
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { PAGE_WIDTH } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { useArrival } from '@/features/live/hooks/use-arrival';
 import { useAnswers, useWaiting } from '@/features/live/hooks/use-cues';
@@ -14,8 +14,12 @@ import { useUnits } from '@/providers/account-context';
 import type { Addition, Message, Proposal } from '@ironcue/domain/live/cues';
 import type { Workout } from '@ironcue/domain/training/workout';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+
+function CueText(props: ComponentProps<typeof Text>): ReactNode {
+  return <Text maxFontSizeMultiplier={MAX_PINNED_SCALE} {...props} />;
+}
 
 function Extras({ restSeconds, note }: Addition['payload']): ReactNode {
   const extras = joinDetails(
@@ -25,9 +29,9 @@ function Extras({ restSeconds, note }: Addition['payload']): ReactNode {
   );
 
   return extras ? (
-    <Text variant="small" numberOfLines={3}>
+    <CueText variant="small" numberOfLines={3}>
       {extras}
-    </Text>
+    </CueText>
   ) : null;
 }
 
@@ -53,22 +57,22 @@ function ProposalCard({
       className="gap-2 p-3"
     >
       <View className="gap-0.5">
-        <Text variant="small" tone="ember-ink">
+        <CueText variant="small" tone="ember-ink">
           {title}
-        </Text>
-        <Text weight="semibold">{words}</Text>
+        </CueText>
+        <CueText weight="semibold">{words}</CueText>
         {proposal.type === 'addExercise' && <Extras {...proposal.payload} />}
       </View>
       <View className="flex-row gap-2">
         <Button
           variant="outline"
-          className="flex-1"
+          className="flex-1 px-2"
           label={t('live.banner.decline')}
           disabled={!settled}
           onPress={() => decline(proposal)}
         />
         <Button
-          className="flex-1"
+          className="flex-1 px-2"
           label={t('live.banner.accept')}
           disabled={!settled}
           onPress={() => accept(proposal)}
@@ -95,14 +99,17 @@ function MessagesCard({ messages }: { messages: Message[] }): ReactNode {
       className="flex-row items-center gap-2 p-3"
     >
       <View className="flex-1 gap-0.5">
-        <Text variant="small" tone="ember-ink">
+        <CueText variant="small" tone="ember-ink">
           {title}
-        </Text>
+        </CueText>
         <ScrollView className="max-h-24" tabIndex={0}>
           {[...messages].reverse().map(({ id, payload }) => (
-            <Text key={id} weight={id === latest.id ? 'semibold' : 'regular'}>
+            <CueText
+              key={id}
+              weight={id === latest.id ? 'semibold' : 'regular'}
+            >
               {payload.text}
-            </Text>
+            </CueText>
           ))}
         </ScrollView>
       </View>

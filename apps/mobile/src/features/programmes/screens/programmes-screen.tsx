@@ -35,7 +35,11 @@ export function ProgrammesScreen({
       }}
     />
   ) : (
-    <NothingHere icon={CalendarRange} message={t('programmes.empty')} />
+    <NothingHere
+      className="pt-32"
+      icon={CalendarRange}
+      message={t('programmes.empty')}
+    />
   );
 
   return (

@@ -40,18 +40,24 @@ function BeatenRecords({ exercise, records }: ExerciseRecords): ReactNode {
           {exercise.name}
         </Text>
         {records.map(({ kind, value, change }) => (
-          <View key={kind} accessible className="flex-row items-center gap-2">
-            <Text variant="small" tone="quiet" className="flex-1">
+          <View
+            key={kind}
+            accessible
+            className="flex-row flex-wrap items-center justify-between gap-x-2"
+          >
+            <Text variant="small" tone="quiet">
               {bestLabel(kind, exercise.tracking)}
             </Text>
-            {change !== null && (
-              <Text variant="small" weight="semibold" tone="done" tabular>
-                {formatChange(kind, change)}
+            <View className="ml-auto flex-row items-center gap-2">
+              {change !== null && (
+                <Text variant="small" weight="semibold" tone="done" tabular>
+                  {formatChange(kind, change)}
+                </Text>
+              )}
+              <Text weight="semibold" tabular className="min-w-16 text-right">
+                {formatBest({ kind, value }, exercise.tracking, units)}
               </Text>
-            )}
-            <Text weight="semibold" tabular className="min-w-16 text-right">
-              {formatBest({ kind, value }, exercise.tracking, units)}
-            </Text>
+            </View>
           </View>
         ))}
       </View>

@@ -68,7 +68,7 @@ export function TargetFields({
             icon={Timer}
             label={rest}
             aria-label={t('templates.targets.restName', { rest })}
-            className="rounded-input bg-fill"
+            className="grow rounded-input border-line bg-fill"
             onPress={changeRest}
           />
         </Labelled>
