@@ -27,6 +27,7 @@ export function openDatabase(settings: Settings, logger: Logger): Database {
   const ms = settings.DATABASE_TIMEOUT * 1000;
   const pool = new Pool({
     connectionString: settings.DATABASE_URL,
+    max: settings.DATABASE_CONNECTIONS,
     connectionTimeoutMillis: Math.min(ms, 10_000),
     // An unused connection is silent too, so it has to go first.
     idleTimeoutMillis: Math.min((ms * 2) / 3, 10_000),
