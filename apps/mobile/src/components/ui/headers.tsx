@@ -82,7 +82,8 @@ export function PageHeader({
       <View
         className={classes(
           PAGE_WIDTH,
-          'min-h-16 flex-row items-center gap-1 px-1 py-2'
+          'min-h-16 flex-row items-center gap-1 px-1 py-2',
+          !children && 'pr-4'
         )}
       >
         <IconButton

@@ -44,7 +44,9 @@ export function ClientRow({ client, selected, onOpen }: Props): ReactNode {
       trailing={null}
       className={classes(
         'mx-2 rounded-input px-2',
-        selected ? 'bg-ember-tint' : 'bg-transparent'
+        // The list rounds each row's place, so a fill could hide the hairline above.
+        'my-px',
+        selected ? 'bg-ember-tint' : 'bg-page'
       )}
       onPress={() => onOpen(id)}
     />
