@@ -175,7 +175,7 @@ test('a token costs one prepared read', async () => {
       .map(([statement]) => statement)
       .filter(({ text }) => text?.includes('sign_ins'))
   ).toMatchObject([
-    { name: 'caller_by_token', text: expect.stringMatching(/^select/) }
+    { name: 'caller by token', text: expect.stringMatching(/^select/) }
   ]);
   query.mockRestore();
 });
