@@ -142,6 +142,27 @@ test('exercises are reordered by mouse, by touch and from the menu', async ({
   ]);
 });
 
+test('a drag lands true after a taller row above is removed', async ({
+  account,
+  openDevice
+}) => {
+  await seed(account, [{ note: 'Brace' }, {}, {}, {}]);
+
+  const app = await openDevice(account);
+  const names = text(app, /^(Squat|Bench Press|Deadlift|Plank)$/);
+
+  await app.addStyleTag({
+    content: '[aria-label="Actions for Squat"] { height: 330px !important }'
+  });
+  await row(app, 'Lower').click();
+  await act(app, 'Actions for Squat', 'Remove');
+  await expect(names).toHaveCount(3);
+  await swipe(app, await gripAt(app, 0), (await gripAt(app, 1)).y);
+  await expect(names).toHaveText(['Deadlift', 'Bench Press', 'Plank']);
+  await swipe(app, await gripAt(app, 2), (await gripAt(app, 0)).y);
+  await expect(names).toHaveText(['Plank', 'Deadlift', 'Bench Press']);
+});
+
 test('a bad name and a 41st exercise are refused, and the draft outlives a reload', async ({
   account,
   openDevice
