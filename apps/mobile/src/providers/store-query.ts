@@ -46,7 +46,13 @@ export function useUrgentStoreQuery<Result>(
   const client = useQueryClient();
 
   useSyncExternalStore(
-    listener => client.getQueryCache().subscribe(listener),
+    listener =>
+      client.getQueryCache().subscribe(event => {
+        // Other events also fire while a component renders.
+        if (event.type === 'updated' && event.action.type === 'success') {
+          listener();
+        }
+      }),
     () => client.getQueryData([SCOPE, ...query.key])
   );
 
