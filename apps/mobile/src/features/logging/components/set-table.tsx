@@ -29,7 +29,7 @@ function ColumnTitles({ exercise }: { exercise: Exercise }): ReactNode {
 
   return (
     <View className="flex-row gap-1.5 pr-13 pl-2">
-      <Text variant="label" className="flex-1">
+      <Text variant="label" maxFontSizeMultiplier={1.2} className="flex-1">
         {t('logging.columns.set')}
       </Text>
       {measuresOf(exercise).map(measure => (

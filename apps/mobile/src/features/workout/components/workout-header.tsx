@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/ui/button';
 import { PageHeader } from '@/components/ui/headers';
 import { showActions } from '@/components/ui/menu';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { toast } from '@/components/ui/toast';
 import { PulseBadge } from '@/features/heart-rate/components/pulse-badge';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
@@ -98,7 +98,12 @@ export function WorkoutHeader({
     <PageHeader
       title={workoutName(session)}
       subtitle={
-        <Text variant="small" tone="quiet" tabular>
+        <Text
+          variant="small"
+          tone="quiet"
+          tabular
+          maxFontSizeMultiplier={MAX_PINNED_SCALE}
+        >
           <ElapsedTime since={session.startedAt} /> · <Totals />
         </Text>
       }

@@ -83,7 +83,7 @@ export function WorkoutInProgress({
               onPress={() => addExercises()}
             />
             <Button
-              className="px-8"
+              className="min-w-28 px-4"
               label={t('workout.finish.action')}
               onPress={finish}
             />
