@@ -71,17 +71,13 @@ function spoiled(route, { request, body }, cursor?: string) {
     return { path: `${path}?${rest}&${name}=${value}` };
   }
 
-  const inPath = route.path
-    .split('/')
-    .flatMap((part, at) =>
-      part.startsWith(':')
-        ? junkInUrl
-            .filter(Boolean)
-            .map(text => ({
-              path: `${path.split('/').with(at, text).join('/')}?${query ?? ''}`
-            }))
-        : []
-    );
+  const inPath = route.path.split('/').flatMap((part, at) =>
+    part.startsWith(':')
+      ? junkInUrl.filter(Boolean).map(text => ({
+          path: `${path.split('/').with(at, text).join('/')}?${query ?? ''}`
+        }))
+      : []
+  );
   const inQuery = Object.keys(route.query?.shape ?? {}).map(name =>
     (name === 'cursor'
       ? fc.oneof(cursorsLike(cursor), junkInUrl)
