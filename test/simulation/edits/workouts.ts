@@ -145,9 +145,11 @@ export const WORKOUT_EDITS = {
     const session = lastRemoved.get(store);
 
     if (lastRemoved.delete(store)) {
+      const isBack = await store.workouts.get(session.id);
+
       await store.workouts.create({ session, sets: [] });
 
-      return [intentOf('sessions', session)];
+      return isBack ? [] : [intentOf('sessions', session)];
     }
   },
 

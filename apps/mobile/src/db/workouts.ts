@@ -86,10 +86,10 @@ export function createWorkouts(
       (await values.keys(WORKOUT_KEYS)).map(key => partsOf(key)[1]),
     active: active.latest,
     async create({ session, sets }) {
-      // An undo also keeps any set that arrived while the workout was deleted.
+      // An undo keeps what arrived meanwhile: sets, or the session itself, edited elsewhere.
       await records.edit([workoutKey(session.id)], draft =>
         write(draft, session.id, {
-          session,
+          session: workoutOf(draft.before)?.session ?? session,
           sets: [...sets, ...setsLeftOut(draft.before, sets)]
         })
       );

@@ -112,3 +112,17 @@ it('undoes a delete with every set, the unticked one too', async () => {
   await undo();
   expect((await store.workouts.get('past')).sets).toEqual(stored.sets);
 });
+
+it('undoes a delete without writing over a workout that is already back', async () => {
+  const { store } = await openEditor();
+  const { session } = await store.workouts.get('past');
+  const undo = await removeWorkout(store, 'past');
+
+  await store.workouts.create({
+    session: { ...session, note: 'Written since' },
+    sets: []
+  });
+  await undo();
+
+  expect((await store.workouts.get('past')).session.note).toBe('Written since');
+});
