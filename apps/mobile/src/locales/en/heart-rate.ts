@@ -8,8 +8,10 @@ export const heartRate = {
   dismiss: 'Carry on without the monitor',
   forget: 'Forget',
   openSettings: 'Open Settings',
-  noWebBluetooth:
-    'This browser can’t use Bluetooth. To connect a monitor, use the phone app or a browser with Web Bluetooth, such as Chrome on Android.',
+  noWebBluetooth: {
+    title: 'This browser can’t use Bluetooth',
+    detail: 'Use the phone app, or a browser such as Chrome on Android.'
+  },
   link: {
     idle: 'Connects when a workout starts',
     connecting: 'Connecting…',

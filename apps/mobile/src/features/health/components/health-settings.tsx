@@ -3,6 +3,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { HealthSwitches } from '@/features/health/components/health-switches';
 import { useServices } from '@/providers/services-context';
+import Activity from 'lucide-react-native/icons/activity';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,8 @@ export function HealthSettings(): ReactNode {
       <Card variant="rows">
         {health.kind === 'none' ? (
           <ListRow
+            icon={Activity}
+            iconTone="quiet"
             title={t('health.none.title')}
             detail={t('health.none.detail')}
           />

@@ -1,11 +1,12 @@
 import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { MonitorSearch } from '@/features/heart-rate/components/monitor-search';
 import { PairedMonitor } from '@/features/heart-rate/components/paired-monitor';
 import { usePairedMonitor } from '@/features/heart-rate/hooks/use-paired-monitor';
 import { monitorName } from '@/features/heart-rate/monitor-format.utils';
 import { useServices } from '@/providers/services-context';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,13 +17,19 @@ export function MonitorSettings(): ReactNode {
 
   return (
     <Section label={t('heartRate.monitor')}>
-      <Card role="group" aria-label={t('heartRate.monitor')}>
+      <Card
+        variant={absent ? 'rows' : undefined}
+        role="group"
+        aria-label={t('heartRate.monitor')}
+      >
         {paired && <PairedMonitor name={monitorName(paired)} />}
         {!paired && !absent && <MonitorSearch onChoose={pair} />}
         {absent && (
-          <Text variant="small" tone="quiet">
-            {t('heartRate.noWebBluetooth')}
-          </Text>
+          <ListRow
+            icon={HeartPulse}
+            iconTone="quiet"
+            {...t('heartRate.noWebBluetooth', { returnObjects: true })}
+          />
         )}
       </Card>
     </Section>
