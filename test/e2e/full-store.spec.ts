@@ -22,12 +22,14 @@ async function limitStorage(page) {
   const allow = quotaSize =>
     devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
 
+  // Away from the app, whose reads the clearing would abort.
+  await page.goto('/health');
   await allow(QUOTA);
   await devTools.send('Storage.clearDataForOrigin', {
     origin,
     storageTypes: 'indexeddb'
   });
-  await page.reload();
+  await page.goto('/');
 
   return {
     async fill() {
@@ -80,7 +82,9 @@ test('a full device shows nothing as saved, and carries on once there is room', 
   await expect(heading(page, 'Workout complete')).toBeHidden();
 
   await field(page, 'Squat set 2 weight').fill('105');
-  await expect(text(page, NOT_SAVED)).toBeVisible();
+  await expect(
+    text(page.getByRole('group', { name: 'Squat' }), NOT_SAVED)
+  ).toBeVisible();
 
   await storage.makeRoom();
   await done.click();

@@ -36,7 +36,8 @@ export function smallTargets(page: Page) {
     .evaluateAll(
       (controls: HTMLElement[], least) =>
         controls
-          .filter(control => !control.closest('[inert]'))
+          // A list that loads more may have dropped one since it was found.
+          .filter(control => control.isConnected && !control.closest('[inert]'))
           .filter(
             ({ offsetWidth, offsetHeight }) =>
               Math.min(offsetWidth, offsetHeight) < least
