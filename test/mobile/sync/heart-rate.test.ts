@@ -68,6 +68,24 @@ it('gives a new device its workouts before any chunk, and resumes after a kill',
   expect(reopened.requests.at(-1).query.heartRate).toBeUndefined();
 });
 
+it('drops a chunk that was deleted between its push and the first pull', async () => {
+  const { phone, account } = await signUp();
+
+  await phone.store.heartRate.put([chunkOf('w')]);
+  phone.intercept(async (request, send) => {
+    if (request.path === '/sync/pull') {
+      const later = new Date(Date.now() + 30_000).toISOString();
+
+      await account.delete(`/heart-rate-chunks/w-0?updatedAt=${later}`);
+    }
+
+    return send(request);
+  });
+  await phone.syncOnce();
+
+  expect(await phone.store.heartRate.chunks('w')).toEqual([]);
+});
+
 it('hides chunks with their session, and deletes them after thirty days', async () => {
   const { server, account, phone, tablet } = await signUp();
   const ids = ['deleted', 'discarded', 'kept', 'undone'];

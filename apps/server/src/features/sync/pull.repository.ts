@@ -38,6 +38,14 @@ const PULLED: Record<HeartRatePull, Tables> = {
   only: { 'heart-rate-chunks': chunks }
 };
 
+/** A deleted one counts: the device may have pushed it before its first pull. */
+const anyChunk = sql<boolean>`
+  exists (select from ${chunks} where ${chunks.userId} = ${owner})
+  or exists (
+    select from ${tombstones}
+    where ${tombstones.userId} = ${owner} and ${tombstones.resource} = 'heart-rate-chunks'
+  )`;
+
 function unseen(table: RecordTable | typeof tombstones): SQL {
   return sql`${table} where ${table.userId} = ${owner} and ${table.revision} > ${sql.placeholder('after')}`;
 }
@@ -95,10 +103,7 @@ export async function readChanges(
         epoch: currentEpoch,
         syncedAt: syncCounters.syncedAt,
         latest: syncCounters.revision,
-        leftOut:
-          heartRate === 'without'
-            ? sql<boolean>`exists (select from ${chunks} where ${chunks.userId} = ${owner})`
-            : sql<boolean>`false`,
+        leftOut: heartRate === 'without' ? anyChunk : sql<boolean>`false`,
         reached: sql`coalesce(page.reached, ${syncCounters.revision})`.mapWith(
           Number
         ),
