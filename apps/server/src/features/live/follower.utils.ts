@@ -9,14 +9,22 @@ export interface Follower {
   stop(): Promise<void>;
 }
 
+interface Pace {
+  everyMs: number;
+  withBeats: boolean;
+  /** The least time between two readings taken from one user. */
+  beatGapMs?: number;
+}
+
 /** Runs `refresh`, one at a time, after each signal and every so often in case one was lost. */
 export function startFollower(
   { signals, logger }: Hub,
-  { everyMs, withBeats }: { everyMs: number; withBeats: boolean },
+  { everyMs, withBeats, beatGapMs = 0 }: Pace,
   refresh: (beats: Beat[]) => Promise<void>
 ): Follower {
   const timer = setInterval(wake, everyMs);
   const beats: Beat[] = [];
+  const lastBeatMs = new Map<string, number>();
   let heard = new Set<string>();
   let running: Promise<void> | undefined;
   let due = false;
@@ -35,11 +43,15 @@ export function startFollower(
   }
 
   function wake(beat?: Beat): void {
-    if (beat && !withBeats) {
-      return;
-    }
-
     if (beat) {
+      const now = performance.now();
+      const last = lastBeatMs.get(beat.userId) ?? -Infinity;
+
+      if (!withBeats || now - last < beatGapMs) {
+        return;
+      }
+
+      lastBeatMs.set(beat.userId, now);
       beats.push(beat);
     }
 

@@ -16,7 +16,8 @@ import { visitBy, workoutOf } from '@server/features/live/visits.utils';
 import type { DeviceSocket } from '@server/features/realtime/realtime.types';
 import { isDeepStrictEqual } from 'node:util';
 
-const PACE = { everyMs: 30_000, withBeats: true };
+// Each reading taken costs a query, and a list needs far fewer than a trace.
+const PACE = { everyMs: 30_000, withBeats: true, beatGapMs: 4200 };
 
 export interface TrainingList extends Pick<Follower, 'stop'> {
   items(): Training[];
