@@ -1,9 +1,9 @@
-import { idSchema, text, wholeBetween } from '@ironcue/domain/fields';
+import { text, wholeBetween } from '@ironcue/domain/fields';
 import { LIMITS } from '@ironcue/domain/limits';
 import { because } from '@ironcue/domain/problems';
+import { programmeDraftSchema } from '@ironcue/domain/programmes/draft';
 import { EQUIPMENT } from '@ironcue/domain/records/exercise';
 import { programmeSchema } from '@ironcue/domain/records/programme';
-import { templateSchema } from '@ironcue/domain/records/template';
 import { z } from 'zod';
 
 export const BUILD_DEADLINE_MS = 30_000;
@@ -22,7 +22,7 @@ export const buildRequestSchema = z.object({
 
 /** A programme and the templates that its days name, none of them stored. */
 export const builtProgrammeSchema = programmeSchema.safeExtend({
-  templates: z.array(templateSchema.extend({ id: idSchema }))
+  templates: programmeDraftSchema.shape.templates
 });
 
 export type BuildRequest = z.output<typeof buildRequestSchema>;
