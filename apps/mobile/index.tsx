@@ -1,3 +1,5 @@
+import '@/setup';
+
 import { App } from '@/app';
 import { checkForNews } from '@/features/inbox/background-check.service';
 import { keepOfflineCopy } from '@/services/offline-copy/keep-offline-copy';

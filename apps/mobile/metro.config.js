@@ -5,5 +5,12 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
 config.transformer.minifierPath = require.resolve('./minifier.config');
+// Running each module only when it is first used halves a browser's work at start-up.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web'
+  }
+});
 
 module.exports = withNativewind(config, { disableTypeScriptGeneration: true });

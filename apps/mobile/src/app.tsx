@@ -1,7 +1,3 @@
-import '@/lib/zod-setup';
-import '@/locales/i18n';
-import '@/theme/global.css';
-
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { ToastHost } from '@/components/ui/toast';
 import { AccountGate } from '@/features/auth/components/account-gate';

@@ -1,3 +1,4 @@
+import '@/setup';
 // Compiled now, or the first screen to need them would outlast its test's wait.
 import '@/later/parts';
 
