@@ -2,9 +2,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-export const FIRST_LOAD_BUDGET = 900_000;
+export const FIRST_LOAD_BUDGET = 850_000;
 
-/** The page's own scripts. Signing in, Today and a workout need no other. */
+/** The page's own scripts. Signing in, Today and ticking sets need no other. */
 export function firstLoadScripts(webExport: string): string[] {
   const page = readFileSync(join(webExport, 'index.html'), 'utf8');
   const scripts = page.match(/(?<=<script src=")[^"]+/g);

@@ -4,7 +4,6 @@ import {
   checkbox,
   field,
   heading,
-  signIn,
   tab,
   text
 } from '@test/e2e/support/controls';
@@ -12,7 +11,12 @@ import { test as base } from '@test/e2e/support/fixtures';
 import { chooseFile } from '@test/e2e/support/importing';
 import { openInstalled, openOffline } from '@test/e2e/support/offline';
 import { startReleaseServer } from '@test/e2e/support/releases';
-import { addExercise, finishWorkout, logSet } from '@test/e2e/support/workout';
+import {
+  addExercise,
+  finishWorkout,
+  logSet,
+  openInProgress
+} from '@test/e2e/support/workout';
 import { createAccount } from '@test/support/api-client';
 import { strongLog, THREE_DAYS } from '@test/support/training-logs';
 
@@ -100,12 +104,15 @@ test('after one visit the app opens offline, on any screen', async ({
   });
 });
 
-test('a workout needs only the first load, and a screen that did not arrive can be tried again', async ({
+test('logging sets needs only the first load, and what did not arrive can be tried again', async ({
   account,
   openDevice
 }) => {
-  const page: Page = await openDevice();
+  const { page }: { page: Page } = await openInProgress(openDevice, account, [
+    { completed: false }
+  ]);
   const html = await (await page.request.get('/')).text();
+  const missing = text(page, /hasn’t been downloaded yet/);
 
   await page.route('**/*.js', route =>
     html.includes(new URL(route.request().url()).pathname)
@@ -113,12 +120,12 @@ test('a workout needs only the first load, and a screen that did not arrive can 
       : route.abort()
   );
   await page.reload();
-  await signIn(page, account);
-  await button(page, 'Start empty workout').click();
-  await addExercise(page, 'Squat');
+  await button(page, 'Add exercise').click();
+  await expect(missing).toBeVisible();
+  await button(page, 'Close').click();
   await logSet(page, 'Squat', 1, 100, 5);
   await button(page, 'Finish').click();
-  await expect(text(page, /hasn’t been downloaded yet/)).toBeVisible();
+  await expect(missing).toBeVisible();
   await expect
     .poll(async () => (await account.get('/sessions')).body.items)
     .toMatchObject([{ state: 'finished' }]);

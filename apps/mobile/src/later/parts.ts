@@ -1,8 +1,12 @@
-// What signing in, Today and logging a workout can do without. A browser fetches
-// it as one chunk, since Metro moves whatever two chunks share into the first load.
+// What signing in, Today and ticking sets can do without. A browser fetches it
+// as one chunk, since Metro moves whatever two chunks share into the first load.
+export { MonthPager } from '@/components/calendar/month-pager';
+export { Sheet } from '@/components/ui/sheet';
 export { AiBuildScreen } from '@/features/ai-build/screens/ai-build-screen';
 export { AssignScreen } from '@/features/assignments/screens/assign-screen';
 export { ScheduleScreen } from '@/features/assignments/screens/schedule-screen';
+export { CodeSignInScreen } from '@/features/auth/screens/code-sign-in-screen';
+export { ResetPasswordScreen } from '@/features/auth/screens/reset-password-screen';
 export { ClientScreen } from '@/features/clients/screens/client-screen';
 export { ClientSessionScreen } from '@/features/clients/screens/client-session-screen';
 export { ClientsScreen } from '@/features/clients/screens/clients-screen';
@@ -14,6 +18,10 @@ export { SessionEditorScreen } from '@/features/history/screens/session-editor-s
 export { ImportScreen } from '@/features/import/screens/import-screen';
 export { InboxScreen } from '@/features/inbox/screens/inbox-screen';
 export { BodyMap } from '@/features/library/body/body-map';
+export {
+  OnePicker,
+  SeveralPicker
+} from '@/features/library/components/exercise-pickers';
 export { ExerciseScreen } from '@/features/library/screens/exercise-screen';
 export { LibraryScreen } from '@/features/library/screens/library-screen';
 export { LiveMonitorScreen } from '@/features/live/screens/live-monitor-screen';

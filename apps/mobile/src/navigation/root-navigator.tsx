@@ -3,9 +3,7 @@ import '@/navigation/covered-screens';
 import { CrashGuard } from '@/components/ui/crash-guard';
 import { SheetHost } from '@/components/ui/sheet-host';
 import { dismissSheets } from '@/components/ui/sheet.store';
-import { CodeSignInScreen } from '@/features/auth/screens/code-sign-in-screen';
 import { FirstRunScreen } from '@/features/auth/screens/first-run-screen';
-import { ResetPasswordScreen } from '@/features/auth/screens/reset-password-screen';
 import { SignInScreen } from '@/features/auth/screens/sign-in-screen';
 import { SignUpScreen } from '@/features/auth/screens/sign-up-screen';
 import { WorkoutScreen } from '@/features/workout/screens/workout-screen';
@@ -29,8 +27,14 @@ const STAGES = {
     <>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
-      <Stack.Screen name="CodeSignIn" component={CodeSignInScreen} />
-      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+      <Stack.Screen
+        name="CodeSignIn"
+        component={laterScreen('CodeSignInScreen')}
+      />
+      <Stack.Screen
+        name="ResetPassword"
+        component={laterScreen('ResetPasswordScreen')}
+      />
     </>
   ),
   FirstRun: <Stack.Screen name="FirstRun" component={FirstRunScreen} />,

@@ -1,9 +1,11 @@
 import type { DateBounds } from '@/components/calendar/month-grid';
-import { MonthPager } from '@/components/calendar/month-pager';
 import { openSheet } from '@/components/ui/sheet.store';
+import { later } from '@/later/later';
 import { monthOf } from '@ironcue/domain/dates';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+const MonthPager = later('MonthPager');
 
 interface Choice extends DateBounds {
   /** A plain date; the picker opens on its month. */

@@ -1,12 +1,37 @@
+import { Button } from '@/components/ui/button';
 import { Covered } from '@/components/ui/covered';
-import { Sheet } from '@/components/ui/sheet';
 import { dismissSheets, useSheets } from '@/components/ui/sheet.store';
+import { Awaited, later, type AwaitedProps } from '@/later/later';
+import { t } from 'i18next';
 import {
   useEffect,
   useState,
   type PropsWithChildren,
   type ReactNode
 } from 'react';
+import { View } from 'react-native';
+
+function clearSheets(): void {
+  dismissSheets();
+  useSheets.setState([], true);
+}
+
+function AwaitedSheet({ retry }: AwaitedProps): ReactNode {
+  return (
+    <View className="absolute inset-0 justify-end bg-scrim">
+      <View className="w-full max-w-[560px] gap-4 self-center rounded-t-sheet bg-surface py-4">
+        <Awaited retry={retry} />
+        <Button
+          variant="link"
+          label={t('common.close')}
+          onPress={clearSheets}
+        />
+      </View>
+    </View>
+  );
+}
+
+const Sheet = later('Sheet', AwaitedSheet);
 
 /** Draws the open sheets over its children. */
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
@@ -15,13 +40,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
   const sheets = useSheets().filter(({ id }) => !inherited.includes(id));
   const top = sheets.findLast(({ closing }) => !closing);
 
-  useEffect(
-    () => () => {
-      dismissSheets();
-      useSheets.setState([], true);
-    },
-    []
-  );
+  useEffect(() => clearSheets, []);
 
   return (
     <>

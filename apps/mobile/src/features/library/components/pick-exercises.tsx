@@ -1,57 +1,9 @@
-import { Button } from '@/components/ui/button';
 import { openSheet } from '@/components/ui/sheet.store';
-import { BrowserActions } from '@/features/library/components/browser-actions';
-import { ExerciseBrowser } from '@/features/library/components/exercise-browser';
-import type { ResultsProps } from '@/features/library/components/browser-results';
-import { useBrowsing } from '@/features/library/hooks/use-browsing';
-import { toggled } from '@/features/library/selection.utils';
-import { haptic } from '@/lib/haptics';
+import { later } from '@/later/later';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
-function SheetBrowser(props: ResultsProps): ReactNode {
-  const browsing = useBrowsing(props.onPress);
-
-  return (
-    <ExerciseBrowser
-      {...props}
-      browsing={browsing}
-      actions={<BrowserActions browsing={browsing} canCreate={!props.among} />}
-    />
-  );
-}
-
-function SeveralPicker({
-  onDone
-}: {
-  onDone: (ids: string[]) => void;
-}): ReactNode {
-  const [selected, setSelected] = useState<string[]>([]);
-  const count = selected.length;
-
-  function toggle(id: string): void {
-    haptic('selection');
-    setSelected(ids => toggled(ids, id));
-  }
-
-  return (
-    <>
-      <SheetBrowser selected={selected} onPress={toggle} />
-      <View className="border-t border-line px-4 py-3">
-        <Button
-          disabled={count === 0}
-          label={
-            count
-              ? t('library.picker.add', { count })
-              : t('library.picker.choose')
-          }
-          onPress={() => onDone(selected)}
-        />
-      </View>
-    </>
-  );
-}
+const OnePicker = later('OnePicker');
+const SeveralPicker = later('SeveralPicker');
 
 /** The picker sheet. Ids in the order picked; empty if dismissed. */
 export async function pickExercises(): Promise<string[]> {
@@ -75,6 +27,6 @@ export function pickOneExercise({
   return openSheet<string>({
     title,
     variant: 'tall',
-    render: close => <SheetBrowser among={among} onPress={close} />
+    render: close => <OnePicker among={among} onPress={close} />
   });
 }
