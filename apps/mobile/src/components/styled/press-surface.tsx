@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { Pressable, type ViewProps } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -8,11 +8,10 @@ import Animated, {
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export type PressSurfaceProps = Omit<
-  PressableProps,
-  'style' | 'onPressIn' | 'onPressOut'
-> &
-  Pick<ViewProps, 'style'>;
+export interface PressSurfaceProps extends ViewProps {
+  disabled?: boolean;
+  onPress?(): void;
+}
 
 /** Reanimated makes the timings immediate under reduced motion. */
 export function PressSurface({

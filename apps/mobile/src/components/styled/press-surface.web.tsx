@@ -1,8 +1,9 @@
 import '@/components/styled/press-surface.css';
 
+import type { PressSurfaceProps } from '@/components/styled/press-surface';
 import { clsx } from 'clsx';
-import type { KeyboardEvent, ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import type { KeyboardEvent, MouseEvent, ReactNode } from 'react';
+import { View } from 'react-native';
 
 const ARROW_STEPS: Record<string, number> = {
   ArrowLeft: -1,
@@ -24,32 +25,47 @@ function focusNeighbour(control: HTMLElement, step: number): boolean {
   return choices.length > 0;
 }
 
-// react-native-web gives checkboxes, radios, switches and tabs only Enter.
+// The browser does this for a button, but not for a checkbox, radio, switch or tab.
 function answerKey(event: KeyboardEvent<HTMLElement>): void {
   const { key, repeat, target, currentTarget: control } = event;
   const step = ARROW_STEPS[key];
+  const presses = key === ' ' || key === 'Enter';
 
   if (target !== control) {
     return;
   }
 
-  if (key === ' ' && !repeat) {
+  if (presses && !repeat) {
     control.click();
   }
 
-  if (key === ' ' || (step && focusNeighbour(control, step))) {
+  if (presses || (step && focusNeighbour(control, step))) {
     event.preventDefault();
   }
 }
 
+/** Not a Pressable, which renders five times a tap for states that the stylesheet shows. */
 export function PressSurface({
   className,
+  disabled,
+  onPress,
   ...props
-}: PressableProps): ReactNode {
+}: PressSurfaceProps): ReactNode {
+  function onClick(event: MouseEvent): void {
+    event.stopPropagation();
+
+    if (!disabled) {
+      onPress?.();
+    }
+  }
+
   return (
-    <Pressable
+    <View
+      tabIndex={disabled ? -1 : 0}
       {...props}
+      {...{ onClick }}
       {...(props.role !== 'button' && { onKeyDown: answerKey })}
+      aria-disabled={disabled}
       className={clsx('press-surface', className)}
     />
   );

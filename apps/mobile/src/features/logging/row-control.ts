@@ -5,6 +5,7 @@ import {
   createRowTyping,
   type RowTyping
 } from '@/features/logging/row-typing.store';
+import { afterPaint } from '@/lib/after-paint';
 import { haptic } from '@/lib/haptics';
 import { formatWeight } from '@/lib/number-format.utils';
 import { bestSetIds } from '@ironcue/domain/logging/best-sets';
@@ -197,9 +198,10 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
       bestSetIds(after.sets, row.exercise, row.bests).has(id);
 
     if (block) {
+      state.setState({ ticked: row.set });
       inputs.forEach(input => input?.blur());
       haptic(best ? 'success' : 'tick');
-      editor.onSetDone(findSet(after, id)!, block);
+      afterPaint(() => editor.onSetDone(findSet(after, id)!, block));
     }
   }
 

@@ -12,7 +12,11 @@ const TONES = {
 } as const;
 
 const styleOf = cva(
-  'h-11 w-11 items-center justify-center rounded-input border',
+  [
+    'h-11 w-11 items-center justify-center rounded-input border',
+    // Shaded, since shrinking has a browser redo the layers of every row, twice.
+    'web:active:scale-none! web:active:bg-[linear-gradient(#8885_0_0)]'
+  ],
   {
     variants: {
       status: {

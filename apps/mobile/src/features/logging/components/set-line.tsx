@@ -44,11 +44,11 @@ export function SetLine({
   stopwatches
 }: Props): ReactNode {
   const editor = useEditor();
-  const { fields, handlers, toggle } = useSetRow(
+  const { completed, fields, handlers, toggle } = useSetRow(
     { set, exercise, bests },
     stopwatches
   );
-  const { id, kind, completed } = set;
+  const { id, kind } = set;
   const row = t(`logging.row.${kind === 'warmup' ? 'warmup' : 'set'}`, {
     exercise: exercise.name,
     number

@@ -23,6 +23,7 @@ export interface FieldHandlers {
 }
 
 interface SetRow {
+  completed: boolean;
   fields: { measure: Measure; text: string; error: string | undefined }[];
   handlers: FieldHandlers;
   /** Ticks or unticks. A running stopwatch is stopped and its time entered first. */
@@ -38,6 +39,7 @@ export function useSetRow(
   const [control] = useState(() => createRowControl(set, editor));
   const typing = useStore(control.state);
   const row = { set, exercise, bests, units };
+  const completed = set.completed || typing.ticked === set;
   const showsZero: Partial<Record<Measure, boolean>> = {
     weight: typing.noWeightMeant,
     reps: typing.zeroMeant || set.completedAt !== null
@@ -53,7 +55,7 @@ export function useSetRow(
   );
 
   async function toggle(): Promise<void> {
-    if (set.completed) {
+    if (completed) {
       // Just after a shift, the tap was meant for the row that lay here.
       if (!rowsJustShifted()) {
         await editor.change(workout => untickSet(workout, set.id));
@@ -76,6 +78,7 @@ export function useSetRow(
   }
 
   return {
+    completed,
     fields: measuresOf(exercise).map(measure => {
       const stored = fieldText(set[measure], measure, exercise, units);
       const typed = typing[measure];

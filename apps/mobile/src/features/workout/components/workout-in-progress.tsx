@@ -59,6 +59,7 @@ export function WorkoutInProgress({
   const edit = useEditWorkout(session.id);
   const addExercises = useAddExercises({ edit, mode: 'live' });
   const { finish, discard } = useEndWorkout(session.id);
+  const empty = session.blocks.length === 0;
 
   useScreenAwake();
 
@@ -76,13 +77,14 @@ export function WorkoutInProgress({
           <RestBar />
           <View className="flex-row gap-2">
             <Button
-              variant="outline"
+              variant={empty ? 'solid' : 'outline'}
               className="flex-1"
               icon={Plus}
               label={t('workout.addExercise')}
               onPress={() => addExercises()}
             />
             <Button
+              variant={empty ? 'outline' : 'solid'}
               className="min-w-28 px-4"
               label={t('workout.finish.action')}
               onPress={finish}

@@ -7,8 +7,20 @@ import {
 import { WorkoutInProgress } from '@/features/workout/components/workout-in-progress';
 import { useWorkoutInProgress } from '@/features/workout/hooks/use-workout';
 import { ShownWorkoutContext } from '@/features/workout/shown-workout-context';
-import { useState, type ReactNode } from 'react';
+import type { Workout } from '@ironcue/domain/training/workout';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+
+function ShownWorkout({ workout }: { workout: Workout }): ReactNode {
+  // A row shows its own tick or typing, and the rest must not hold up that frame.
+  const shown = useDeferredValue(workout);
+
+  return (
+    <ShownWorkoutContext value={shown}>
+      <WorkoutInProgress session={shown.session} />
+    </ShownWorkoutContext>
+  );
+}
 
 export function WorkoutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -20,13 +32,7 @@ export function WorkoutScreen(): ReactNode {
   }
 
   if (workout) {
-    const { session } = workout;
-
-    return (
-      <ShownWorkoutContext value={workout}>
-        <WorkoutInProgress key={session.id} session={session} />
-      </ShownWorkoutContext>
-    );
+    return <ShownWorkout key={workout.session.id} workout={workout} />;
   }
 
   if (workout === undefined) {
