@@ -68,3 +68,10 @@ export function discarded(workout: Workout): Workout {
     ? withSession(workout, { state: 'discarded' })
     : workout;
 }
+
+/** Takes a Discard back. A workout that was finished elsewhere since stays so. */
+export function resumed(workout: Workout): Workout {
+  return workout.session.state === 'discarded'
+    ? withSession(workout, { state: 'active' })
+    : workout;
+}

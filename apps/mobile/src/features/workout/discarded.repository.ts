@@ -1,7 +1,12 @@
 import { DISCARDED_ELSEWHERE } from '@/db/discarded-elsewhere';
 import type { LocalStore, StoreQuery } from '@/db/store.types';
 import { finishWorkout } from '@/features/workout/workout.repository';
-import { finished } from '@ironcue/domain/lifecycle/finish';
+import {
+  discarded,
+  finished,
+  resumed,
+  tickedSets
+} from '@ironcue/domain/lifecycle/finish';
 import type { Workout } from '@ironcue/domain/training/workout';
 
 export const discardedElsewhereQuery: StoreQuery<Workout[]> = {
@@ -43,4 +48,31 @@ export async function answerDiscard(
     DISCARDED_ELSEWHERE,
     (await local.get(DISCARDED_ELSEWHERE)).filter(each => !isAnswered(each))
   );
+}
+
+/**
+ * Resumes a discarded workout in place of any that was started since. If that
+ * one has a ticked set already, it goes on and the discarded one is finished.
+ */
+export async function undoDiscard(
+  store: LocalStore,
+  id: string
+): Promise<'resumed' | 'finished'> {
+  const { workouts } = store;
+  const later = await workouts.active();
+
+  if (later && (await workouts.get(id))?.session.state === 'discarded') {
+    // Never two active at once: the server would close the earlier.
+    const { session } = await workouts.update(later.session.id, workout =>
+      tickedSets(workout) > 0 ? workout : discarded(workout)
+    );
+
+    if (session.state === 'active') {
+      await finishWorkout(store, id);
+    }
+  }
+
+  const { session } = await workouts.update(id, resumed);
+
+  return session.state === 'active' ? 'resumed' : 'finished';
 }

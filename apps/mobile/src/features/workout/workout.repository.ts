@@ -83,8 +83,8 @@ interface Start {
   session: Session;
   source: WorkoutSource | undefined;
   units: Units;
-  /** The active session that the user chose to discard. */
-  replacedId: string | undefined;
+  /** The active session, and how the user chose to end it. */
+  replaced?: { id: string; by: 'finish' | 'discard' };
 }
 
 async function fill(
@@ -116,10 +116,17 @@ export async function beginWorkout(
   store: LocalStore,
   start: Start
 ): Promise<void> {
+  const { replaced, session } = start;
+
+  // First, so that the new rows are filled from it.
+  if (replaced?.by === 'finish') {
+    await finishWorkout(store, replaced.id, undefined, session.shared);
+  }
+
   const workout = await fill(store, start);
 
-  if (start.replacedId) {
-    await editWorkout(store, start.replacedId, discarded);
+  if (replaced?.by === 'discard') {
+    await editWorkout(store, replaced.id, discarded);
   }
 
   await store.workouts.create(workout);

@@ -17,10 +17,11 @@ export const workout = {
     title: 'A workout is in progress',
     message_zero: 'Resume “{{name}}”, or discard it and start the new one.',
     message_one:
-      'Resume “{{name}}”, or discard it with its logged set and start the new one.',
+      '“{{name}}” has {{count}} logged set. Finishing saves it to History and leaves out any unticked sets.',
     message_other:
-      'Resume “{{name}}”, or discard it with its {{count, number}} logged sets and start the new one.',
+      '“{{name}}” has {{count, number}} logged sets. Finishing saves them to History and leaves out any unticked sets.',
     resume: 'Resume',
+    finish: 'Finish it and start',
     discard: 'Discard and start'
   },
   discard: {
@@ -29,7 +30,9 @@ export const workout = {
     message_zero: 'It won’t appear in your history.',
     message_one: 'The set you logged won’t be kept.',
     message_other: 'The {{count, number}} sets you logged won’t be kept.',
-    confirm: 'Discard'
+    confirm: 'Discard',
+    done: 'Workout discarded',
+    kept: '“{{name}}” is saved in History'
   },
   keepGoing: 'Keep going',
   finish: {

@@ -4,6 +4,7 @@ import {
   askHowToEnd,
   askToDiscard
 } from '@/features/workout/components/finish-questions';
+import { useDiscardUndo } from '@/features/workout/hooks/use-discard-undo';
 import { useEditWorkout } from '@/features/workout/hooks/use-workout';
 import {
   finishWorkout,
@@ -25,13 +26,15 @@ export function useEndWorkout(
   const { clock } = useServices();
   const navigation = useNavigation<ScreenProps<'Workout'>['navigation']>();
   const edit = useEditWorkout(sessionId);
+  const offerUndo = useDiscardUndo();
   const latest = workoutQuery(sessionId);
 
   async function throwAway(): Promise<void> {
-    const { session } = await edit(discarded);
+    const workout = await edit(discarded);
 
-    if (session.state === 'discarded') {
+    if (workout.session.state === 'discarded') {
       navigation.goBack();
+      offerUndo(workout);
     }
   }
 

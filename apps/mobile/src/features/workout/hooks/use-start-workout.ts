@@ -1,6 +1,7 @@
 import { attemptOnce } from '@/components/ui/attempt-once';
 import { ask } from '@/components/ui/question';
 import { markAssignedRead } from '@/features/inbox/inbox.repository';
+import { useDiscardUndo } from '@/features/workout/hooks/use-discard-undo';
 import {
   activeWorkoutQuery,
   beginWorkout,
@@ -17,10 +18,14 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
+const RESUME = { value: 'resume', variant: 'solid' } as const;
+const FINISH = { value: 'finish', variant: 'outline' } as const;
+const DISCARD = { value: 'discard', variant: 'danger' } as const;
+
 async function askAboutActive(
   active: Workout,
   source: WorkoutSource | undefined
-): Promise<'start' | 'resume' | undefined> {
+): Promise<'resume' | 'finish' | 'discard' | undefined> {
   if (
     source &&
     'assignment' in source &&
@@ -29,33 +34,29 @@ async function askAboutActive(
     return 'resume';
   }
 
+  const count = tickedSets(active);
+  const answers = count > 0 ? [RESUME, FINISH, DISCARD] : [DISCARD, RESUME];
+
   return ask({
     title: t('workout.inProgress.title'),
     message: t('workout.inProgress.message', {
       name: workoutName(active.session),
-      count: tickedSets(active)
+      count
     }),
-    answers: [
-      {
-        label: t('workout.inProgress.discard'),
-        value: 'start',
-        variant: 'danger'
-      },
-      {
-        label: t('workout.inProgress.resume'),
-        value: 'resume',
-        variant: 'solid'
-      }
-    ]
+    answers: answers.map(answer => ({
+      ...answer,
+      label: t(`workout.inProgress.${answer.value}`)
+    }))
   });
 }
 
-/** Starts (empty with no source) and opens the workout. Asks to resume or discard if another is active; shows its own failures. */
+/** Starts (empty with no source) and opens the workout. Asks first if another is active; shows its own failures. */
 export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
   const store = useStore();
   const { allowLive, units, shareByDefault } = useUser();
   const { clock } = useServices();
   const navigation = useNavigation();
+  const offerUndo = useDiscardUndo();
 
   return source =>
     attemptOnce(async () => {
@@ -66,9 +67,13 @@ export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
         return;
       }
 
-      const choice = active ? await askAboutActive(active, source) : 'start';
+      const choice = active && (await askAboutActive(active, source));
 
-      if (choice === 'start') {
+      if (active && !choice) {
+        return;
+      }
+
+      if (choice !== 'resume') {
         await beginWorkout(store, {
           session: startedSession(
             randomUUID(),
@@ -78,7 +83,8 @@ export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
           ),
           source,
           units,
-          replacedId: active?.session.id
+          replaced:
+            active && choice ? { id: active.session.id, by: choice } : undefined
         });
 
         if (source && 'assignment' in source) {
@@ -86,10 +92,12 @@ export function useStartWorkout(): (source?: WorkoutSource) => Promise<void> {
         }
       }
 
-      if (choice) {
-        // Straight above the tabs, so that minimising shows the workout's bar.
-        navigation.navigate('Home', undefined, { pop: true });
-        navigation.navigate('Workout');
+      // Straight above the tabs, so that minimising shows the workout's bar.
+      navigation.navigate('Home', undefined, { pop: true });
+      navigation.navigate('Workout');
+
+      if (active && choice === 'discard') {
+        offerUndo(active);
       }
     });
 }
