@@ -33,7 +33,6 @@ test('a log imported offline, with one match changed, reaches a second device', 
 }) => {
   const app = await openOffline(openDevice, account);
 
-  await tab(app, 'History').click();
   await button(app, /^Import your history/).click();
   await chooseFile(app, 'shopping.csv', 'Item,Price\nMilk,2');
   await expect(text(app, /isn’t a training log/)).toBeVisible();

@@ -101,11 +101,16 @@ test('an unreachable server, a reload and a 401 mid-workout lose nothing', async
   await onServer(account, 'sets', set => set?.completed).toHaveLength(2);
 });
 
-test('only one workout is active: a second start resumes or discards it', async ({
+function inState(state: string) {
+  return session => session?.state === state;
+}
+
+test('only one workout is active: a second start resumes, finishes or discards it, with Undo', async ({
   app,
   account
 }) => {
   const start = button(app, 'Start empty workout');
+  const empty = text(app, 'Add an exercise to log your first set.');
 
   await start.evaluate((element: HTMLElement) => [
     element.click(),
@@ -123,12 +128,20 @@ test('only one workout is active: a second start resumes or discards it', async 
 
   await fromMenu(app, 'Discard workout');
   await button(app, 'Keep going').click();
+  await fromMenu(app, 'Discard workout');
+  await button(app, 'Discard').click();
+  await button(app, 'Undo').click();
   await button(app, 'Minimise workout').click();
   await start.click();
   await button(app, 'Discard and start').click();
-  await expect(
-    text(app, 'Add an exercise to log your first set.')
-  ).toBeVisible();
+  await expect(empty).toBeVisible();
+  await button(app, 'Undo').click();
+  await expect(checkbox(app, 'Squat set 1 done')).toBeChecked();
+
+  await button(app, 'Minimise workout').click();
+  await start.click();
+  await button(app, 'Finish it and start').click();
+  await expect(empty).toBeVisible();
 
   await button(app, 'Finish').click();
   await expect(heading(app, 'No sets are ticked')).toBeVisible();
@@ -138,9 +151,13 @@ test('only one workout is active: a second start resumes or discards it', async 
   await button(app, 'Discard').click();
   await expect(heading(app, 'Today')).toBeVisible();
   await expect(button(app, 'Return to Workout')).toBeHidden();
-  await onServer(account, 'sessions').toMatchObject(
-    Array(3).fill({ state: 'discarded' })
-  );
+  await expect(button(app, 'New template')).toBeVisible();
+  await expect(text(app, /^No workouts yet/)).toBeHidden();
+  await expect(button(app, /^Import your history/)).toBeHidden();
+  await onServer(account, 'sessions', inState('discarded')).toHaveLength(3);
+  await onServer(account, 'sessions', inState('finished')).toMatchObject([
+    { autoClosed: false }
+  ]);
 });
 
 test('Finish asks about unticked sets, deletes none, and shows the gain on each best', async ({

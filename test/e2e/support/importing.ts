@@ -4,7 +4,7 @@ import { button, tab } from '@test/e2e/support/controls';
 export async function openImport(page: Page) {
   await tab(page, 'Today').click();
   await button(page, 'Settings').click();
-  await button(page, /^Import/).click();
+  await button(page, /^Import(?! your history)/).click();
 }
 
 export async function openChooser(page: Page) {

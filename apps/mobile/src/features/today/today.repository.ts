@@ -21,6 +21,12 @@ export function trainedDaysQuery(dates: string[]): StoreQuery<string[]> {
   };
 }
 
+export const everTrainedQuery: StoreQuery<boolean> = {
+  key: ['ever-trained'],
+  topics: ['history'],
+  read: async ({ history }) => (await history.months()).length > 0
+};
+
 /** The date on which each template was last done, by its id. */
 export const lastDoneQuery: StoreQuery<Map<string | null, string>> = {
   key: ['templates-last-done'],

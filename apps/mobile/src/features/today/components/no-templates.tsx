@@ -1,5 +1,6 @@
 import { ListRow } from '@/components/ui/list-row';
 import { NothingHere } from '@/components/ui/states';
+import { ImportOffer } from '@/features/import/components/import-offer';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
@@ -7,20 +8,21 @@ import { useTranslation } from 'react-i18next';
 
 interface Props {
   searching: boolean;
-  scheduled: boolean;
+  /** Whether any are assigned or in History. */
+  hasWorkouts: boolean;
   onClearSearch(): void;
   onNew(): void;
 }
 
 export function NoTemplates({
   searching,
-  scheduled,
+  hasWorkouts,
   onClearSearch,
   onNew
 }: Props): ReactNode {
   const { t } = useTranslation();
 
-  if (scheduled && !searching) {
+  if (hasWorkouts && !searching) {
     return (
       <ListRow
         aria-label={t('today.newTemplate')}
@@ -38,10 +40,13 @@ export function NoTemplates({
       action={{ label: t('today.clearSearch'), onPress: onClearSearch }}
     />
   ) : (
-    <NothingHere
-      icon={ClipboardList}
-      message={t('today.empty')}
-      action={{ label: t('today.newTemplate'), onPress: onNew }}
-    />
+    <>
+      <NothingHere
+        icon={ClipboardList}
+        message={t('today.empty')}
+        action={{ label: t('today.newTemplate'), onPress: onNew }}
+      />
+      <ImportOffer />
+    </>
   );
 }

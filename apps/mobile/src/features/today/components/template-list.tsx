@@ -4,6 +4,7 @@ import { Section } from '@/components/ui/section';
 import { LoadingRows } from '@/components/ui/states';
 import { NoTemplates } from '@/features/today/components/no-templates';
 import { TemplateRow } from '@/features/today/components/template-row';
+import { useEverTrained } from '@/features/today/hooks/use-ever-trained';
 import { useListedTemplates } from '@/features/today/hooks/use-listed-templates';
 import type { Template } from '@ironcue/domain/records/template';
 import { useNavigation } from '@react-navigation/native';
@@ -32,8 +33,10 @@ export function TemplateList({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { rows: listed, searchable, query, setQuery } = useListedTemplates();
+  const trained = useEverTrained();
   // Rows drawn before the assignments would jump down under a thumb.
-  const rows = scheduled === undefined ? undefined : listed;
+  const rows =
+    scheduled === undefined || trained === undefined ? undefined : listed;
   const create = {
     label: t('today.new'),
     'aria-label': t('today.newTemplate'),
@@ -86,7 +89,7 @@ export function TemplateList({
         rows ? (
           <NoTemplates
             searching={searchable}
-            scheduled={Boolean(scheduled)}
+            hasWorkouts={Boolean(scheduled || trained)}
             onClearSearch={() => setQuery('')}
             onNew={create.onPress}
           />
