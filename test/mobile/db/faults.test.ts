@@ -1,4 +1,5 @@
 import { workoutKey } from '@/db/bundle';
+import { standingsTableOf } from '@/db/history/standings';
 import { StorageFailure } from '@/services/storage/storage-failure';
 import {
   anExercise,
@@ -154,7 +155,7 @@ describe('a value that cannot be read', () => {
     await expect.poll(() => store.replica.countUnreadable()).toBe(1);
   });
 
-  it.each(['index/standings', 'notes/active'])(
+  it.each([`index/${standingsTableOf('squat')}`, 'notes/active'])(
     'is rebuilt from the records if it is %s',
     async key => {
       const { store } = await reopenWith(key, 'garbage');

@@ -154,5 +154,6 @@ export async function expectTrueIndexes(store: AccountStore, ids: string[]) {
       lastStartedAt: performances.at(-1).startedAt,
       bests: bestsOf(performances, trackingOf(id))
     });
+    expect(await history.standing(id)).toEqual(standings.get(id));
   }
 }

@@ -29,7 +29,7 @@ export const WORKOUT_KEYS = `${RECORD_KEYS}sessions/`;
 
 // Part of the stored format. Fixed buckets keep values small and let a
 // collection be listed without going through every key on the device.
-const BUCKETS = 16;
+export const BUCKETS = 16;
 
 export function workoutKey(sessionId: string): string {
   return WORKOUT_KEYS + sessionId;

@@ -9,6 +9,8 @@ export interface Follower {
   prepare?(revisions: Revision[]): Promise<void>;
   /** After it, with the revisions that reached the disk. */
   follow(revisions: Revision[], topics: Set<Topic>): Promise<void>;
+  /** Once screens have heard: saves what `follow` left in memory. */
+  flush?(moreFollows: boolean): Promise<void>;
 }
 
 /** Runs one task at a time, in order. */
@@ -16,8 +18,15 @@ export type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export interface Records {
   read(key: string): Promise<Bundle>;
-  /** The one way that records are written, by the user and by sync. */
-  edit(keys: string[], edit: (draft: Draft) => void): Promise<Bundle[]>;
+  /**
+   * The one way that records are written, by the user and by sync. With
+   * `moreFollows`, the indexes may reach the disk with a later edit.
+   */
+  edit(
+    keys: string[],
+    edit: (draft: Draft) => void,
+    moreFollows?: boolean
+  ): Promise<Bundle[]>;
 }
 
 interface Parts {
@@ -82,7 +91,7 @@ export function createRecords({
 
   return {
     read: key => readBundle(values, key),
-    edit: (keys, edit) =>
+    edit: (keys, edit, moreFollows = false) =>
       inTurn(async () => {
         const revisions = await Promise.all(
           keys.map(async key =>
@@ -95,6 +104,10 @@ export function createRecords({
 
         if (changed.length > 0) {
           await commit(changed);
+        }
+
+        for (const follower of followers) {
+          await follower.flush?.(moreFollows).catch(leaveForLater);
         }
 
         return revisions.map(({ after }) => after);

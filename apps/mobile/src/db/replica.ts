@@ -34,7 +34,8 @@ export interface Replica extends Pick<Stamps, 'restamp' | 'learnServerTime'> {
   /** Stores what `decide` makes of each item and the entry now held, as one edit. */
   merge<Item extends Located>(
     items: Item[],
-    decide: (item: Item, held: Entry | undefined) => Entry
+    decide: (item: Item, held: Entry | undefined) => Entry,
+    moreFollows?: boolean
   ): Promise<void>;
   receive: Receive;
   markAllUnsent(): Promise<void>;
@@ -105,16 +106,20 @@ export async function openReplica({
     restamp: stamps.restamp,
     learnServerTime: stamps.learnServerTime,
     sendable: async key => sendableIn(await records.read(key)),
-    async merge(items, decide) {
+    async merge(items, decide, moreFollows) {
       const byKey = groupBy(items, ({ key }) => key);
 
-      await records.edit([...byKey.keys()], draft => {
-        for (const item of byKey.get(draft.key) ?? []) {
-          draft.put(
-            decide(item, draft.get(item.entry.resource, item.entry.id))
-          );
-        }
-      });
+      await records.edit(
+        [...byKey.keys()],
+        draft => {
+          for (const item of byKey.get(draft.key) ?? []) {
+            draft.put(
+              decide(item, draft.get(item.entry.resource, item.entry.id))
+            );
+          }
+        },
+        moreFollows
+      );
     },
     markAllUnsent: async () =>
       inSlices(await values.keys(RECORD_KEYS), keys =>

@@ -77,6 +77,8 @@ export interface History {
   performances(exerciseId: string): Promise<Performance[]>;
   /** The records of its exercise that stood before it. */
   bestsBefore(performance: Performance): Promise<Bests>;
+  standing(exerciseId: string): Promise<Standing | undefined>;
+  /** Of every exercise that was done, in order of id. */
   standings(): Promise<ReadonlyMap<string, Standing>>;
 }
 

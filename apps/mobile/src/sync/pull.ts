@@ -54,7 +54,7 @@ export async function pullPage(
     await replica.markAllUnsent();
   }
 
-  await replica.merge(pulled, afterPull);
+  await replica.merge(pulled, afterPull, hasMore);
   // A pull from the top brings every server-written record that still exists.
   await replica.receive(changes, !from.cursor || from.epoch !== epoch);
 

@@ -43,6 +43,22 @@ export interface Trend {
   points: (Reading & { date: string })[];
 }
 
+function pointsOf(ordered: Performance[], view: TrendView): Trend['points'] {
+  const points: Trend['points'] = [];
+
+  for (const performance of ordered) {
+    const reading = READERS[view](performance);
+
+    if (reading) {
+      const { value, lift } = reading;
+
+      points.push({ date: performance.localDate, value, lift });
+    }
+  }
+
+  return points;
+}
+
 /** One exercise's views that have something to show, the most telling first. */
 export function trendsOf(
   performances: Performance[],
@@ -52,14 +68,7 @@ export function trendsOf(
 
   function withData(views: TrendView[]): Trend[] {
     return views
-      .map(view => ({
-        view,
-        points: ordered.flatMap(performance => {
-          const reading = READERS[view](performance);
-
-          return reading ? { date: performance.localDate, ...reading } : [];
-        })
-      }))
+      .map(view => ({ view, points: pointsOf(ordered, view) }))
       .filter(({ points }) => points.length > 0);
   }
 

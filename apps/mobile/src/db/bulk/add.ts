@@ -154,13 +154,17 @@ export async function add(
       await note?.(lines);
     }
 
-    await records.edit([...offers.keys()], ({ key, before, put }) => {
-      const { fresh, dropped } = admit(before, offers.get(key) ?? [], now);
-
-      [...fresh, ...dropped].forEach(put);
-      fresh.forEach(({ resource }) => countIn(added, resource));
-    });
     done += size;
+    await records.edit(
+      [...offers.keys()],
+      ({ key, before, put }) => {
+        const { fresh, dropped } = admit(before, offers.get(key) ?? [], now);
+
+        [...fresh, ...dropped].forEach(put);
+        fresh.forEach(({ resource }) => countIn(added, resource));
+      },
+      done < arrivals.length
+    );
     onProgress?.(done / arrivals.length);
   });
 

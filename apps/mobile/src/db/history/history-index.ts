@@ -4,13 +4,13 @@ import type { Revision } from '@/db/draft';
 import { followCatalogue } from '@/db/history/built-in-tracking';
 import { createIndexValues } from '@/db/history/index-values';
 import {
-  ASSIGNMENT_SHELVES,
+  assignmentList,
   placementsOf,
-  readShelves,
-  reshelve,
-  type Row,
-  type Stale
-} from '@/db/history/shelves';
+  type Placement
+} from '@/db/history/lists';
+import { readHistory } from '@/db/history/read-history';
+import { reindex } from '@/db/history/reindex';
+import { readRows } from '@/db/history/shelves';
 import type { FinishOf } from '@/db/received/assignments';
 import { readBundle, type Follower } from '@/db/records';
 import type { History } from '@/db/store.types';
@@ -18,6 +18,18 @@ import type { Values } from '@/db/values';
 
 /** Written before the records and removed after the indexes. */
 const NOTE_KEY = 'notes/stale-history';
+
+/**
+ * Each page of a long pull or import touches nearly every exercise, so their
+ * shelves wait for this many sessions. A launch after a kill redoes those.
+ */
+const SAVED_TOGETHER = 250;
+
+/** Sessions whose rows may be wrong, and where their old rows may be. */
+interface Stale {
+  sessionIds: string[];
+  places: Placement[];
+}
 
 export interface HistoryIndex extends Follower {
   history: History;
@@ -45,12 +57,25 @@ function touchesAssignment(revision: Revision): boolean {
   );
 }
 
+function distinctPlaces(placements: Placement[]): Placement[] {
+  const places = new Map(
+    placements.map(({ kind, id, startedAt }) => [
+      `${kind}/${id}/${startedAt}`,
+      { kind, id, startedAt }
+    ])
+  );
+
+  return [...places.values()];
+}
+
 export function createHistoryIndex(
   values: Values,
   { trackingOf, retrackedBy }: CustomExercises
 ): HistoryIndex {
   const index = createIndexValues(values);
-  const history = readShelves(index, trackingOf);
+  const history = readHistory(index, trackingOf);
+  /** Sessions whose rows are right in memory, and perhaps not on disk. */
+  const refreshed = new Set<string>();
 
   // By month, because an external session has a summary but no performances.
   async function sessionsWith(exerciseIds: Set<string>): Promise<string[]> {
@@ -64,38 +89,62 @@ export function createHistoryIndex(
       .map(({ sessionId }) => sessionId);
   }
 
-  async function refresh(stale: Stale): Promise<void> {
+  async function refresh({ sessionIds, places }: Stale): Promise<void> {
     const bundles = await Promise.all(
-      stale.sessionIds.map(id => readBundle(values, workoutKey(id)))
+      sessionIds.map(id => readBundle(values, workoutKey(id)))
     );
+    const placements = bundles
+      .flatMap(bundle => placementsOf(workoutOf(bundle), trackingOf))
+      .concat(places);
 
-    await reshelve(index, stale, bundles.map(workoutOf), trackingOf);
-    await index.save();
-    await values.write(NOTE_KEY, undefined);
+    await reindex(index, new Set(sessionIds), placements, trackingOf);
+    sessionIds.forEach(id => refreshed.add(id));
   }
 
-  async function catchUp(onStale?: () => void): Promise<void> {
+  async function refreshNoted(onStale?: () => void): Promise<void> {
+    const stale = await values.read<Stale>(NOTE_KEY);
+    const sessionIds = stale?.sessionIds.filter(id => !refreshed.has(id)) ?? [];
+
+    if (stale && sessionIds.length > 0) {
+      onStale?.();
+      await refresh({ ...stale, sessionIds });
+    }
+  }
+
+  async function save(): Promise<void> {
+    await refreshNoted();
+    await index.save();
+    await values.write(NOTE_KEY, undefined);
+    refreshed.clear();
+  }
+
+  async function flush(moreFollows = false): Promise<void> {
     const stale = await values.read<Stale>(NOTE_KEY);
 
-    if (stale) {
-      onStale?.();
-      await refresh(stale);
+    if (stale && (!moreFollows || stale.sessionIds.length >= SAVED_TOGETHER)) {
+      await save();
     }
   }
 
   return {
     history,
+    flush,
     finishOf: async id =>
-      (await index.read<Row>(ASSIGNMENT_SHELVES + id))[0]?.sessionId,
+      (await readRows(index, assignmentList(id).name))[0]?.sessionId,
     async catchUp() {
-      await catchUp();
-      await followCatalogue(values, async exerciseIds =>
-        refresh({ sessionIds: await sessionsWith(exerciseIds), shelves: [] })
-      );
+      await flush();
+      await followCatalogue(values, async exerciseIds => {
+        await refresh({
+          sessionIds: await sessionsWith(exerciseIds),
+          places: []
+        });
+        await save();
+      });
     },
     async rebuild(sessionIds) {
       await index.clear();
-      await refresh({ sessionIds, shelves: [] });
+      await refresh({ sessionIds, places: [] });
+      await save();
     },
     async prepare(revisions) {
       const edited = revisions.filter(touchesHistory);
@@ -109,13 +158,14 @@ export function createHistoryIndex(
       }
 
       const earlier = await values.read<Stale>(NOTE_KEY);
-      const shelves = edited
-        .flatMap(({ before }) => placementsOf(workoutOf(before), trackingOf))
-        .map(({ shelf }) => shelf);
+      const places = edited.flatMap(({ before }) =>
+        placementsOf(workoutOf(before), trackingOf)
+      );
 
+      sessionIds.forEach(id => refreshed.delete(id));
       await values.write(NOTE_KEY, {
         sessionIds: [...new Set(sessionIds.concat(earlier?.sessionIds ?? []))],
-        shelves: [...new Set(shelves.concat(earlier?.shelves ?? []))]
+        places: distinctPlaces(places.concat(earlier?.places ?? []))
       } satisfies Stale);
     },
     follow(revisions, topics) {
@@ -123,7 +173,7 @@ export function createHistoryIndex(
         topics.add('assignments');
       }
 
-      return catchUp(() => topics.add('history'));
+      return refreshNoted(() => topics.add('history'));
     }
   };
 }

@@ -1,54 +1,57 @@
 import { allWritten, type Values } from '@/db/values';
-import { replaceEqualDeep } from '@tanstack/query-core';
+import { groupBy } from '@ironcue/domain/collections';
 
 const INDEX_KEYS = 'index/';
 
-/** Lists that are read from memory until saved, so a full disk shows nothing stale. */
+/** Values that are read from memory until saved, so a full disk shows nothing stale. */
 export interface IndexValues {
-  read<Item>(name: string): Promise<Item[]>;
-  change<Item>(name: string, edit: (items: Item[]) => Item[]): Promise<Item[]>;
+  read<Value>(name: string): Promise<Value | undefined>;
+  /** `undefined` removes it. It is saved only once all of a higher `priority` are. */
+  write(name: string, value: unknown, priority?: number): void;
   clear(): Promise<void>;
   save(): Promise<void>;
 }
 
+interface Unsaved {
+  name: string;
+  value: unknown;
+  priority: number;
+}
+
 export function createIndexValues(values: Values): IndexValues {
-  const unsaved = new Map<string, unknown[]>();
+  const unsaved = new Map<string, Unsaved>();
 
-  async function read<Item>(name: string): Promise<Item[]> {
-    const key = INDEX_KEYS + name;
+  function write(name: string, value: unknown, priority = 0): void {
+    unsaved.set(name, {
+      name,
+      value,
+      priority: Math.max(priority, unsaved.get(name)?.priority ?? 0)
+    });
+  }
 
-    return (unsaved.get(key) ?? (await values.read(key)) ?? []) as Item[];
+  async function saveOne({ name, value }: Unsaved): Promise<void> {
+    await values.write(INDEX_KEYS + name, value);
+    unsaved.delete(name);
   }
 
   return {
-    read,
-    async change<Item>(name: string, edit: (items: Item[]) => Item[]) {
-      const before = await read<Item>(name);
-      const after = edit(before);
-
-      if (
-        after.length !== before.length ||
-        replaceEqualDeep(before, after) !== before
-      ) {
-        unsaved.set(INDEX_KEYS + name, after);
-      }
-
-      return after;
-    },
+    write,
+    read: <Value>(name: string) =>
+      unsaved.has(name)
+        ? Promise.resolve(unsaved.get(name)?.value as Value | undefined)
+        : values.read<Value>(INDEX_KEYS + name),
     async clear() {
-      for (const key of [
-        ...unsaved.keys(),
-        ...(await values.keys(INDEX_KEYS))
-      ]) {
-        unsaved.set(key, []);
-      }
+      const keys = await values.keys(INDEX_KEYS);
+
+      unsaved.clear();
+      keys.forEach(key => write(key.slice(INDEX_KEYS.length), undefined));
     },
-    save: () =>
-      allWritten(
-        [...unsaved].map(async ([key, items]) => {
-          await values.write(key, items.length > 0 ? items : undefined);
-          unsaved.delete(key);
-        })
-      )
+    async save() {
+      const waves = groupBy(unsaved.values(), ({ priority }) => priority);
+
+      for (const [, wave] of [...waves].sort(([a], [b]) => b - a)) {
+        await allWritten(wave.map(saveOne));
+      }
+    }
   };
 }

@@ -1,205 +1,189 @@
 import type { IndexValues } from '@/db/history/index-values';
-import { overallStanding } from '@/db/history/standings';
-import type { History, Standing } from '@/db/store.types';
-import { isOwnFinish } from '@ironcue/domain/coaching/assignment';
-import { compareText, groupBy } from '@ironcue/domain/collections';
-import { monthOf } from '@ironcue/domain/dates';
-import { withoutHealthCopies } from '@ironcue/domain/health/copies';
-import {
-  byStart,
-  type Performance,
-  type TrackingOf
-} from '@ironcue/domain/training/performance';
-import { standingOf } from '@ironcue/domain/training/standing';
-import {
-  summariseAndCount,
-  type WorkoutSummary
-} from '@ironcue/domain/training/summary';
-import { isInHistory, type Workout } from '@ironcue/domain/training/workout';
+import { withLines, type Line } from '@/db/history/lines';
+import { groupBy } from '@ironcue/domain/collections';
+import { byStart } from '@ironcue/domain/training/performance';
 import { replaceEqualDeep } from '@tanstack/query-core';
 
-// A shelf has one row for each session, and stays small however long the
-// history is: `month/<YYYY-MM>`, `exercise/<id>/<YYYY>` and `assignment/<id>`.
-// Tables of [name, value] sum them up: `months`, `years/<id>` and `standings`.
+// A list has one row for each session, oldest first, and starts on one shelf.
+// A shelf that outgrows its room hands its rows to a shelf for each shorter
+// period, `<its name>/<period>`, and keeps a digest of each. So a change
+// rewrites a few small values, however long or dense the history is.
 
-export const ASSIGNMENT_SHELVES = 'assignment/';
-
-export type Row = Pick<WorkoutSummary, 'sessionId' | 'startedAt'>;
-type Line<Value> = [name: string, value: Value];
-
-interface Placement {
-  shelf: string;
-  row: Row;
+export interface Row {
+  sessionId: string;
+  startedAt: string;
 }
 
-/** Sessions whose rows may be wrong, and the shelves where old rows may be. */
-export interface Stale {
-  sessionIds: string[];
-  shelves: string[];
+export interface List<Item extends Row = Row> {
+  name: string;
+  /** The most rows on a shelf that can still be split. The first has depth 0. */
+  roomAt(depth: number): number;
+  /** The periods that a start falls in, longest first. Their names sort by time. */
+  periodsOf(startedAt: string): string[];
+  /** The few rows that can stand in for all of these in a digest. */
+  notable(rows: Item[]): Item[];
 }
 
-function yearOf({ startedAt }: Row): string {
-  return startedAt.slice(0, 4);
+export interface Digest<Item extends Row = Row> {
+  count: number;
+  notable: Item[];
 }
 
-export function placementsOf(
-  workout: Workout | null,
-  trackingOf: TrackingOf
-): Placement[] {
-  if (!workout || !isInHistory(workout)) {
-    return [];
+/** A place in a list, with the row that belongs there if there is one. */
+export interface Place {
+  startedAt: string;
+  row?: Row;
+}
+
+/** Holds one or the other. */
+interface Shelf<Item extends Row = Row> {
+  rows?: Item[];
+  parts?: Line<Digest<Item>>[];
+}
+
+function digestOf(list: List, { rows = [], parts }: Shelf): Digest {
+  return parts
+    ? {
+        count: parts.reduce((sum, [, { count }]) => sum + count, 0),
+        notable: list.notable(parts.flatMap(([, { notable }]) => notable))
+      }
+    : { count: rows.length, notable: list.notable(rows) };
+}
+
+/** Gives `rows` itself if nothing differs. */
+function refill(rows: Row[], stale: Set<string>, places: Place[]): Row[] {
+  const held = new Map(
+    rows
+      .filter(row => stale.has(row.sessionId))
+      .map(row => [row.sessionId, row])
+  );
+  const after = rows.filter(row => !stale.has(row.sessionId));
+
+  for (const { row } of places) {
+    if (row) {
+      after.push(replaceEqualDeep(held.get(row.sessionId), row));
+    }
   }
 
-  const { id: sessionId, startedAt, assignmentId } = workout.session;
-  const { summary, performances } = summariseAndCount(workout, trackingOf);
-  const completed =
-    assignmentId && isOwnFinish(workout.session)
-      ? [
-          {
-            shelf: ASSIGNMENT_SHELVES + assignmentId,
-            row: { sessionId, startedAt }
-          }
-        ]
-      : [];
+  after.sort(byStart);
 
-  return [
-    ...completed,
-    {
-      shelf: `month/${monthOf(workout.session.localDate)}`,
-      row: summary
-    },
-    ...performances.map(row => ({
-      shelf: `exercise/${row.exerciseId}/${yearOf(row)}`,
-      row
-    }))
-  ];
+  return after.length === rows.length &&
+    after.every((row, at) => row === rows[at])
+    ? rows
+    : after;
 }
 
-function setLine<Value>(
+/**
+ * Replaces the rows of the `stale` sessions at these places. Safe to repeat
+ * over any saved part of an earlier run, which makes it the repair too.
+ */
+export function reshelve(
   index: IndexValues,
-  table: string,
-  name: string,
-  value: Value | null
-): Promise<Line<Value>[]> {
-  return index.change<Line<Value>>(table, lines => {
-    const held = lines.find(line => line[0] === name);
-    const others = lines.filter(line => line !== held);
+  list: List,
+  stale: Set<string>,
+  allPlaces: Place[]
+): Promise<Digest> {
+  async function updateParts(
+    name: string,
+    depth: number,
+    parts: Line<Digest>[],
+    places: Place[]
+  ): Promise<Shelf> {
+    const byPeriod = groupBy(
+      places,
+      ({ startedAt }) => list.periodsOf(startedAt)[depth]!
+    );
+    const changes = await Promise.all(
+      [...byPeriod].map(
+        async ([period, within]): Promise<Line<Digest | null>> => {
+          const isNew = !parts.some(line => line[0] === period);
+          const part = `${name}/${period}`;
+          const digest = await update(part, depth + 1, within, isNew);
 
-    return value === null
-      ? others
-      : [...others, replaceEqualDeep<Line<Value>>(held, [name, value])].sort(
-          (a, b) => compareText(a[0], b[0])
-        );
-  });
-}
-
-async function sumUp(
-  index: IndexValues,
-  shelf: string,
-  rows: Row[],
-  trackingOf: TrackingOf
-): Promise<void> {
-  const [kind, name = '', year = ''] = shelf.split('/');
-
-  if (kind === 'month') {
-    await setLine(index, 'months', name, rows.length > 0 || null);
-  }
-
-  if (kind !== 'exercise') {
-    return;
-  }
-
-  const tracking = trackingOf(name);
-  const years = await setLine(
-    index,
-    `years/${name}`,
-    year,
-    standingOf(rows as Performance[], tracking)
-  );
-
-  await setLine(
-    index,
-    'standings',
-    name,
-    overallStanding(
-      years.map(line => line[1]),
-      tracking
-    )
-  );
-}
-
-/** Safe to repeat over any part of an earlier run, which makes it the repair too. */
-export async function reshelve(
-  index: IndexValues,
-  stale: Stale,
-  workouts: (Workout | null)[],
-  trackingOf: TrackingOf
-): Promise<void> {
-  const sessionIds = new Set(stale.sessionIds);
-  const placements = groupBy(
-    workouts.flatMap(workout => placementsOf(workout, trackingOf)),
-    ({ shelf }) => shelf
-  );
-
-  function refill(shelf: string, rows: Row[]): Row[] {
-    const held = new Map(rows.map(row => [row.sessionId, row]));
-    const fresh = (placements.get(shelf) ?? []).map(({ row }) =>
-      replaceEqualDeep(held.get(row.sessionId), row)
+          return [period, digest.count > 0 ? digest : null];
+        }
+      )
     );
 
-    return [
-      ...rows.filter(row => !sessionIds.has(row.sessionId)),
-      ...fresh
-    ].sort(byStart);
+    return { parts: withLines(parts, changes) };
   }
 
-  const refilled = await Promise.all(
-    [...new Set([...stale.shelves, ...placements.keys()])].map(async shelf => ({
-      shelf,
-      rows: await index.change<Row>(shelf, rows => refill(shelf, rows))
-    }))
-  );
+  async function fit(name: string, depth: number, rows: Row[]): Promise<Shelf> {
+    const extra = rows[list.roomAt(depth)];
 
-  for (const { shelf, rows } of refilled) {
-    await sumUp(index, shelf, rows, trackingOf);
+    if (!extra || depth === list.periodsOf(extra.startedAt).length) {
+      return { rows };
+    }
+
+    const places = rows.map(row => ({ startedAt: row.startedAt, row }));
+
+    return updateParts(name, depth, [], places);
   }
+
+  // A new shelf is saved before the one that names it. A kill between the two
+  // leaves its key behind, so whatever that holds is not read.
+  async function update(
+    name: string,
+    depth: number,
+    places: Place[],
+    isNew: boolean
+  ): Promise<Digest> {
+    const held = (!isNew && (await index.read<Shelf>(name))) || {};
+    const shelf = held.parts
+      ? await updateParts(name, depth, held.parts, places)
+      : await fit(name, depth, refill(held.rows ?? [], stale, places));
+    const digest = digestOf(list, shelf);
+
+    if (shelf.rows !== held.rows || shelf.parts !== held.parts) {
+      index.write(
+        name,
+        digest.count > 0 ? shelf : undefined,
+        isNew ? depth : 0
+      );
+    }
+
+    return digest;
+  }
+
+  return update(list.name, 0, allPlaces, false);
 }
 
-export function readShelves(
+export async function readRows<Item extends Row>(
   index: IndexValues,
-  trackingOf: TrackingOf
-): History {
-  return {
-    months: async () =>
-      (await index.read<Line<true>>('months')).map(([month]) => month),
-    month: async month =>
-      withoutHealthCopies(await index.read(`month/${month}`)),
-    async performances(exerciseId) {
-      const years = await index.read<Line<Standing>>(`years/${exerciseId}`);
-      const shelves = await Promise.all(
-        years.map(([year]) =>
-          index.read<Performance>(`exercise/${exerciseId}/${year}`)
-        )
-      );
+  name: string
+): Promise<Item[]> {
+  const { rows = [], parts } = (await index.read<Shelf<Item>>(name)) ?? {};
 
-      return shelves.flat();
-    },
-    async bestsBefore(performance) {
-      const { exerciseId } = performance;
-      const tracking = trackingOf(exerciseId);
-      const year = yearOf(performance);
-      const [years, shelf] = await Promise.all([
-        index.read<Line<Standing>>(`years/${exerciseId}`),
-        index.read<Performance>(`exercise/${exerciseId}/${year}`)
-      ]);
-      const earlier = shelf.filter(row => byStart(row, performance) < 0);
-      const standings = years
-        .flatMap(([name, standing]) => (name < year ? standing : []))
-        .concat(standingOf(earlier, tracking) ?? []);
+  return parts
+    ? rows.concat(
+        ...(await Promise.all(
+          parts.map(([period]) => readRows<Item>(index, `${name}/${period}`))
+        ))
+      )
+    : rows;
+}
 
-      return overallStanding(standings, tracking)?.bests ?? {};
-    },
-    standings: async () =>
-      new Map(await index.read<Line<Standing>>('standings'))
-  };
+/** The rows before this one, of earlier shelves only the notable. */
+export async function readNotableBefore<Item extends Row>(
+  index: IndexValues,
+  list: List<Item>,
+  row: Row
+): Promise<Item[]> {
+  async function read(name: string, periods: string[]): Promise<Item[]> {
+    const { rows = [], parts = [] } =
+      (await index.read<Shelf<Item>>(name)) ?? {};
+    const [own = '', ...shorter] = periods;
+
+    return [
+      ...rows.filter(other => byStart(other, row) < 0),
+      ...parts.flatMap(([period, { notable }]) =>
+        period < own ? notable : []
+      ),
+      ...(parts.some(([period]) => period === own)
+        ? await read(`${name}/${own}`, shorter)
+        : [])
+    ];
+  }
+
+  return read(list.name, list.periodsOf(row.startedAt));
 }

@@ -1,22 +1,53 @@
+import { BUCKETS, bucketOf } from '@/db/bundle';
+import type { IndexValues } from '@/db/history/index-values';
+import { byName, type Line } from '@/db/history/lines';
+import {
+  unpack,
+  type PackedPerformance
+} from '@/db/history/packed-performance';
+import type { Digest } from '@/db/history/shelves';
 import type { Tracking } from '@ironcue/domain/records/exercise';
-import type { Bests } from '@ironcue/domain/training/bests';
-import { beats } from '@ironcue/domain/training/scores';
-import type { Standing } from '@ironcue/domain/training/standing';
+import { standingOf, type Standing } from '@ironcue/domain/training/standing';
 
-/** `years` is oldest first, so the earliest keeps a tied record. */
-export function overallStanding(
-  years: Standing[],
+// In buckets, so that logging parses few besides its own and the library reads few keys.
+const TABLES = 'standings/';
+
+export function standingsTableOf(exerciseId: string): string {
+  return TABLES + bucketOf(exerciseId);
+}
+
+export function standingFrom(
+  exerciseId: string,
+  { count, notable }: Digest,
   tracking: Tracking
 ): Standing | null {
-  const last = years.at(-1);
-  const sessions = years.reduce((sum, year) => sum + year.sessions, 0);
-  const bests: Bests = {};
+  const standing = standingOf(
+    unpack(exerciseId, notable as PackedPerformance[]),
+    tracking
+  );
 
-  for (const best of years.flatMap(year => Object.values(year.bests))) {
-    if (beats(best.value, bests[best.kind]?.value, best.kind, tracking)) {
-      bests[best.kind] = best;
-    }
-  }
+  return standing && { ...standing, sessions: count };
+}
 
-  return last ? { ...last, sessions, bests } : null;
+export async function readStanding(
+  index: IndexValues,
+  exerciseId: string
+): Promise<Standing | undefined> {
+  const lines = await index.read<Line<Standing>[]>(
+    standingsTableOf(exerciseId)
+  );
+
+  return lines?.find(([id]) => id === exerciseId)?.[1];
+}
+
+export async function readStandings(
+  index: IndexValues
+): Promise<Map<string, Standing>> {
+  const tables = await Promise.all(
+    Array.from({ length: BUCKETS }, (_, bucket) =>
+      index.read<Line<Standing>[]>(TABLES + bucket)
+    )
+  );
+
+  return new Map(tables.flatMap(lines => lines ?? []).sort(byName));
 }

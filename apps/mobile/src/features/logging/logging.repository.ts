@@ -29,7 +29,7 @@ async function readTrackRecord(
   exerciseId: string,
   before?: Cutoff
 ): Promise<TrackRecord> {
-  const standing = (await history.standings()).get(exerciseId);
+  const standing = await history.standing(exerciseId);
   const lastId = before
     ? (await history.performances(exerciseId)).findLast(
         each => each.sessionId !== before.sessionId && byStart(each, before) < 0
