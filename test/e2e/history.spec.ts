@@ -129,6 +129,11 @@ test('a deleted workout comes back whole with Undo, and can be repeated', async 
   await button(page, /^Legs/).click();
   await button(page, 'More actions').click();
   await button(sheet(page), 'Delete workout').click();
+  await expect(text(page, /^Its set will be removed/)).toBeVisible();
+  await button(page, 'Cancel').click();
+  await button(page, 'More actions').click();
+  await button(sheet(page), 'Delete workout').click();
+  await button(page, 'Delete').click();
   await expect(day(page, '2 March 2026$')).toBeVisible();
   await expect(text(other, /^This workout was deleted/)).toBeVisible();
   await button(page, 'Undo').click();

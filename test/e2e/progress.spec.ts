@@ -84,6 +84,7 @@ test('acceptance 5: an edited set moves the best, and deleting brings the earlie
   await openSession();
   await button(page, 'More actions').click();
   await button(sheet(page), 'Delete workout').click();
+  await button(page, 'Delete').click();
   await expectBest('105 kg');
 });
 

@@ -41,6 +41,13 @@ export const history = {
     repeat: 'Repeat workout',
     saveAsTemplate: 'Save as a template',
     delete: 'Delete workout',
+    confirmDelete: {
+      title: 'Delete this workout?',
+      message_zero: 'It will be removed from your history.',
+      message_one: 'Its set will be removed from your history and bests.',
+      message_other:
+        'Its {{count, number}} sets will be removed from your history and bests.'
+    },
     deleted: 'Workout deleted',
     missing: 'This workout was deleted, or hasn’t reached this device yet.',
     openHistory: 'Go to History'

@@ -33,7 +33,7 @@ export function SessionDetailScreen({
   const { t } = useTranslation();
   const workout = useWorkout(sessionId);
   const startWorkout = useStartWorkout();
-  const deleteWorkout = useDeleteWorkout(sessionId);
+  const deleteWorkout = useDeleteWorkout();
 
   if (!workout || !isInHistory(workout)) {
     return <AbsentSession loading={workout === undefined} />;
@@ -52,7 +52,7 @@ export function SessionDetailScreen({
         label: t('history.detail.delete'),
         icon: Trash,
         danger: true,
-        run: deleteWorkout
+        run: () => deleteWorkout(workout)
       }
     ]);
 
