@@ -13,11 +13,13 @@ import { RESOURCES } from '@ironcue/domain/sync/resources';
 /** One pointer for each key that may hold an unsent change. */
 const POINTER_KEYS = 'unsent/';
 
+/** Of each resource: the workout in progress, the rest, and imported ones. */
+const LANES = 3;
+
 interface Tally {
   unsent: number;
-  sendable: boolean;
-  urgency: number;
-  setAside: Entry[];
+  /** Where the key waits, if it has something to send. */
+  lane?: Set<string>;
 }
 
 export interface Outbox extends Follower {
@@ -28,7 +30,7 @@ export interface Outbox extends Follower {
   unsent(): number;
   setAside(): { key: string; entry: Entry }[];
   /** Parents first, and the workout in progress ahead of any backlog, an import's last. */
-  sendableKeys(): string[];
+  sendableKeys(most?: number): string[];
 }
 
 /** The sets of a session that is set aside wait for it. */
@@ -44,30 +46,49 @@ function hasUnsent(bundle: Bundle): boolean {
   return bundle.some(({ unsent }) => unsent);
 }
 
-function urgencyOf(bundle: Bundle): number {
+function laneOf(key: string, bundle: Bundle): number {
   const imported = recordsOf(bundle, 'sessions')[0]?.origin === 'imported';
+  const wait = 1 - Number(holdsActiveSession(bundle)) + Number(imported);
 
-  return Number(holdsActiveSession(bundle)) - Number(imported);
+  return RESOURCES.indexOf(partsOf(key)[0]) * LANES + wait;
 }
 
 export function createOutbox(values: Values, inTurn: InTurn): Outbox {
   /** Every key here has its pointer on disk. */
   const tallies = new Map<string, Tally>();
+  // Kept up to date, so that no request of a long push goes through the whole backlog.
+  const lanes = Array.from(
+    { length: RESOURCES.length * LANES },
+    () => new Set<string>()
+  );
+  const refused = new Map<string, Entry[]>();
+  let total = 0;
   let loaded = false;
 
   async function count(key: string, bundle: Bundle): Promise<void> {
     const unsent = bundle.filter(entry => entry.unsent);
     const setAside = unsent.filter(entry => entry.unsent?.error);
-    const active = holdsActiveSession(bundle);
+    const lane =
+      sendableIn(bundle).length > 0 ? lanes[laneOf(key, bundle)] : undefined;
+    const tally = { unsent: unsent.length - setAside.length, lane };
+    const was = tallies.get(key);
+
+    total += tally.unsent - (was?.unsent ?? 0);
+
+    if (lane !== was?.lane) {
+      was?.lane?.delete(key);
+      lane?.add(key);
+    }
+
+    if (setAside.length > 0) {
+      refused.set(key, setAside);
+    } else {
+      refused.delete(key);
+    }
 
     // A workout in progress keeps its pointer, so that a tick is one write.
-    if (unsent.length > 0 || active) {
-      tallies.set(key, {
-        unsent: unsent.length - setAside.length,
-        sendable: sendableIn(bundle).length > 0,
-        urgency: urgencyOf(bundle),
-        setAside
-      });
+    if (unsent.length > 0 || holdsActiveSession(bundle)) {
+      tallies.set(key, tally);
     } else {
       tallies.delete(key);
       await values.write(POINTER_KEYS + key, undefined);
@@ -97,25 +118,28 @@ export function createOutbox(values: Values, inTurn: InTurn): Outbox {
       );
     },
     forget() {
-      tallies.clear();
+      [tallies, refused, ...lanes].forEach(each => each.clear());
+      total = 0;
       loaded = false;
     },
-    unsent: () =>
-      [...tallies.values()].reduce((sum, { unsent }) => sum + unsent, 0),
+    unsent: () => total,
     setAside: () =>
-      [...tallies].flatMap(([key, { setAside }]) =>
-        setAside.map(entry => ({ key, entry }))
+      [...refused].flatMap(([key, entries]) =>
+        entries.map(entry => ({ key, entry }))
       ),
-    sendableKeys: () =>
-      [...tallies]
-        .filter(([, { sendable }]) => sendable)
-        .map(([key, { urgency }]) => ({
-          key,
-          urgency,
-          rank: RESOURCES.indexOf(partsOf(key)[0])
-        }))
-        .sort((a, b) => a.rank - b.rank || b.urgency - a.urgency)
-        .map(({ key }) => key),
+    sendableKeys(most = Infinity) {
+      const keys: string[] = [];
+
+      for (const lane of lanes) {
+        for (const key of lane) {
+          if (keys.push(key) >= most) {
+            return keys;
+          }
+        }
+      }
+
+      return keys;
+    },
     prepare: revisions =>
       allWritten(
         revisions

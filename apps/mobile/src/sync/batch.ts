@@ -37,7 +37,7 @@ async function gather(replica: Replica, limit: number): Promise<Located[]> {
   const batch: Located[] = [];
   let bytes = 0;
 
-  for (const key of replica.outbox.sendableKeys()) {
+  for (const key of replica.outbox.sendableKeys(limit)) {
     // Heart rate comes last and travels alone, so no set waits for its bytes.
     if (batch[0] && holdsHeartRate(key) && !holdsHeartRate(batch[0].key)) {
       break;

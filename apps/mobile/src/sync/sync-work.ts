@@ -27,7 +27,7 @@ export function createSyncWork(
   let heartRateOwed = false;
   let batchLimit: number = LIMITS.pushChanges;
 
-  const canPush = (): boolean => replica.outbox.sendableKeys().length > 0;
+  const canPush = (): boolean => replica.outbox.sendableKeys(1).length > 0;
 
   function wantPull(): void {
     pullsWanted += 1;
