@@ -3,10 +3,11 @@ import { localDateOf, shiftDate } from '@ironcue/domain/dates';
 import { TRACKINGS } from '@ironcue/domain/records/exercise';
 import { SET_KINDS } from '@ironcue/domain/records/set-entry';
 import { apiClient } from '@test/support/api-client';
+import { bundled } from '@test/support/bundled';
 import { createTestDatabase } from '@test/support/database';
 import { freePort, runEntryPoint } from '@test/support/entry-point';
 import { Client } from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test as base } from 'vitest';
 
 const MAIN = 'dev/server/main.ts';
 
@@ -19,8 +20,7 @@ async function aMissingDatabase() {
   return database.url;
 }
 
-async function startDevServer(DATABASE_URL) {
-  const dev = runEntryPoint(MAIN, { DATABASE_URL, PORT: '0' });
+async function signInTo(dev) {
   const [, url] = await dev.prints(
     /Open http:\/\/localhost:8081 \(the API is at (\S+)\)/
   );
@@ -37,6 +37,34 @@ async function startDevServer(DATABASE_URL) {
   return { api: apiClient(url, token), url, panel, user, stop };
 }
 
+async function startDevServer(DATABASE_URL) {
+  return signInTo(
+    runEntryPoint([await bundled(MAIN)], { DATABASE_URL, PORT: '0' })
+  );
+}
+
+const test = base.extend({
+  /** Under tsx, as `npm run dev` starts it. Its tests leave the demo data as it is. */
+  firstRun: [
+    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from it
+    async ({}, provide) => {
+      const database = await createTestDatabase();
+      let kill;
+
+      await database.drop();
+
+      const dev = runEntryPoint(
+        ['--import', 'tsx', MAIN],
+        { DATABASE_URL: database.url, PORT: '0' },
+        end => (kill = end)
+      );
+
+      await signInTo(dev).then(provide).finally(kill).finally(database.drop);
+    },
+    { scope: 'file' }
+  ]
+});
+
 async function pullAll(api, query = '') {
   const { changes, cursor, hasMore } = (
     await api.get(`/sync/pull?limit=1000${query}`)
@@ -47,8 +75,10 @@ async function pullAll(api, query = '') {
     : changes;
 }
 
-test('a first run makes the database and a lifter with months of history', async () => {
-  const { api, user } = await startDevServer(await aMissingDatabase());
+test('a first run makes the database and a lifter with months of history', async ({
+  firstRun
+}) => {
+  const { api, user } = firstRun;
   const changes = await pullAll(api);
   const all = name =>
     changes
@@ -88,8 +118,10 @@ test('a first run makes the database and a lifter with months of history', async
   ).toEqual([]);
 });
 
-test('the demo trainer has clients in every state, one with a workout due today', async () => {
-  const { api, url, panel } = await startDevServer(await aMissingDatabase());
+test('the demo trainer has clients in every state, one with a workout due today', async ({
+  firstRun
+}) => {
+  const { api, url, panel } = firstRun;
   const [, ...logins] = (await panel.get('/demo-users')).body;
   const [trainer, client] = await Promise.all(
     logins.map(async login =>
@@ -112,8 +144,10 @@ test('the demo trainer has clients in every state, one with a workout due today'
   );
 });
 
-test('the app can read mail that the real mailer sent, newest first', async () => {
-  const { api, panel, user } = await startDevServer(await aMissingDatabase());
+test('the app can read mail that the real mailer sent, newest first', async ({
+  firstRun
+}) => {
+  const { api, panel, user } = firstRun;
   const inbox = async () => (await panel.get('/mail')).body;
 
   for (const [index, path] of ['/auth/code', '/auth/reset'].entries()) {
@@ -166,7 +200,7 @@ test('an interrupted first run is completed, and a later run changes nothing', a
 }, 150_000);
 
 test('with no database server it exits with one sentence', async () => {
-  const dev = runEntryPoint(MAIN, {
+  const dev = runEntryPoint([await bundled(MAIN)], {
     DATABASE_URL: `postgres://postgres@127.0.0.1:${await freePort()}/ironcue`
   });
 

@@ -1,4 +1,5 @@
 import { createDatabase, dropDatabase } from '@dev/server/database';
+import { bundled } from '@test/support/bundled';
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
@@ -31,7 +32,7 @@ export async function backUp({ context }) {
 export async function afterRestore({ context }, ...deletedIds: string[]) {
   const { stdout } = await run(
     process.execPath,
-    ['--import', 'tsx', 'apps/server/src/after-restore.ts', ...deletedIds],
+    [await bundled('apps/server/src/after-restore.ts'), ...deletedIds],
     { env: { DATABASE_URL: context.settings.DATABASE_URL }, timeout: 100_000 }
   );
 

@@ -1,4 +1,5 @@
 import { PASSWORD } from '@test/support/api-client';
+import { bundled } from '@test/support/bundled';
 import { createTestDatabase } from '@test/support/database';
 import { runEntryPoint } from '@test/support/entry-point';
 import { once } from 'node:events';
@@ -9,7 +10,10 @@ import { expect, onTestFinished, test } from 'vitest';
 const MAIN = 'apps/server/src/main.ts';
 
 test('bad settings stop the start, each by name', async () => {
-  const server = runEntryPoint(MAIN, { DATABASE_URL: '', PORT: 'eighty' });
+  const server = runEntryPoint([await bundled(MAIN)], {
+    DATABASE_URL: '',
+    PORT: 'eighty'
+  });
 
   expect(await server.exitCode).toBe(1);
   expect(server.output()).toMatch(/DATABASE_URL.*PORT/s);
@@ -20,7 +24,7 @@ test('SIGTERM lets a request under way finish', async () => {
 
   onTestFinished(database.drop);
 
-  const server = runEntryPoint(MAIN, {
+  const server = runEntryPoint([await bundled(MAIN)], {
     DATABASE_URL: database.url,
     PORT: '0',
     SMTP_URL: '',

@@ -1,11 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
-/** Runs a TypeScript entry point in a process that ends with the test. */
-export function runEntryPoint(file: string, env: Record<string, string>) {
-  const child = spawn(process.execPath, ['--import', 'tsx', file], {
+/** Runs Node with these arguments, in a process that ends with the test unless told otherwise. */
+export function runEntryPoint(
+  args: string[],
+  env: Record<string, string>,
+  atEnd = onTestFinished
+) {
+  const child = spawn(process.execPath, args, {
     env: { ...process.env, ...env }
   });
   const exitCode = once(child, 'close').then(([code]) => code);
@@ -15,14 +19,14 @@ export function runEntryPoint(file: string, env: Record<string, string>) {
     stream.on('data', chunk => (output += chunk));
   }
 
-  onTestFinished(() => void child.kill('SIGKILL'));
+  atEnd(() => void child.kill('SIGKILL'));
 
   return {
     exitCode,
     output: () => output,
     terminate: () => child.kill('SIGTERM'),
     async prints(pattern: RegExp) {
-      await expect.poll(() => output, { timeout: 50_000 }).toMatch(pattern);
+      await vi.waitFor(() => expect(output).toMatch(pattern), 50_000);
 
       return pattern.exec(output)!;
     }

@@ -7,6 +7,7 @@ import {
   setClock,
   statusOf
 } from '@test/server/coaching/support';
+import { bundled } from '@test/support/bundled';
 import {
   assign,
   inDays,
@@ -121,7 +122,7 @@ it('runs once from its own entry point, and tells devices through the running se
   await expect.poll(() => socket.connected, { timeout: 20_000 }).toBe(true);
   socket.on('changed', changed);
 
-  const nightly = runEntryPoint('apps/server/src/nightly.ts', {
+  const nightly = runEntryPoint([await bundled('apps/server/src/nightly.ts')], {
     DATABASE_URL: server.context.settings.DATABASE_URL
   });
 
