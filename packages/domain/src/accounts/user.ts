@@ -16,6 +16,7 @@ const switchesSchema = z.object({
   shareByDefault: z.boolean()
 });
 
+/** Devices read their saved profile with it, so a new field needs a default. */
 export const userSchema = switchesSchema.extend({
   id: idSchema,
   email: z.string(),

@@ -3,7 +3,7 @@ import { updateProfile } from '@/features/auth/auth.repository';
 import { ApiError, type Api } from '@/services/api/api';
 import { z } from 'zod';
 
-const REPORTED_ZONE: LocalValue<string> = {
+export const REPORTED_ZONE: LocalValue<string> = {
   key: 'reported-time-zone',
   schema: z.string(),
   // Privacy browsers claim UTC wherever they are, so it is no news at first.

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 const REMEMBERED = 3;
 
-const RECORDED: LocalValue<string[]> = {
+export const RECORDED: LocalValue<string[]> = {
   key: 'heart-rate-recorded',
   schema: z.array(z.string()),
   initial: []

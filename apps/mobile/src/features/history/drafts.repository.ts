@@ -21,7 +21,7 @@ export type DraftSubject = z.output<typeof subjectSchema>;
 export type KeptDraft = z.output<typeof draftSchema>;
 
 // One list rather than a slot each, so that History can show them all.
-const DRAFTS: LocalValue<KeptDraft[]> = {
+export const DRAFTS: LocalValue<KeptDraft[]> = {
   key: 'workout-drafts',
   schema: z.array(draftSchema),
   initial: []

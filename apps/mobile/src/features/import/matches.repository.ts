@@ -21,7 +21,7 @@ const choiceSchema = z.union([
 export type Choice = z.output<typeof choiceSchema>;
 
 /** By the key of the name in the file. */
-const CHOICES: LocalValue<[string, Choice][]> = {
+export const CHOICES: LocalValue<[string, Choice][]> = {
   key: 'import-matches',
   schema: z.array(z.tuple([z.string(), choiceSchema])),
   initial: []

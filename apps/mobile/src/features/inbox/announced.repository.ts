@@ -10,7 +10,7 @@ const seenSchema = z.array(z.object({ id: z.string(), atMs: z.number() }));
 type Seen = z.output<typeof seenSchema>;
 
 /** The newest that this device has dealt with. Null before its first look. */
-const ANNOUNCED: LocalValue<Seen | null> = {
+export const ANNOUNCED: LocalValue<Seen | null> = {
   key: 'inbox-announced',
   schema: seenSchema.nullable(),
   initial: null

@@ -22,7 +22,7 @@ const marksSchema = z.object({ ids: z.array(z.string()), upTo: z.string() });
 type Marks = z.output<typeof marksSchema>;
 
 /** What was read here and is not yet read in the pulled records. */
-const MARKS: LocalValue<Marks> = {
+export const MARKS: LocalValue<Marks> = {
   key: 'inbox-read',
   schema: marksSchema,
   initial: { ids: [], upTo: '' }

@@ -28,7 +28,7 @@ const traySchema = z.object({
 
 type Tray = z.output<typeof traySchema>;
 
-const TRAY: LocalValue<Tray> = {
+export const TRAY: LocalValue<Tray> = {
   key: 'live-cues',
   schema: traySchema,
   initial: { sessionIds: [], cues: [], unsent: [] }

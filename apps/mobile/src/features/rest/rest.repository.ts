@@ -23,13 +23,13 @@ export const REST_SOUND: LocalValue<boolean> = {
   initial: true
 };
 
-const LAST_REST: LocalValue<Rest | null> = {
+export const LAST_REST: LocalValue<Rest | null> = {
   key: 'rest',
   schema: restSchema.nullable(),
   initial: null
 };
 
-const PERMISSION_ASKED: LocalValue<boolean> = {
+export const PERMISSION_ASKED: LocalValue<boolean> = {
   key: 'rest-permission-asked',
   schema: z.boolean(),
   initial: false

@@ -16,7 +16,7 @@ import type { SetDone } from '@ironcue/domain/watch/protocol';
 import { withSetDone } from '@ironcue/domain/watch/set-done';
 import { replaceEqualDeep } from '@tanstack/query-core';
 
-const LEDGER: LocalValue<Ledger> = {
+export const LEDGER: LocalValue<Ledger> = {
   key: 'watch-ledger',
   schema: ledgerSchema,
   initial: EMPTY_LEDGER
