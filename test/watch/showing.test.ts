@@ -1,6 +1,7 @@
 import { changeRest } from '@/features/rest/rest.repository';
 import { finished } from '@ironcue/domain/lifecycle/finish';
 import { LIMITS } from '@ironcue/domain/limits';
+import { tickSet } from '@ironcue/domain/logging/set-edits';
 import { newBlock } from '@ironcue/domain/training/workout';
 import { anExercise, workoutNamed } from '@test/mobile/db/support';
 import { settle, startPair } from '@test/watch/support';
@@ -63,6 +64,7 @@ it('follows a rest skipped on the phone', async () => {
 
 it.each([
   [{ reps: 0 }, 'Fill in this set on your phone'],
+  [{ weight: 0 }, 'Check this weight on your phone'],
   [{ weight: 999 }, 'Check this weight on your phone']
 ])(
   'leaves %o, which the phone would ask about, to the phone',
@@ -78,6 +80,16 @@ it.each([
     expect(await pair.ticked()).toEqual([]);
   }
 );
+
+it('takes a set with no weight once the phone has ticked one like it', async () => {
+  const pair = await startPair([{ weight: 0 }, { weight: 0 }]);
+
+  await pair.edit(workout =>
+    tickSet(workout, 'legs.0', workout.session.startedAt)
+  );
+  await pair.tapAfter(30);
+  expect(pair.face()).toMatchObject({ subject: 'allDone', setsDone: 2 });
+});
 
 it('sends heart rate every few seconds, and never shows a stale one', async () => {
   const pair = await startPair();

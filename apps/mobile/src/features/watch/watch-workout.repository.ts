@@ -6,7 +6,10 @@ import { tickedSets } from '@ironcue/domain/lifecycle/finish';
 import { placeIn } from '@ironcue/domain/live/place';
 import { effortOf, missingMeasure } from '@ironcue/domain/logging/measures';
 import { roundsToDo } from '@ironcue/domain/logging/next-set';
-import { isUnlikelyWeight } from '@ironcue/domain/logging/plausibility';
+import {
+  isUnlikelyWeight,
+  lacksWeight
+} from '@ironcue/domain/logging/plausibility';
 import type { Exercise } from '@ironcue/domain/records/exercise';
 import { blocksOf } from '@ironcue/domain/training/workout';
 import type { Units } from '@ironcue/domain/units';
@@ -54,7 +57,9 @@ export async function readWatchWorkout(
     const { number, of } = placeIn(block, set);
     const bests = standings.get(exerciseId)?.bests ?? {};
     const blank = missingMeasure(set, exercise) && t('watch.blank');
-    const unlikely = isUnlikelyWeight(set, workout, bests, exercise.tracking);
+    const unlikely =
+      lacksWeight(set, workout, bests, exercise.tracking) ||
+      isUnlikelyWeight(set, workout, bests, exercise.tracking);
     const endsRound = rounds.some(round => round.at(-1) === set);
 
     return {
