@@ -22,7 +22,7 @@ export const privacy = {
   friends: {
     title: 'What friends see',
     text: [
-      'Anyone who knows your username can see your name and send you a request. Friends see a summary of each workout you share: its date, duration, volume, number of sets and bests.',
+      'Anyone who knows your username can send you a request. They see your name only once you accept, or if you ask them. Friends see a summary of each workout you share: its date, duration, volume, number of sets and bests.',
       'They never see a workout’s name, exercises or notes, your body stats or your heart rate. Unsharing or unfriending takes a summary back.'
     ]
   },
