@@ -2,6 +2,7 @@ import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
 import { checkHealth } from '@server/features/health/health.service';
 import { withOpenApi } from '@server/features/openapi/openapi.routes';
+import { serveAppLinks } from '@server/lib/app-links';
 import { CONTENT_POLICY } from '@server/lib/content-policy';
 import { handleErrors } from '@server/lib/errors';
 import { readJsonBody } from '@server/lib/json-body';
@@ -59,6 +60,8 @@ export function createApp(
       }
     });
   }
+
+  app.use(serveAppLinks(settings));
 
   if (pages) {
     app.use(pages);

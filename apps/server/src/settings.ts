@@ -2,6 +2,16 @@ import { z } from 'zod';
 
 const DAY_SECONDS = 86_400;
 
+const commaSeparated = z
+  .string()
+  .default('')
+  .transform(list =>
+    list
+      .split(',')
+      .map(item => item.trim())
+      .filter(Boolean)
+  );
+
 const settingsSchema = z.object({
   DATABASE_URL: z.url({
     protocol: /^postgres(ql)?$/,
@@ -26,20 +36,26 @@ const settingsSchema = z.object({
   AI_API_KEY: z.string().optional(),
   /** How many proxies stand in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
-  CORS_ORIGINS: z
-    .string()
-    .default('')
-    .transform(list =>
-      list
-        .split(',')
-        .map(origin => origin.trim())
-        .filter(Boolean)
+  CORS_ORIGINS: commaSeparated.pipe(
+    z.array(
+      z.url({ protocol: /^https?$/ }).transform(url => new URL(url).origin)
     )
-    .pipe(
-      z.array(
-        z.url({ protocol: /^https?$/ }).transform(url => new URL(url).origin)
-      )
-    ),
+  ),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, 'It is ten capital letters and digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: commaSeparated.pipe(
+    z.array(
+      z
+        .string()
+        .toUpperCase()
+        .regex(
+          /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+          'Each is a SHA-256 fingerprint: 32 pairs such as 14:6D:E9'
+        )
+    )
+  ),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')
