@@ -1,14 +1,39 @@
 import { LIMITS } from '@ironcue/domain/limits';
 import { connect, openRoom, refusal, soon } from '@test/server/live/support';
 import { link } from '@test/support/coaching';
+import { startCoachedWorkout } from '@test/support/live';
 import { it } from '@test/support/sync';
 import { expect } from 'vitest';
 
-it.for([
+const UNTOLD = [
   ['update users set allow_live = false where id = $1', 'client'],
+  [
+    'update users set trainer_id = null, linked_at = null where id = $1',
+    'client'
+  ],
   ['delete from sign_ins where user_id = $1', 'trainer'],
   ['delete from users where id = $1', 'trainer']
-])(
+];
+
+it.for(UNTOLD)(
+  'keeps a reading off the list on a server that was not told of: %s (%s)',
+  async ([statement, who], { server }) => {
+    const room = await startCoachedWorkout(server.url);
+    const phone = await connect(server.url, room.client);
+    const list = await connect(server.url, room.trainer);
+
+    expect((await list.ask('training')).items).toMatchObject([room.key]);
+    await room.writeSet(0);
+    await soon(() => list.heard('training')).toHaveLength(1);
+
+    await server.context.db.$client.query(statement, [room[who].user.id]);
+    await phone.send(room.key, 'hr', { bpm: 120 });
+    await soon(() => list.heard('training').at(-1)).toEqual({ items: [] });
+    expect(list.heard('pulse')).toEqual([]);
+  }
+);
+
+it.for(UNTOLD)(
   'lets nothing through on a server that was not told of: %s (%s)',
   async ([statement, who], { server }) => {
     const room = await openRoom(server.url);

@@ -108,6 +108,17 @@ it('passes on heart rate and rest, and tells the client who is watching', async 
   });
 });
 
+it('passes on every reading to the room, and one in a few seconds to the list', async ({
+  server
+}) => {
+  const { phone, watcher, key } = await openRoom(server.url);
+
+  await watcher.ask('training');
+  await Promise.all([130, 131, 132].map(bpm => phone.send(key, 'hr', { bpm })));
+  await soon(() => watcher.heard('hr')).toHaveLength(3);
+  await soon(() => watcher.heard('pulse')).toEqual([{ ...key, bpm: 130 }]);
+});
+
 it('keeps the list of who is training current, without a `changed` for each tick', async ({
   server
 }) => {

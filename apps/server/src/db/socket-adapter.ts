@@ -4,7 +4,7 @@ import { socketAttachments } from '@server/db/schema/socket-attachments';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { getTableName } from 'drizzle-orm';
 import { once } from 'node:events';
-import type { PoolClient } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 
 /** One listens. More senders would only queue, since PostgreSQL commits one `NOTIFY` at a time. */
 const DATABASE_CONNECTIONS = 3;
@@ -18,12 +18,18 @@ interface SocketAdapter {
  * The adapter reconnects when `LISTEN` fails and again when that connection
  * ends. It would hear every event twice, and in the end fill its pool.
  */
-function reconnectOnlyOnce(client: PoolClient): void {
-  const ignoreEnd = (): unknown => client.removeAllListeners('end');
+function reconnectOnlyOnce(pool: Pool): void {
+  const unanswered = new WeakSet<PoolClient>();
 
-  client
-    .once('error', ignoreEnd)
-    .once('drain', () => client.off('error', ignoreEnd));
+  pool.on('acquire', client => unanswered.add(client));
+  pool.on('connect', client => {
+    client.on('drain', () => unanswered.delete(client));
+    client.on('error', () => {
+      if (unanswered.has(client)) {
+        client.removeAllListeners('end');
+      }
+    });
+  });
 }
 
 /**
@@ -42,7 +48,8 @@ export async function openSocketAdapter(
   let cutOff = false;
   let rejoinedAt = -Infinity;
 
-  pool.on('acquire', reconnectOnlyOnce).on('connect', client => {
+  reconnectOnlyOnce(pool);
+  pool.on('connect', client => {
     client.on('error', () => (cutOff = true));
     client.on('notification', () => {
       // Spaced out, since catching up adds to the load of a failing database.

@@ -1,30 +1,28 @@
-import type { Beat } from '@ironcue/domain/live/protocol';
-import type { Hub } from '@server/features/live/live.types';
+import type { Hub, News } from '@server/features/live/live.types';
 
 export interface Follower {
   /** Whose signals to hear. Anyone new brings a refresh, for what they wrote just before. */
   listenTo(userIds: string[]): void;
+  /** Resolves after a refresh that starts no earlier than now. */
+  wake(): Promise<void>;
   stopped(): boolean;
   /** Resolves once a refresh that is under way has ended. */
   stop(): Promise<void>;
 }
 
-interface Pace {
+interface Following {
   everyMs: number;
-  withBeats: boolean;
-  /** The least time between two readings taken from one user. */
-  beatGapMs?: number;
+  /** Returns whether this calls for a refresh. */
+  hear(news: News): boolean;
+  refresh(): Promise<void>;
 }
 
 /** Runs `refresh`, one at a time, after each signal and every so often in case one was lost. */
 export function startFollower(
   { signals, logger }: Hub,
-  { everyMs, withBeats, beatGapMs = 0 }: Pace,
-  refresh: (beats: Beat[]) => Promise<void>
+  { everyMs, hear, refresh }: Following
 ): Follower {
-  const timer = setInterval(wake, everyMs);
-  const beats: Beat[] = [];
-  const lastBeatMs = new Map<string, number>();
+  const timer = setInterval(onSignal, everyMs);
   let heard = new Set<string>();
   let running: Promise<void> | undefined;
   let due = false;
@@ -34,7 +32,7 @@ export function startFollower(
     while (due && !stopped) {
       due = false;
       timer.refresh();
-      await refresh(beats.splice(0)).catch((err: unknown) =>
+      await refresh().catch((err: unknown) =>
         logger.warn({ err }, 'live view not refreshed')
       );
     }
@@ -42,21 +40,17 @@ export function startFollower(
     running = undefined;
   }
 
-  function wake(beat?: Beat): void {
-    if (beat) {
-      const now = performance.now();
-      const last = lastBeatMs.get(beat.userId) ?? -Infinity;
-
-      if (!withBeats || now - last < beatGapMs) {
-        return;
-      }
-
-      lastBeatMs.set(beat.userId, now);
-      beats.push(beat);
-    }
-
+  function wake(): Promise<void> {
     due = true;
     running ??= run();
+
+    return running;
+  }
+
+  function onSignal(news?: News): void {
+    if (!news || hear(news)) {
+      void wake();
+    }
   }
 
   function listenTo(userIds: string[]): void {
@@ -65,17 +59,18 @@ export function startFollower(
 
     [...heard]
       .filter(id => !wanted.has(id))
-      .forEach(id => signals.off(id, wake));
-    added.forEach(id => signals.on(id, wake));
+      .forEach(id => signals.off(id, onSignal));
+    added.forEach(id => signals.on(id, onSignal));
     heard = wanted;
 
     if (added.length > 0) {
-      wake();
+      void wake();
     }
   }
 
   return {
     listenTo,
+    wake,
     stopped: () => stopped,
     async stop() {
       stopped = true;

@@ -67,7 +67,10 @@ export function serveLive(
     },
     async live(body) {
       const event = liveEventSchema.parse(body);
-      const visit = visitBy(caller, { ...event, userId: ownerOf(event) });
+      const visit = visitBy(caller, {
+        userId: ownerOf(event),
+        sessionId: event.sessionId
+      });
 
       return {
         event: await (event.type === 'hr'

@@ -29,14 +29,14 @@ export interface Contents extends Glance, Outline {
 }
 
 /** Says whose rooms to read again. It grants nothing: the database decides who hears. */
-export interface Signal {
-  userId: string;
-  beat?: Beat;
-}
+export type Signal = { userId: string } | Beat;
+
+/** What a signal can bring: word that the user's records changed, or a reading. */
+export type News = 'written' | Beat;
 
 export interface Hub extends Context {
   /** Signals from every server, by user id. */
-  signals: EventEmitter<Record<string, [Beat?]>>;
+  signals: EventEmitter<Record<string, [News?]>>;
   signal(signal: Signal): void;
   /** Null for anyone who is not admitted. */
   glance(visit: Visit): Promise<Glance | null>;

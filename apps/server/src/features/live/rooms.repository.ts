@@ -141,18 +141,23 @@ export function findWatchable(
 export async function markRoom(
   db: Executor,
   { userId, sessionId }: RoomKey,
-  mark: { restEndsAt?: Date; watchedUntil?: Date | null }
+  mark: 'restEndsAt' | 'watchedUntil',
+  instant: Date | null
 ): Promise<void> {
-  const { restEndsAt = null, watchedUntil = null } = mark;
+  await prepared(db, `mark room ${mark}`, () => {
+    const value = sql`${placeholder('instant')}::timestamptz`;
+    const valueFor = (column: typeof mark): SQL =>
+      column === mark ? value : sql`null`;
 
-  await db
-    .insert(liveRooms)
-    .select(
-      sql`select ${sessions.userId}, ${sessions.id}, ${restEndsAt}::timestamptz, ${watchedUntil}::timestamptz
-        from ${sessions} where ${sessions.userId} = ${userId} and ${sessions.id} = ${sessionId}`
-    )
-    .onConflictDoUpdate({
-      target: [liveRooms.userId, liveRooms.sessionId],
-      set: mark
-    });
+    return db
+      .insert(liveRooms)
+      .select(
+        sql`select ${sessions.userId}, ${sessions.id}, ${valueFor('restEndsAt')}, ${valueFor('watchedUntil')} from ${sessions}
+          where ${sessions.userId} = ${placeholder('userId')} and ${sessions.id} = ${placeholder('sessionId')}`
+      )
+      .onConflictDoUpdate({
+        target: [liveRooms.userId, liveRooms.sessionId],
+        set: { [mark]: value }
+      });
+  }).execute({ userId, sessionId, instant });
 }

@@ -1,11 +1,12 @@
 import { statusOf } from '@ironcue/domain/live/cues';
-import type { Beat, Snapshot } from '@ironcue/domain/live/protocol';
+import type { Snapshot } from '@ironcue/domain/live/protocol';
 import { Refusal } from '@ironcue/domain/problems';
 import { startFollower } from '@server/features/live/follower.utils';
 import type {
   Contents,
   Glance,
   Hub,
+  News,
   Visit
 } from '@server/features/live/live.types';
 import { markRoom, readRoom } from '@server/features/live/rooms.repository';
@@ -40,24 +41,27 @@ function snapshotOf(room: Contents, now: Date): Snapshot {
   };
 }
 
-async function markWatched(
-  hub: Hub,
-  visit: Visit,
-  watchedUntil: Date | null
-): Promise<void> {
-  await markRoom(hub.db, visit, { watchedUntil });
+async function endWatch(hub: Hub, visit: Visit): Promise<void> {
+  await markRoom(hub.db, visit, 'watchedUntil', null);
   hub.signal({ userId: visit.userId });
 }
 
 async function renewWatch(
   hub: Hub,
   visit: Visit,
-  glance: Glance
+  { watchedUntilMs }: Glance
 ): Promise<void> {
   const nowMs = hub.clock.now().getTime();
 
-  if (glance.watchedUntilMs - nowMs < WATCH_LEASE_MS / 3) {
-    await markWatched(hub, visit, new Date(nowMs + WATCH_LEASE_MS));
+  if (watchedUntilMs - nowMs < WATCH_LEASE_MS / 3) {
+    const until = new Date(nowMs + WATCH_LEASE_MS);
+
+    await markRoom(hub.db, visit, 'watchedUntil', until);
+
+    // A watch that only goes on is no news to anyone.
+    if (watchedUntilMs <= nowMs) {
+      hub.signal({ userId: visit.userId });
+    }
   }
 }
 
@@ -87,11 +91,8 @@ export async function takeSeat(
 
   const takenAt = clock.now();
   const tell = createTeller(socket, visit, room, takenAt);
-  const follower = startFollower(
-    hub,
-    { everyMs: RECHECK_MS, withBeats: watching },
-    refresh
-  );
+  const follower = startFollower(hub, { everyMs: RECHECK_MS, hear, refresh });
+  const unread: News[] = [];
   const seat = { visit, leave };
   let seen: Glance = room;
 
@@ -101,10 +102,18 @@ export async function takeSeat(
 
     if (watching) {
       // If the trainer watches on another device too, that seat renews it.
-      await markWatched(hub, visit, null).catch((err: unknown) =>
+      await endWatch(hub, visit).catch((err: unknown) =>
         logger.warn({ err }, 'watch left to run out')
       );
     }
+  }
+
+  function hear(news: News): boolean {
+    if (watching) {
+      unread.push(news);
+    }
+
+    return watching || news === 'written';
   }
 
   async function look(): Promise<Glance | Contents | null> {
@@ -118,8 +127,12 @@ export async function takeSeat(
     return moved ? readRoom(db, visit, seen) : glance;
   }
 
-  async function refresh(beats: Beat[]): Promise<void> {
-    const found = await look();
+  async function refresh(): Promise<void> {
+    const news = unread.splice(0);
+    // After a write, a glance would only queue behind readings to say that there was one.
+    const found = await (news.includes('written')
+      ? readRoom(db, visit, seen)
+      : look());
 
     if (follower.stopped()) {
       return;
@@ -145,7 +158,8 @@ export async function takeSeat(
     tell.presence(found, clock.now());
 
     if (watching) {
-      beats
+      news
+        .filter(item => item !== 'written')
         .filter(beat => beat.sessionId === sessionId)
         .forEach(beat => socket.emit('live', beat));
       await renewWatch(hub, visit, found);

@@ -1,13 +1,13 @@
 import { indexExercises } from '@ironcue/domain/catalogue/exercise-index';
 import { STALE_MS } from '@ironcue/domain/live/heart-rate';
 import { currentPlace } from '@ironcue/domain/live/place';
-import type { Training } from '@ironcue/domain/live/protocol';
+import type { Beat, Training } from '@ironcue/domain/live/protocol';
 import { requireTrainer } from '@server/features/access/access.service';
 import {
   startFollower,
   type Follower
 } from '@server/features/live/follower.utils';
-import type { Contents, Hub } from '@server/features/live/live.types';
+import type { Contents, Hub, News } from '@server/features/live/live.types';
 import {
   findWatchable,
   readRoom
@@ -16,8 +16,9 @@ import { visitBy, workoutOf } from '@server/features/live/visits.utils';
 import type { DeviceSocket } from '@server/features/realtime/realtime.types';
 import { isDeepStrictEqual } from 'node:util';
 
-// Each reading taken costs a query, and a list needs far fewer than a trace.
-const PACE = { everyMs: 30_000, withBeats: true, beatGapMs: 4200 };
+const RECHECK_MS = 30_000;
+/** A list needs far fewer readings than a trace. */
+const PULSE_GAP_MS = 4200;
 
 export interface TrainingList extends Pick<Follower, 'stop'> {
   items(): Training[];
@@ -42,6 +43,7 @@ export async function followTraining(
   socket: DeviceSocket
 ): Promise<TrainingList> {
   const caller = socket.data;
+  const lastPulseMs = new Map<string, number>();
   let known = new Map<string, { revision: number; item: Training }>();
 
   function items(): Training[] {
@@ -76,10 +78,7 @@ export async function followTraining(
     return [caller.userId, ...clients.map(({ userId }) => userId)];
   }
 
-  await requireTrainer(hub, caller.userId);
-
-  const userIds = await read();
-  const follower = startFollower(hub, PACE, async beats => {
+  async function refresh(): Promise<void> {
     const before = items();
 
     follower.listenTo(await read());
@@ -87,15 +86,47 @@ export async function followTraining(
     if (!isDeepStrictEqual(before, items())) {
       socket.emit('training', { items: items() });
     }
+  }
 
-    for (const { userId, sessionId, payload, at } of beats) {
-      const fresh = hub.clock.now().getTime() - Date.parse(at) < STALE_MS;
+  /** Checks that one room, in the statement that all sockets share. */
+  async function passOn(beat: Beat): Promise<void> {
+    const { userId, sessionId, payload, at } = beat;
+    const listed = (): boolean =>
+      known.get(userId)?.item.sessionId === sessionId;
+    const open = Boolean((await hub.glance(visitBy(caller, beat)))?.active);
 
-      if (fresh && known.get(userId)?.item.sessionId === sessionId) {
-        socket.emit('pulse', { userId, sessionId, ...payload });
-      }
+    if (open !== listed()) {
+      await follower.wake();
     }
-  });
+
+    const fresh = hub.clock.now().getTime() - Date.parse(at) < STALE_MS;
+
+    if (open && listed() && fresh) {
+      socket.emit('pulse', { userId, sessionId, ...payload });
+    }
+  }
+
+  function hear(news: News): boolean {
+    if (news === 'written') {
+      return true;
+    }
+
+    const nowMs = performance.now();
+
+    if (nowMs - (lastPulseMs.get(news.userId) ?? -Infinity) >= PULSE_GAP_MS) {
+      lastPulseMs.set(news.userId, nowMs);
+      passOn(news).catch((err: unknown) =>
+        hub.logger.warn({ err }, 'reading not passed on')
+      );
+    }
+
+    return false;
+  }
+
+  await requireTrainer(hub, caller.userId);
+
+  const userIds = await read();
+  const follower = startFollower(hub, { everyMs: RECHECK_MS, hear, refresh });
 
   follower.listenTo(userIds);
 

@@ -23,14 +23,13 @@ async function requireLifter(hub: Hub, visit: Visit): Promise<void> {
 export async function relayBeat(
   hub: Hub,
   visit: Visit,
-  event: EventOf<'hr'>
+  { id, type, payload, at = hub.clock.now().toISOString() }: EventOf<'hr'>
 ): Promise<Beat> {
-  const { userId } = visit;
-  const now = hub.clock.now();
-  const beat = { ...event, userId, at: event.at ?? now.toISOString() };
+  const { userId, sessionId } = visit;
+  const beat = { userId, sessionId, id, type, payload, at };
 
   await requireLifter(hub, visit);
-  hub.signal({ userId, beat });
+  hub.signal(beat);
 
   return beat;
 }
@@ -43,6 +42,6 @@ export async function reportRest(
   const restEndsAt = new Date(hub.clock.now().getTime() + msLeft);
 
   await requireLifter(hub, visit);
-  await markRoom(hub.db, visit, { restEndsAt });
+  await markRoom(hub.db, visit, 'restEndsAt', restEndsAt);
   hub.signal({ userId: visit.userId });
 }

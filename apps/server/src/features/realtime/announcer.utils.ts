@@ -1,7 +1,7 @@
 import type { ServerEvents } from '@server/context';
 
-/** Too short to notice, yet a busy server sends one NOTIFY for many writes. */
-const GATHER_MS = 20;
+/** The least time between two notices, so a busy server sends one for many writes. */
+const GAP_MS = 20;
 
 interface Announcer {
   add(...event: ServerEvents['recordsChanged']): void;
@@ -14,6 +14,7 @@ export function createAnnouncer(
 ): Announcer {
   const soleWriters = new Map<string, string | undefined>();
   let timer: NodeJS.Timeout | undefined;
+  let sentAtMs = -Infinity;
 
   function flush(): void {
     clearTimeout(timer);
@@ -25,6 +26,7 @@ export function createAnnouncer(
         [...soleWriters.values()].filter(id => id !== undefined)
       );
       soleWriters.clear();
+      sentAtMs = performance.now();
     }
   }
 
@@ -34,7 +36,10 @@ export function createAnnouncer(
         !soleWriters.has(userId) || soleWriters.get(userId) === signInId;
 
       soleWriters.set(userId, alone ? signInId : undefined);
-      timer ??= setTimeout(flush, GATHER_MS);
+      timer ??= setTimeout(
+        flush,
+        Math.max(0, sentAtMs + GAP_MS - performance.now())
+      );
     },
     flush
   };

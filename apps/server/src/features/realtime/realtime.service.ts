@@ -67,7 +67,9 @@ export async function attachRealtime(
   });
 
   function hearSignals(signals: Signal[]): void {
-    signals.forEach(({ userId, beat }) => hub.signals.emit(userId, beat));
+    signals.forEach(signal =>
+      hub.signals.emit(signal.userId, 'type' in signal ? signal : undefined)
+    );
   }
 
   function hearChanged(userIds: string[], signInIds: string[]): void {
@@ -75,7 +77,7 @@ export async function attachRealtime(
       .to(userIds.map(userRoom))
       .except(signInIds.map(signInRoom))
       .emit('changed');
-    userIds.forEach(userId => hub.signals.emit(userId));
+    userIds.forEach(userId => hub.signals.emit(userId, 'written'));
   }
 
   async function checkSignIn(socket: DeviceSocket): Promise<void> {
