@@ -1,4 +1,4 @@
-import { loadFinishedWorkouts } from '@server/features/workouts/workouts.service';
+import { mapFinishedWorkouts } from '@server/features/workouts/workouts.service';
 import { aWorkout, changeOf, changesOf } from '@test/support/records';
 import { at, createLifter, deletionOf, it } from '@test/support/sync';
 import { expect } from 'vitest';
@@ -131,9 +131,11 @@ it('loads finished workouts whole, oldest first', async ({
 }) => {
   await lifter.push(...week, ...changesOf(aWorkout([{}], { state: 'active' })));
 
-  const { workouts } = await loadFinishedWorkouts(server.context, {
-    userId: lifter.user.id
-  });
+  const workouts = await mapFinishedWorkouts(
+    server.context.db,
+    { userId: lifter.user.id },
+    workout => workout
+  );
 
   expect(workouts).toEqual(
     [monday, friday].map(({ session, sets }) => ({

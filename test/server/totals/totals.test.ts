@@ -96,6 +96,24 @@ it('catches up with a session that arrives after its sets, or comes back', async
   await expectCaughtUp(server, lifter, () => lifter.push(editSession({})));
 });
 
+it('counts each workout of a history that takes several pages', async ({
+  server,
+  lifter
+}) => {
+  const weights = Array.from({ length: 250 }, (_, index) => index + 1);
+
+  await lifter.push(
+    ...weights.flatMap(weight =>
+      changesOf(aWorkout([{ weight, reps: 1 }], { startedAt: at(weight) }))
+    )
+  );
+
+  const { workouts, standings } = await anotherServer(server, lifter)();
+
+  expect(workouts.map(({ volumeKg }) => volumeKg)).toEqual(weights);
+  expect(standings).toMatchObject([{ sessions: 250 }]);
+});
+
 it('misses no write that lands during a read', async ({ server, lifter }) => {
   await lifter.push(...week);
   await expectCaughtUp(server, lifter, async read => {

@@ -32,6 +32,16 @@ export function startKey(instant: unknown): SQL {
   return sql`(${instant}::timestamptz at time zone 'UTC')`;
 }
 
+/**
+ * From `from` and before `until`. The planner has no statistics on the key: it
+ * would expect a third of all sessions from one bound, and pass the index over.
+ */
+export function startsWithin(from: unknown, until: unknown = 'infinity'): SQL {
+  const start = startKey(sessions.startedAt);
+
+  return sql`${start} >= ${startKey(from)} and ${start} < ${startKey(until)}`;
+}
+
 export const sessions = pgTable(
   'sessions',
   {
@@ -66,6 +76,7 @@ export const sessions = pgTable(
     index('sessions_start')
       .on(table.userId, startKey(table.startedAt))
       .where(sql`${startKey(table.startedAt)} is not null`),
+    ownerIndex('sessions_assignment', table.userId, table.assignmentId),
     index('sessions_active')
       .on(table.userId)
       .where(sql`${table.state} = 'active'`),

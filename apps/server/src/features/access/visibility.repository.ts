@@ -51,9 +51,10 @@ const never = (): SQL => sql`false`;
 
 /** Every resource must say which of a client's rows their trainer sees. */
 const SHARED: Record<AnyResource, (link: Link, userId: string) => SQL> = {
+  // Not `exists`, for which the planner may go through all of the client's sets.
   exercises: (link, userId) => sql`(
-    exists (select from ${sets} where ${sets.userId} = ${userId}
-      and ${sets.exerciseId} = ${exercises.id} and ${shownSets(sharedSessions(link))})
+    (select true from ${sets} where ${sets.userId} = ${userId}
+      and ${sets.exerciseId} = ${exercises.id} and ${shownSets(sharedSessions(link))} limit 1) is true
     or ${exercises.id} in (
       select block ->> 'exerciseId' from ${sessions}, jsonb_array_elements(${sessions.blocks}) block
       where ${sessions.userId} = ${userId} and ${sharedSessions(link)}))`,

@@ -1,6 +1,6 @@
 import type { LoggedLift } from '@ironcue/domain/social/summaries';
 import type { Executor } from '@server/db/prepared';
-import { sessions, startKey } from '@server/db/schema/sessions';
+import { sessions, startKey, startsWithin } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import type { Scope } from '@server/features/access/access.types';
 import { inScope } from '@server/features/access/visibility.repository';
@@ -18,7 +18,7 @@ function countedBefore(scope: Scope, before: string): SQL {
   // The list only spares a look-up for each set where many sessions are out of range.
   return sql`${sets.completed}
     and ${sets.sessionId} not in (
-      ${own} and ${start} >= ${startKey(before)} union all ${own} and ${start} < ${startKey(shownFrom)})
+      ${own} and ${startsWithin(before)} union all ${own} and ${startsWithin('-infinity', shownFrom)})
     and (select ${inScope('sessions', scope)} and ${counted} and ${sessions.startedAt} < ${before}
       from ${sessions} where ${sessions.userId} = ${userId} and ${sessions.id} = ${sets.sessionId})`;
 }
@@ -69,7 +69,7 @@ export async function findContenders(
     with later as (
       select ${sessions.id}, ${sessions.shared}, row_number() over (order by ${start}, ${sessions.id} collate "C") as place
       from ${sessions}
-      where ${sessions.userId} = ${userId} and ${counted} and ${start} >= ${startKey(since)}),
+      where ${sessions.userId} = ${userId} and ${counted} and ${startsWithin(since)}),
     lifts as materialized (
       select * from later, lateral (
         select exercise_id, weight, reps, kind from ${sets}

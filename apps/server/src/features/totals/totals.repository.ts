@@ -1,4 +1,5 @@
 import type { Executor } from '@server/db/prepared';
+import { rowsByKey } from '@server/db/rows-by-key';
 import { exercises } from '@server/db/schema/exercises';
 import { sessions } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
@@ -36,14 +37,14 @@ export async function findChangedSessionIds(
 ): Promise<string[]> {
   const changed = (table: RecordTable | typeof tombstones): SQL =>
     sql`${table} where ${table.userId} = ${userId} and ${table.revision} > ${revision}`;
+  const exerciseIds = sql`array(select id from ${changed(exercises)})`;
   const { rows } = await db.execute<{ id: string }>(sql`
     with deleted as (select resource, id, parent_id from ${changed(tombstones)})
     select id from ${changed(sessions)}
     union select id from deleted where resource = 'sessions'
     union select ${sets.sessionId} from ${changed(sets)}
     union select parent_id from deleted where resource = 'sets' and parent_id is not null
-    union select ${sets.sessionId} from ${sets}
-      where ${sets.userId} = ${userId} and ${sets.exerciseId} = any(array(select id from ${changed(exercises)}))`);
+    union select ${sets.sessionId} from ${rowsByKey(sets, userId, sets.exerciseId, exerciseIds)}`);
 
   return rows.map(({ id }) => id);
 }

@@ -8,12 +8,13 @@ import { standingOf } from '@ironcue/domain/training/standing';
 import { summariseAndCount } from '@ironcue/domain/training/summary';
 import type { Context } from '@server/context';
 import type { Scope } from '@server/features/access/access.types';
+import { loadExercises } from '@server/features/exercises/exercises.service';
 import {
   findChangedSessionIds,
   findPosition
 } from '@server/features/totals/totals.repository';
 import type { Totals } from '@server/features/totals/totals.types';
-import { loadFinishedWorkouts } from '@server/features/workouts/workouts.service';
+import { mapFinishedWorkouts } from '@server/features/workouts/workouts.service';
 
 const NONE: Totals = { workouts: [], standings: [] };
 
@@ -31,7 +32,7 @@ function standingsOf(
 
 /** `before` with these sessions read again, or with every session if none are named. */
 async function reread(
-  context: Context,
+  { db }: Context,
   scope: Scope,
   before: Totals,
   sessionIds?: string[]
@@ -40,18 +41,21 @@ async function reread(
     return before;
   }
 
-  const { workouts: fresh, trackingOf } = await loadFinishedWorkouts(
-    context,
+  const { trackingOf } = await loadExercises(db, { userId: scope.userId });
+  const added = await mapFinishedWorkouts(
+    db,
     scope,
+    workout => {
+      const { summary, performances } = summariseAndCount(workout, trackingOf);
+
+      return { ...summary, performances };
+    },
     sessionIds
   );
   const stale = new Set(sessionIds);
   const dropped = before.workouts.filter(({ sessionId }) =>
     stale.has(sessionId)
   );
-  const added = fresh
-    .map(workout => summariseAndCount(workout, trackingOf))
-    .map(({ summary, performances }) => ({ ...summary, performances }));
   const workouts = before.workouts
     .filter(({ sessionId }) => !stale.has(sessionId))
     .concat(added)

@@ -43,9 +43,11 @@ async function closeAllButLatest(
     return;
   }
 
-  const sets = await findCompletedSets(db, userId, {
-    sessionIds: overtaken.map(({ sessionId }) => sessionId)
-  });
+  const sets = await findCompletedSets(
+    db,
+    userId,
+    overtaken.map(({ sessionId }) => sessionId)
+  );
 
   for (const { sessionId: id, updatedAt, data } of overtaken) {
     const endedAt = lastActivityAt({

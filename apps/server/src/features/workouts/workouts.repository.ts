@@ -3,7 +3,8 @@ import type { Session, SessionData } from '@ironcue/domain/records/session';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import { createLookUp } from '@server/db/look-up';
 import { prepared, type Executor } from '@server/db/prepared';
-import { sessions, startKey } from '@server/db/schema/sessions';
+import { rowsByKey } from '@server/db/rows-by-key';
+import { sessions, startsWithin } from '@server/db/schema/sessions';
 import { sets } from '@server/db/schema/sets';
 import { users } from '@server/db/schema/users';
 import type { Scope } from '@server/features/access/access.types';
@@ -14,7 +15,7 @@ import {
   valueOf
 } from '@server/features/records/tables.repository';
 import type { Versions } from '@server/features/sync/sync.types';
-import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 const owner = sql.placeholder('userId');
 
@@ -73,13 +74,13 @@ export async function findActiveSessions(
 async function findSessions(
   db: Executor,
   scope: Scope,
-  where: SQL | undefined
+  from: SQL | typeof sessions,
+  where?: SQL
 ): Promise<Session[]> {
-  const rows = await db
-    .select({ id: sessions.id, data: dataOf<SessionData>(sessions) })
-    .from(sessions)
-    .where(and(inScope('sessions', scope), where))
-    .orderBy(sessions.startedAt, sessions.id);
+  const { rows } = await db.execute<{ id: string; data: SessionData }>(sql`
+    select ${sessions.id}, ${dataOf(sessions)} as data from ${from}
+    where ${and(inScope('sessions', scope), where)}
+    order by ${sessions.startedAt}, ${sessions.id}`);
 
   return rows.map(({ id, data }) => ({ id, ...data }));
 }
@@ -93,10 +94,8 @@ export function findFinishedSessions(
   return findSessions(
     db,
     scope,
-    and(
-      eq(sessions.state, 'finished'),
-      ids && sql`${sessions.id} = any(${sql.param(ids)})`
-    )
+    ids ? rowsByKey(sessions, scope.userId, sessions.id, ids) : sessions,
+    eq(sessions.state, 'finished')
   );
 }
 
@@ -113,7 +112,7 @@ export async function findSharedIds(
       and(
         eq(sessions.userId, userId),
         eq(sessions.shared, true),
-        since ? gte(startKey(sessions.startedAt), startKey(since)) : undefined
+        since ? startsWithin(since) : undefined
       )
     );
 
@@ -129,7 +128,7 @@ export function findAttempts(
   return findSessions(
     db,
     { userId },
-    inArray(sessions.assignmentId, assignmentIds)
+    rowsByKey(sessions, userId, sessions.assignmentId, assignmentIds)
   );
 }
 
@@ -137,16 +136,12 @@ export function findAttempts(
 export async function findCompletedSets(
   db: Executor,
   userId: string,
-  { sessionIds }: { sessionIds?: string[] }
+  sessionIds: string[]
 ): Promise<Map<string, SetEntry[]>> {
-  const wanted = and(
-    eq(sets.userId, userId),
-    eq(sets.completed, true),
-    sessionIds && sql`${sets.sessionId} = any(${sql.param(sessionIds)})`
-  );
+  const theirs = rowsByKey(sets, userId, sets.sessionId, sessionIds);
   // For a whole history, mapping each row or making JSON of it would cost more than reading it.
   const { rows } = await db.execute<SetEntry>(
-    sql`select ${sets.id}, ${dataColumns(sets)} from ${sets} where ${wanted}`
+    sql`select ${sets.id}, ${dataColumns(sets)} from ${theirs} where ${sets.completed}`
   );
 
   return groupBy(rows, set => set.sessionId);

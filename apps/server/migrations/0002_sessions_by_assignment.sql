@@ -1,0 +1,1 @@
+CREATE INDEX "sessions_assignment" ON "sessions" USING btree ("user_id","assignment_id") WHERE "sessions"."assignment_id" is not null;
