@@ -74,6 +74,41 @@ test('an unconfirmed address gets a reset code in place of a sign-in code', asyn
   expect((await reset({ email }, '/auth/code')).user.emailConfirmed).toBe(true);
 });
 
+test.each(['/auth/reset', '/auth/code'])(
+  'the mail of %s warns an unconfirmed address of the cut, which confirming first avoids',
+  async path => {
+    const trainer = await server.createAccount({ role: 'trainer' });
+    const client = await server.createAccount();
+    const { email } = client;
+    const confirming = lastCode(server, email);
+
+    await linkAccounts(server, trainer, client);
+
+    const code = await askForCode(server, path, email);
+    const warning = expect.stringMatching(
+      /unlinks your trainer.*first confirm the address on a device/
+    );
+
+    expect(mailsTo(server, email).at(-1)).toMatchObject({
+      text: warning,
+      html: warning
+    });
+
+    await client.post('/auth/confirm', { code: confirming });
+
+    const { body } = await server.anonymous.post('/auth/reset/confirm', {
+      email,
+      code,
+      password: NEW_PASSWORD
+    });
+
+    expect(body.user.trainerId).toBe(trainer.user.id);
+
+    await askForCode(server, path, email);
+    expect(mailsTo(server, email).at(-1).text).not.toEqual(warning);
+  }
+);
+
 test('the reset of an unconfirmed client cuts that link alone', async () => {
   const trainer = await server.createAccount({ role: 'trainer' });
   const client = await server.createAccount();

@@ -3,6 +3,7 @@ import escape from 'escape-html';
 
 interface Words {
   subject: string;
+  warning?: string;
   instruction: string;
   code: string;
   notes: string[];
@@ -11,6 +12,7 @@ interface Words {
 /** The same words as text and as HTML. Styles are inline, as mail apps need, and nothing is fetched. */
 export function layOutCodeMail({
   subject,
+  warning,
   instruction,
   code,
   notes
@@ -19,10 +21,13 @@ export function layOutCodeMail({
     note =>
       `<p style="margin:12px 0 0;font-size:14px;color:#6b6460">${escape(note)}</p>`
   );
+  const caution = warning
+    ? `<p style="margin:0 0 16px;padding:12px 16px;border-left:4px solid #b83800;background:#f2ede8">${escape(warning)}</p>`
+    : '';
 
   return {
     subject,
-    text: [instruction, code, ...notes].join('\n\n'),
+    text: [warning, instruction, code, ...notes].filter(Boolean).join('\n\n'),
     html: `<!doctype html>
 <html lang="en">
 <head><meta name="viewport" content="width=device-width"><title>${escape(subject)}</title></head>
@@ -30,7 +35,7 @@ export function layOutCodeMail({
 <div style="max-width:440px;margin:auto;padding:24px;border:1px solid #ddd8d2;border-radius:16px;background:#fff;color:#1a1512;font:16px/1.5 system-ui,Helvetica,Arial,sans-serif">
 <p style="margin:0;font-weight:bold;color:#b83800">Ironcue</p>
 <h1 style="margin:8px 0 12px;font-size:22px;line-height:1.25">${escape(subject)}</h1>
-<p style="margin:0">${escape(instruction)}</p>
+${caution}<p style="margin:0">${escape(instruction)}</p>
 <p style="margin:20px 0;padding:16px;border-radius:12px;background:#fff1e9;font-size:32px;font-weight:bold;letter-spacing:6px;text-align:center">${escape(code)}</p>
 ${smallPrint.join('\n')}
 </div>

@@ -46,7 +46,10 @@ export const auth = {
   },
   confirm: {
     title: 'Confirm your e-mail address',
-    why: 'So you can get back in if you forget your password.',
+    why: {
+      trainer: 'Otherwise a password reset unlinks your clients and friends.',
+      others: 'Otherwise a password reset unlinks any trainer and friends.'
+    },
     intro: 'Enter the six-digit code that we sent to {{email}}.',
     action: 'Confirm',
     wrongAddress: 'Wrong address?',

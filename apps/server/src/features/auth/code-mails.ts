@@ -7,6 +7,8 @@ export const CODE_MINUTES = 15;
 export interface CodeMail {
   purpose: Purpose;
   subject: string;
+  /** To be read before the code is used. */
+  warning?: string;
   instruction: string;
   /** For a reader who did not ask for it. */
   otherwise: string;
@@ -15,12 +17,15 @@ export interface CodeMail {
 const PASSWORD_STAYS =
   'If you didn’t ask for it, ignore this e-mail. Your password stays as it is.';
 
+const RESET_CUTS_TIES =
+  'This address is not confirmed, so a reset also unlinks your trainer or your clients, cancels the upcoming workouts assigned between you, and ends your friendships. Your log stays. To keep them all, first confirm the address on a device where you are still signed in: open the reminder on Today.';
+
 export const CODE_MAILS = {
   confirm: {
     purpose: 'confirm',
     subject: 'Confirm your e-mail address for Ironcue',
     instruction:
-      'A confirmed address gets you back to your log if you forget your password. In Ironcue, open the reminder on Today and enter this code:',
+      'Until you confirm this address, resetting a forgotten password also unlinks your trainer or your clients and ends your friendships. In Ironcue, open the reminder on Today and enter this code:',
     otherwise:
       'If you don’t use Ironcue, someone may have mistyped their address. You can ignore this e-mail.'
   },
@@ -37,11 +42,19 @@ export const CODE_MAILS = {
     instruction: 'Enter this code in Ironcue to choose a new password:',
     otherwise: PASSWORD_STAYS
   },
+  resetUnconfirmed: {
+    purpose: 'reset',
+    subject: 'Reset your Ironcue password',
+    warning: RESET_CUTS_TIES,
+    instruction: 'To choose a new password, enter this code in Ironcue:',
+    otherwise: PASSWORD_STAYS
+  },
   resetToSignIn: {
     purpose: 'reset',
     subject: 'Reset your Ironcue password to sign in',
+    warning: RESET_CUTS_TIES,
     instruction:
-      'This address is not confirmed yet, so signing in by code starts with a new password. In Ironcue, choose "Forgot password", then "I have a code", and enter:',
+      'Until the address is confirmed, signing in by code starts with a new password. In Ironcue, choose "Forgot password", then "I have a code", and enter:',
     otherwise: PASSWORD_STAYS
   }
 } satisfies Record<string, CodeMail>;
@@ -49,13 +62,19 @@ export const CODE_MAILS = {
 /** It quotes no user's text, since anyone can have one sent to any address. */
 export function writeCodeMail(
   to: string,
-  { subject, instruction, otherwise }: CodeMail,
+  { subject, warning, instruction, otherwise }: CodeMail,
   code: string
 ): Mail {
   const terms = `The code works once, for ${CODE_MINUTES} minutes. Give it to no one, not even your trainer.`;
 
   return {
     to,
-    ...layOutCodeMail({ subject, instruction, code, notes: [terms, otherwise] })
+    ...layOutCodeMail({
+      subject,
+      warning,
+      instruction,
+      code,
+      notes: [terms, otherwise]
+    })
   };
 }

@@ -30,6 +30,13 @@ import { randomInt } from 'node:crypto';
 
 const MAX_TRIES = 5;
 
+const IF_UNCONFIRMED: Record<Purpose, CodeMail> = {
+  confirm: CODE_MAILS.confirm,
+  reset: CODE_MAILS.resetUnconfirmed,
+  // Someone else may have registered the address, and would keep the password.
+  signIn: CODE_MAILS.resetToSignIn
+};
+
 /** An address without an account gets no mail, but the same hash and statement. */
 export async function mailCode(
   { db, clock, mailer, logger }: Context,
@@ -60,14 +67,9 @@ export async function requestCode(
   await spend(context, mailQuotas(email, address));
 
   const account = await findAccountByEmail(context.db, email);
-  // Someone else may have registered the address, and would keep the password.
-  const mustReset = purpose === 'signIn' && !account?.emailConfirmed;
+  const mails = account?.emailConfirmed ? CODE_MAILS : IF_UNCONFIRMED;
 
-  await mailCode(
-    context,
-    email,
-    CODE_MAILS[mustReset ? 'resetToSignIn' : purpose]
-  );
+  await mailCode(context, email, mails[purpose]);
 }
 
 /** Uses a code up and runs `act` on its account, both or neither. */

@@ -8,7 +8,8 @@ import { useTranslation } from 'react-i18next';
 
 export function ConfirmEmailReminder(): ReactNode {
   const { t } = useTranslation();
-  const { emailConfirmed } = useUser();
+  const { emailConfirmed, role } = useUser();
+  const reader = role === 'trainer' ? role : 'others';
 
   return (
     !emailConfirmed && (
@@ -17,7 +18,7 @@ export function ConfirmEmailReminder(): ReactNode {
           icon={Mail}
           iconTone="caution"
           title={t('auth.confirm.title')}
-          detail={t('auth.confirm.why')}
+          detail={t(`auth.confirm.why.${reader}`)}
           onPress={openConfirmEmail}
         />
       </Card>
