@@ -1,10 +1,13 @@
 import type { ExerciseIndex } from '@ironcue/domain/catalogue/exercise-index';
 import { groupBy } from '@ironcue/domain/collections';
+import { recordsSetBy } from '@ironcue/domain/lifecycle/records-set';
 import { TRACKINGS } from '@ironcue/domain/records/exercise';
 import type { LoggedLift } from '@ironcue/domain/social/summaries';
-import { newBests, personalBestSchema } from '@ironcue/domain/training/bests';
-import { countedPerformances } from '@ironcue/domain/training/performance';
-import { beats, scoreOf } from '@ironcue/domain/training/scores';
+import { personalBestSchema } from '@ironcue/domain/training/bests';
+import {
+  countedPerformances,
+  topSets
+} from '@ironcue/domain/training/performance';
 import type { Workout } from '@ironcue/domain/training/workout';
 import { z } from 'zod';
 
@@ -30,21 +33,12 @@ export function reportedBests(
   return countedPerformances(workout, trackingOf).flatMap(performance => {
     const { exerciseId } = performance;
     const tracking = trackingOf(exerciseId);
-    const sets = earlierOf.get(exerciseId) ?? [];
+    const before = topSets(earlierOf.get(exerciseId) ?? [], tracking);
+    const exerciseName = get(exerciseId)?.name ?? '';
 
-    return newBests({}, performance, tracking)
-      .filter(({ kind, value }) => {
-        const scores = sets.flatMap(set => scoreOf(set, kind, tracking) ?? []);
-
-        return (
-          scores.length > 0 &&
-          scores.every(score => beats(value, score, kind, tracking))
-        );
-      })
-      .map(best => ({
-        ...best,
-        tracking,
-        exerciseName: get(exerciseId)?.name ?? ''
-      }));
+    return recordsSetBy(performance, before, tracking).flatMap(
+      ({ change, ...best }) =>
+        change === null ? [] : { ...best, tracking, exerciseName }
+    );
   });
 }

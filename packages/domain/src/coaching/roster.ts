@@ -1,6 +1,6 @@
-import { wordsOf } from '@ironcue/domain/catalogue/words';
 import { percentDone } from '@ironcue/domain/coaching/adherence';
 import type { Client } from '@ironcue/domain/coaching/client';
+import { findByWords } from '@ironcue/domain/names';
 
 /** Over all their workouts, so that a client with one counts for less than one with twelve. */
 export function overallAdherence(
@@ -16,11 +16,9 @@ export function overallAdherence(
 export function searchClients<
   Person extends Pick<Client, 'displayName' | 'username'>
 >(clients: Person[], query: string): Person[] {
-  const wanted = wordsOf(query);
-
-  return clients.filter(({ displayName, username }) => {
-    const name = wordsOf(`${displayName} ${username ?? ''}`).join(' ');
-
-    return wanted.every(word => name.includes(word));
-  });
+  return findByWords(
+    clients,
+    query,
+    ({ displayName, username }) => `${displayName} ${username ?? ''}`
+  );
 }

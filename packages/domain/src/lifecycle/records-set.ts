@@ -2,6 +2,7 @@ import type { Tracking } from '@ironcue/domain/records/exercise';
 import {
   newBests,
   type Bests,
+  type Marks,
   type PersonalBest
 } from '@ironcue/domain/training/bests';
 import type { Performance } from '@ironcue/domain/training/performance';
@@ -14,7 +15,7 @@ export interface SetRecord extends PersonalBest {
 /** The records that a performance set, given those that stood on its day. */
 export function recordsSetBy(
   performance: Performance,
-  before: Bests,
+  before: Marks,
   tracking: Tracking
 ): SetRecord[] {
   return newBests(before, performance, tracking).map(best => {

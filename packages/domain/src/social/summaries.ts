@@ -1,13 +1,9 @@
 import { groupBy } from '@ironcue/domain/collections';
 import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import type { FeedSummary } from '@ironcue/domain/social/feed';
-import type { TrackingOf } from '@ironcue/domain/training/performance';
-import {
-  BEST_KINDS,
-  beats,
-  scoreOf,
-  type Scored
-} from '@ironcue/domain/training/scores';
+import { recordKinds, type Marks } from '@ironcue/domain/training/bests';
+import { topSets, type TrackingOf } from '@ironcue/domain/training/performance';
+import type { Scored } from '@ironcue/domain/training/scores';
 import { summarise } from '@ironcue/domain/training/summary';
 import type { Workout } from '@ironcue/domain/training/workout';
 
@@ -21,27 +17,20 @@ export function countBests(
   lifts: LoggedLift[],
   trackingOf: TrackingOf
 ): Map<string, number> {
-  const records = new Map<string, number>();
   const counts = new Map<string, number>();
 
-  for (const [id, own] of groupBy(lifts, lift => lift.sessionId)) {
-    const stood = new Map<string, boolean>();
+  for (const [exerciseId, all] of groupBy(lifts, lift => lift.exerciseId)) {
+    const tracking = trackingOf(exerciseId);
+    const standing: Marks = {};
 
-    for (const lift of own) {
-      const tracking = trackingOf(lift.exerciseId);
+    for (const [id, own] of groupBy(all, lift => lift.sessionId)) {
+      const top = topSets(own, tracking);
 
-      for (const kind of BEST_KINDS) {
-        const key = `${kind} ${lift.exerciseId}`;
-        const score = scoreOf(lift, kind, tracking);
-
-        if (score !== null && beats(score, records.get(key), kind, tracking)) {
-          stood.set(key, stood.get(key) ?? records.has(key));
-          records.set(key, score);
-        }
+      for (const kind of recordKinds(standing, top, tracking)) {
+        counts.set(id, (counts.get(id) ?? 0) + (standing[kind] ? 1 : 0));
+        standing[kind] = top[kind];
       }
     }
-
-    counts.set(id, [...stood.values()].filter(Boolean).length);
   }
 
   return counts;

@@ -26,6 +26,9 @@ export type PersonalBest = z.output<typeof personalBestSchema>;
 
 export type Bests = Partial<Record<BestKind, PersonalBest>>;
 
+/** What there is to beat: an exercise's bests, or its top sets. */
+export type Marks = Partial<Record<BestKind, { value: number }>>;
+
 function bestOf(performance: Performance, kind: BestKind): PersonalBest {
   const { exerciseId, sessionId, startedAt, localDate, top } = performance;
   const { value, weight, reps } = top[kind]!;
@@ -42,24 +45,26 @@ function bestOf(performance: Performance, kind: BestKind): PersonalBest {
   };
 }
 
-function setsRecord(
-  { top }: Performance,
-  record: number | undefined,
-  kind: BestKind,
+/** The kinds in which `top` sets a record, given those that stood before it. */
+export function recordKinds(
+  before: Marks,
+  top: Marks,
   tracking: Tracking
-): boolean {
-  return !!top[kind] && beats(top[kind].value, record, kind, tracking);
+): BestKind[] {
+  return BEST_KINDS.filter(
+    kind =>
+      top[kind] && beats(top[kind].value, before[kind]?.value, kind, tracking)
+  );
 }
 
-/** The records that a performance sets, given those that stood before it. */
 export function newBests(
-  before: Bests,
+  before: Marks,
   performance: Performance,
   tracking: Tracking
 ): PersonalBest[] {
-  return BEST_KINDS.filter(kind =>
-    setsRecord(performance, before[kind]?.value, kind, tracking)
-  ).map(kind => bestOf(performance, kind));
+  return recordKinds(before, performance.top, tracking).map(kind =>
+    bestOf(performance, kind)
+  );
 }
 
 /** One exercise's records. On a tie the earliest set holds it. */
@@ -70,10 +75,8 @@ export function bestsOf(
   const bests: Bests = {};
 
   for (const performance of [...performances].sort(byStart)) {
-    for (const kind of BEST_KINDS) {
-      if (setsRecord(performance, bests[kind]?.value, kind, tracking)) {
-        bests[kind] = bestOf(performance, kind);
-      }
+    for (const kind of recordKinds(bests, performance.top, tracking)) {
+      bests[kind] = bestOf(performance, kind);
     }
   }
 

@@ -9,7 +9,8 @@ import {
   volumeOf,
   wasAchieved,
   type BestKind,
-  type Lift
+  type Lift,
+  type Scored
 } from '@ironcue/domain/training/scores';
 import { blocksOf, type Workout } from '@ironcue/domain/training/workout';
 
@@ -44,7 +45,11 @@ export function byStart(a: Started, b: Started): number {
   );
 }
 
-function topSets(sets: SetEntry[], tracking: Tracking): Performance['top'] {
+/** One exercise's best set of each kind. */
+export function topSets(
+  sets: Scored[],
+  tracking: Tracking
+): Performance['top'] {
   const top: Performance['top'] = {};
 
   for (const set of sets) {

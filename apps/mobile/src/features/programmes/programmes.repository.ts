@@ -5,12 +5,12 @@ import {
   type ProgrammeDraft
 } from '@ironcue/domain/programmes/draft';
 import type { Programme } from '@ironcue/domain/records/programme';
-import { sortTemplates } from '@ironcue/domain/templates/listing';
+import { sortByName } from '@ironcue/domain/names';
 
 export const programmesQuery: StoreQuery<Programme[]> = {
   key: ['programmes'],
   topics: ['programmes'],
-  read: async ({ programmes }) => sortTemplates(await programmes.list())
+  read: async ({ programmes }) => sortByName(await programmes.list())
 };
 
 export function programmeQuery(id: string): StoreQuery<Programme | null> {

@@ -11,7 +11,7 @@ import {
 } from '@/features/clients/client-format.utils';
 import { joinDetails } from '@/lib/number-format.utils';
 import type { Client } from '@ironcue/domain/coaching/client';
-import { sortTemplates } from '@ironcue/domain/templates/listing';
+import { sortByName } from '@ironcue/domain/names';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -80,7 +80,7 @@ export function ClientsField({
       searchLabel={t('assignments.assign.searchClients')}
       hint={named ? joinDetails(...clients.map(clientName)) : undefined}
       error={error}
-      options={sortTemplates(
+      options={sortByName(
         roster.map(client => ({
           id: client.id,
           name: clientName(client),

@@ -5,7 +5,7 @@ import { LongList } from '@/components/ui/long-list';
 import { Section } from '@/components/ui/section';
 import { NothingHere } from '@/components/ui/states';
 import { Tick } from '@/components/ui/tick';
-import { findTemplates } from '@ironcue/domain/templates/listing';
+import { findByName } from '@ironcue/domain/names';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export function ChoiceSheet({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState(initial);
-  const found = findTemplates(options, query);
+  const found = findByName(options, query);
   const foundIds = found.map(({ id }) => id);
   const allChosen = foundIds.every(id => chosen.includes(id));
 

@@ -7,10 +7,7 @@ import { NothingHere } from '@/components/ui/states';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { joinDetails } from '@/lib/number-format.utils';
 import type { Template } from '@ironcue/domain/records/template';
-import {
-  findTemplates,
-  sortTemplates
-} from '@ironcue/domain/templates/listing';
+import { findByName, sortByName } from '@ironcue/domain/names';
 import { t } from 'i18next';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -43,7 +40,7 @@ function TemplateChoice({
         onChangeText={setQuery}
       />
       <LongList
-        data={findTemplates(templates, query)}
+        data={findByName(templates, query)}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -91,10 +88,7 @@ export async function chooseTemplate(
         title,
         variant: 'tall',
         render: close => (
-          <TemplateChoice
-            templates={sortTemplates(templates)}
-            onChoose={close}
-          />
+          <TemplateChoice templates={sortByName(templates)} onChoose={close} />
         )
       });
 }

@@ -7,7 +7,7 @@ import { LoadingRows, NothingHere } from '@/components/ui/states';
 import { ProgrammeRow } from '@/features/programmes/components/programme-row';
 import { useProgrammes } from '@/features/programmes/hooks/use-programmes';
 import type { ScreenProps } from '@/lib/routes';
-import { findTemplates } from '@ironcue/domain/templates/listing';
+import { findByName } from '@ironcue/domain/names';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
@@ -77,7 +77,7 @@ export function ProgrammesScreen({
         />
       )}
       <LongList
-        data={findTemplates(programmes ?? [], query)}
+        data={findByName(programmes ?? [], query)}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}

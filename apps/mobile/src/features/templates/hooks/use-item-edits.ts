@@ -4,9 +4,9 @@ import {
   pickOneExercise
 } from '@/features/library/components/pick-exercises';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
-import { itemsFromLastTime } from '@/features/templates/templates.repository';
+import { startingItems } from '@/features/templates/templates.repository';
 import { problemText } from '@/lib/failure.utils';
-import { useStore } from '@/providers/account-context';
+import { useStore, useUser } from '@/providers/account-context';
 import { LIMITS } from '@ironcue/domain/limits';
 import {
   insertItems,
@@ -34,6 +34,7 @@ export function useItemEdits(
   edit: (change: (items: DraftItem[]) => DraftItem[]) => void
 ): ItemEdits {
   const store = useStore();
+  const user = useUser();
   const { exerciseOf, trackingOf } = useExerciseIndex();
   // Read through a ref, so that editing one row does not render the others.
   const shown = useRef(items);
@@ -61,8 +62,9 @@ export function useItemEdits(
     async add() {
       const picked = await pickExercises();
       const room = LIMITS.templateExercises - shown.current.length;
-      const fresh = await itemsFromLastTime(
+      const fresh = await startingItems(
         store,
+        user,
         picked.slice(0, room),
         trackingOf
       );
@@ -88,8 +90,9 @@ export function useItemEdits(
       const picked = await pickOneExercise({
         title: t('templates.row.swapTitle', { name })
       });
-      const [fresh] = await itemsFromLastTime(
+      const [fresh] = await startingItems(
         store,
+        user,
         picked ? [picked] : [],
         trackingOf
       );

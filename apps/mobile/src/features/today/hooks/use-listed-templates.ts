@@ -2,7 +2,7 @@ import { templatesQuery } from '@/features/templates/templates.repository';
 import { lastDoneQuery } from '@/features/today/today.repository';
 import { useStoreQuery } from '@/providers/store-query';
 import type { Template } from '@ironcue/domain/records/template';
-import { findTemplates } from '@ironcue/domain/templates/listing';
+import { findByName } from '@ironcue/domain/names';
 import { useState } from 'react';
 
 const SEARCHABLE_FROM = 12;
@@ -29,7 +29,7 @@ export function useListedTemplates(): ListedTemplates {
   return {
     rows:
       templates &&
-      findTemplates(templates, query).map(template => ({
+      findByName(templates, query).map(template => ({
         template,
         lastDone: lastDone?.get(template.id)
       })),

@@ -1,7 +1,4 @@
-import {
-  findTemplates,
-  sortTemplates
-} from '@ironcue/domain/templates/listing';
+import { findByName, sortByName } from '@ironcue/domain/names';
 import { expect, it } from 'vitest';
 
 const templates = ['Week 10 push', 'week 2 pull', 'Épaules', 'Arms'].map(
@@ -9,7 +6,7 @@ const templates = ['Week 10 push', 'week 2 pull', 'Épaules', 'Arms'].map(
 );
 
 it('sorts by name, whatever the case or accent, with numbers by value', () => {
-  expect(sortTemplates(templates).map(({ name }) => name)).toEqual([
+  expect(sortByName(templates).map(({ name }) => name)).toEqual([
     'Arms',
     'Épaules',
     'week 2 pull',
@@ -22,7 +19,5 @@ it.each([
   ['epau', ['Épaules']],
   ['legs', []]
 ])('finds %s', (query, names) => {
-  expect(findTemplates(templates, query).map(({ name }) => name)).toEqual(
-    names
-  );
+  expect(findByName(templates, query).map(({ name }) => name)).toEqual(names);
 });
