@@ -1,8 +1,19 @@
 import { expect } from '@playwright/test';
 import { row, test } from '@test/e2e/support/clients';
-import { button, heading, radio, text } from '@test/e2e/support/controls';
+import {
+  anySpacing,
+  button,
+  heading,
+  radio,
+  text
+} from '@test/e2e/support/controls';
 import { pushAll } from '@test/support/api-client';
-import { inDays, logWorkout } from '@test/support/coaching';
+import {
+  assign,
+  inDays,
+  logWorkout,
+  saveTemplate
+} from '@test/support/coaching';
 import { aWorkout, changeOf, changesOf } from '@test/support/records';
 
 test('a session shows planned against done, in the trainer’s units and with the client’s own exercises', async ({
@@ -22,13 +33,23 @@ test('a session shows planned against done, in the trainer’s units and with th
       equipment: 'other'
     })
   ]);
+
+  const items = ['squat', 'deadlift', 'leg-press', 'hip-thrust'].map(
+    exerciseId => ({ exerciseId })
+  );
+  const [{ id: assignmentId }] = await assign(account, ana, {
+    templateId: await saveTemplate(account, { items }),
+    dueDate: inDays(0)
+  });
+
   await logWorkout(ana, [{ weight: 90 }]);
   await logWorkout(ana, [{}, {}, { exerciseId: 'yoke', weight: 50 }], {
+    assignmentId,
     name: 'Legs',
     blocks: [
       { id: 'block-squat', exerciseId: 'squat', plan },
       { id: 'block-deadlift', exerciseId: 'deadlift', plan },
-      { id: 'block-yoke', exerciseId: 'yoke' }
+      { id: 'block-yoke', exerciseId: 'yoke', plannedExerciseId: 'leg-press' }
     ]
   });
 
@@ -48,10 +69,13 @@ test('a session shows planned against done, in the trainer’s units and with th
   await expect(text(page, '2,756 lb')).toBeVisible();
   await expect(text(page, '257.2 lb')).toBeVisible();
   await expect(card('Squat')).toContainText(
-    /Planned: 3 × 5.*220\.46 lb2 of 3 setsSets 1–2220\.46 lb × 5/
+    anySpacing(/Planned: 3 × 5.*220\.46 lb2 of 3 setsSets 1–2220\.46 lb × 5/)
   );
   await expect(card('Deadlift')).toContainText('Skipped');
-  await expect(card('Yoke Squat')).toContainText('110.23 lb × 5');
+  await expect(card('Yoke Squat')).toContainText(
+    anySpacing(/Planned: Leg Press.*3 × 5.*Swapped.*110\.23 lb × 5/)
+  );
+  await expect(card('Hip Thrust')).toContainText('Skipped');
 });
 
 test('history and body stats show while shared, and go from screen and cache when switched off', async ({

@@ -3,9 +3,9 @@ import { clientDetailSchema } from '@ironcue/domain/coaching/client';
 import {
   performanceSchema,
   reviewedWorkoutSchema,
-  standingSchema,
-  workoutSchema
+  standingSchema
 } from '@ironcue/domain/coaching/client-training';
+import { workoutSchema } from '@ironcue/domain/training/workout-schema';
 import {
   assignIn,
   editSession,
@@ -248,4 +248,22 @@ it('gives workouts, trends and standings in the shapes that the app parses', asy
     units: 'kg',
     lastSessionAt: second.session.startedAt
   });
+});
+
+it('gives a workout the plan that this trainer assigned, and never the client’s own', async ({
+  trainer,
+  client
+}) => {
+  async function planShown(author) {
+    const [{ id }] = await assignIn(author, client, 0);
+    const { session } = await logWorkout(client, [{}], { assignmentId: id });
+    const path = `/clients/${client.user.id}/workouts/${session.id}`;
+
+    return (await trainer.get(path)).body.assigned;
+  }
+
+  expect(await planShown(trainer)).toMatchObject({
+    items: [{ exerciseId: 'squat', targetWeight: 100 }]
+  });
+  expect(await planShown(client)).toBeNull();
 });

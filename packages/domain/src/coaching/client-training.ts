@@ -1,22 +1,18 @@
 import { reportedBestSchema } from '@ironcue/domain/coaching/reported-bests';
 import { dateSchema, idSchema, instantSchema } from '@ironcue/domain/fields';
-import { sessionSchema } from '@ironcue/domain/records/session';
-import { setSchema } from '@ironcue/domain/records/set-entry';
+import { templateSchema } from '@ironcue/domain/records/template';
 import { personalBestSchema } from '@ironcue/domain/training/bests';
 import type { Performance } from '@ironcue/domain/training/performance';
 import { BEST_KINDS } from '@ironcue/domain/training/scores';
 import type { Standing } from '@ironcue/domain/training/standing';
-import type { Workout } from '@ironcue/domain/training/workout';
+import { workoutSchema } from '@ironcue/domain/training/workout-schema';
 import { z } from 'zod';
 
 // A client's training in the shapes that a device holds its own user's in.
 
-export const workoutSchema = z.object({
-  session: sessionSchema.safeExtend({ id: idSchema }),
-  sets: z.array(setSchema.extend({ id: idSchema }))
-}) satisfies z.ZodType<Workout>;
-
 export const reviewedWorkoutSchema = workoutSchema.extend({
+  /** The workout of its assignment, if the reader gave that. */
+  assigned: templateSchema.nullable(),
   bests: z.array(reportedBestSchema)
 });
 

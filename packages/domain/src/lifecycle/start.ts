@@ -48,10 +48,12 @@ export function repeatOf(
   newId: () => string
 ): Workout {
   const { name, templateId } = done.session;
-  const copies = blocksOf(done).map(({ sets, ...block }) => ({
-    block: { ...block, id: newId() },
-    sets
-  }));
+  const copies = blocksOf(done).map(
+    ({ sets, plannedExerciseId: _swapped, ...block }) => ({
+      block: { ...block, id: newId() },
+      sets
+    })
+  );
 
   return {
     session: {

@@ -52,6 +52,14 @@ export function swappedSlot(
   };
 }
 
+/** However many swaps follow, the block remembers what was planned in its place. */
+function inPlaceOf(old: Block, block: Block): Block {
+  const plannedExerciseId =
+    old.plannedExerciseId ?? (old.plan && old.exerciseId);
+
+  return plannedExerciseId ? { ...block, plannedExerciseId } : block;
+}
+
 /** Replaces what is still to do. Done sets stay, under the exercise that they were done as. */
 export function swapBlock(
   workout: Workout,
@@ -59,9 +67,10 @@ export function swapBlock(
   { blocks, sets }: NewBlocks
 ): Workout {
   const rows = existingBlock(workout, blockId).sets;
-  const swapped = replaceBlock(workout, blockId, block =>
-    rows.some(set => set.completed) ? [block, ...blocks] : blocks
-  );
+  const swapped = replaceBlock(workout, blockId, old => [
+    ...(rows.some(set => set.completed) ? [old] : []),
+    ...blocks.map(block => inPlaceOf(old, block))
+  ]);
 
   return withSets(
     withoutSets(
@@ -82,6 +91,6 @@ export function relabelBlock(
   return existingBlock(workout, blockId).sets.reduce(
     (edited, { id }) =>
       editSet(edited, id, { blockId: to.id, exerciseId: to.exerciseId }, now),
-    replaceBlock(workout, blockId, block => [{ ...block, ...to }])
+    replaceBlock(workout, blockId, old => [inPlaceOf(old, { ...old, ...to })])
   );
 }

@@ -15,7 +15,9 @@ import { z } from 'zod';
 const blockSchema = slotSchema.extend({
   id: idSchema,
   /** A copy of the targets, so that editing a template never changes history. */
-  plan: maybe(targetsSchema)
+  plan: maybe(targetsSchema),
+  /** The exercise that the plan had here. Only a swap sets it. */
+  plannedExerciseId: idSchema.optional()
 });
 
 const bpmSchema = wholeBetween(LIMITS.bpm, 'bpm_range');

@@ -7,6 +7,7 @@ import {
   newItem,
   renumber
 } from '@ironcue/domain/templates/draft';
+import { pairUp } from '@ironcue/domain/templates/pairing';
 import { revisedTargets, sameTargets } from '@ironcue/domain/templates/targets';
 import type { TrackingOf } from '@ironcue/domain/training/performance';
 import { isWorkingSet } from '@ironcue/domain/training/scores';
@@ -53,32 +54,6 @@ export function itemsFromWorkout(
       .filter(wasWorked)
       .map(block => itemFrom(block, trackingOf))
   );
-}
-
-/** A block's copy of the plan tells apart two items of one exercise. */
-function pairUp(
-  blocks: BlockWithSets[],
-  items: TemplateItem[]
-): Map<BlockWithSets, TemplateItem> {
-  const pairs = new Map<BlockWithSets, TemplateItem>();
-  const free = new Set(items);
-
-  for (const byPlan of [true, false]) {
-    for (const block of blocks.filter(candidate => !pairs.has(candidate))) {
-      const match = [...free].find(
-        item =>
-          item.exerciseId === block.exerciseId &&
-          (!byPlan || (block.plan && sameTargets(item, block.plan)))
-      );
-
-      if (match) {
-        pairs.set(block, match);
-        free.delete(match);
-      }
-    }
-  }
-
-  return pairs;
 }
 
 function reviseItem(

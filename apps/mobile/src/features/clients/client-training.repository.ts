@@ -7,7 +7,6 @@ import {
   performanceSchema,
   reviewedWorkoutSchema,
   standingSchema,
-  workoutSchema,
   type ExerciseStanding,
   type ReviewedWorkout
 } from '@ironcue/domain/coaching/client-training';
@@ -19,6 +18,7 @@ import {
 } from '@ironcue/domain/records/body-stat';
 import type { Performance } from '@ironcue/domain/training/performance';
 import type { Workout } from '@ironcue/domain/training/workout';
+import { workoutSchema } from '@ironcue/domain/training/workout-schema';
 
 const WORKOUTS_A_PAGE = 20;
 const workoutPageSchema = pageOf(workoutSchema);

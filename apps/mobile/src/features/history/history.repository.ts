@@ -3,6 +3,7 @@ import { applyRevision, type Revision } from '@ironcue/domain/history/revision';
 import { Refusal } from '@ironcue/domain/problems';
 import { byDate } from '@ironcue/domain/progress/counted';
 import type { Session } from '@ironcue/domain/records/session';
+import type { TemplateData } from '@ironcue/domain/records/template';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 
 export const trainedMonthsQuery: StoreQuery<string[]> = {
@@ -25,6 +26,17 @@ export function monthQuery(month: string): StoreQuery<HistoryMonth> {
       month,
       sessions: [...(await history.month(month))].sort((a, b) => byDate(b, a))
     })
+  };
+}
+
+export function assignedWorkoutQuery(
+  assignmentId: string | null
+): StoreQuery<TemplateData | null> {
+  return {
+    key: ['history', 'assigned', assignmentId],
+    topics: ['assignments'],
+    read: async ({ assignments }) =>
+      (assignmentId && (await assignments.get(assignmentId))?.workout) || null
   };
 }
 

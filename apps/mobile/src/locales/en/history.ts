@@ -30,7 +30,8 @@ export const history = {
     planned: 'Planned: {{targets}}',
     ofPlanned: '{{done}} of {{planned}} sets',
     superset: 'Superset',
-    skipped: 'Skipped'
+    skipped: 'Skipped',
+    swapped: 'Swapped'
   },
   detail: {
     times: '{{start}} – {{end}}',
@@ -69,6 +70,7 @@ export const history = {
     duration: 'Duration: {{duration}}',
     noDuration: 'Duration: –',
     empty: 'Add the exercises that you did.',
+    scheduled: 'Was it a scheduled workout?',
     saved: 'Workout saved',
     unticked: {
       title_one: 'Leave out {{count}} unticked set?',

@@ -7,6 +7,7 @@ import type { Executor } from '@server/db/prepared';
 import { assignments } from '@server/db/schema/assignments';
 import { sessions } from '@server/db/schema/sessions';
 import type { LinkedClient } from '@server/features/access/access.types';
+import { inScope } from '@server/features/access/visibility.repository';
 import {
   findHeld,
   findOwned,
@@ -58,6 +59,17 @@ export async function findAssignment(
   return (
     await findHeld(db, 'assignments', userIds, eq(assignments.id, id))
   )[0];
+}
+
+/** Only if the client's trainer may see it. */
+export async function findGiven(
+  db: Executor,
+  client: LinkedClient,
+  id: string
+): Promise<Assignment | undefined> {
+  const where = and(inScope('assignments', client), eq(assignments.id, id));
+
+  return (await findOwned(db, 'assignments', client.userId, where))[0];
 }
 
 /** What an earlier sending of this request has left. */

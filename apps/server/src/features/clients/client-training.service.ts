@@ -1,11 +1,10 @@
-import {
-  workoutSchema,
-  type ReviewedWorkout
-} from '@ironcue/domain/coaching/client-training';
+import type { ReviewedWorkout } from '@ironcue/domain/coaching/client-training';
 import type { Workout } from '@ironcue/domain/training/workout';
 import type { Performance } from '@ironcue/domain/training/performance';
+import { workoutSchema } from '@ironcue/domain/training/workout-schema';
 import type { Context } from '@server/context';
 import type { LinkedClient } from '@server/features/access/access.types';
+import { findGiven } from '@server/features/assignments/assignments.repository';
 import { loadExercises } from '@server/features/exercises/exercises.service';
 import {
   getRecord,
@@ -53,13 +52,15 @@ export async function readWorkout(
   const session = sessionSchema.parse(
     await getRecord(context, client, 'sessions', id)
   );
-  const [[workout], exercises] = await Promise.all([
+  const [[workout], exercises, assignment] = await Promise.all([
     withSets(db, userId, [session]),
-    loadExercises(db, { userId })
+    loadExercises(db, { userId }),
+    session.assignmentId ? findGiven(db, client, session.assignmentId) : null
   ]);
 
   return {
     ...workout!,
+    assigned: assignment?.workout ?? null,
     bests: await bestsSeenByTrainer(db, client, workout!, exercises)
   };
 }

@@ -6,10 +6,10 @@ import {
 import {
   performanceSchema,
   reviewedWorkoutSchema,
-  standingSchema,
-  workoutSchema
+  standingSchema
 } from '@ironcue/domain/coaching/client-training';
 import { dateSchema, idSchema } from '@ironcue/domain/fields';
+import { workoutSchema } from '@ironcue/domain/training/workout-schema';
 import type { Context } from '@server/context';
 import {
   readableClient,

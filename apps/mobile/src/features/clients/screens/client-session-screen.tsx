@@ -58,7 +58,11 @@ function Review({
           exerciseOf
         )}
       />
-      <DoneExercises workout={workout} exerciseOf={exerciseOf} />
+      <DoneExercises
+        workout={workout}
+        assigned={workout.assigned}
+        exerciseOf={exerciseOf}
+      />
       <ClientHeartRateReview
         clientId={client.id}
         workout={workout}

@@ -1,15 +1,14 @@
-import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DoneSets } from '@/features/history/components/done-sets';
+import { PlannedLine } from '@/features/history/components/planned-line';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
-import { formatTargets } from '@/features/logging/targets-format.utils';
 import { classes } from '@/lib/classes.utils';
-import { useUnits } from '@/providers/account-context';
-import { doneOrPlanned } from '@ironcue/domain/history/review';
+import { againstPlan } from '@ironcue/domain/history/against-plan';
 import type { Exercise } from '@ironcue/domain/records/exercise';
+import type { TemplateData } from '@ironcue/domain/records/template';
 import { isLinkedToNext } from '@ironcue/domain/training/supersets';
 import type { BlockWithSets, Workout } from '@ironcue/domain/training/workout';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -20,20 +19,15 @@ import { View } from 'react-native';
 
 interface BlockProps {
   block: BlockWithSets;
-  exercise: Exercise;
+  exerciseOf(id: string): Exercise;
   onOpen?(exerciseId: string): void;
 }
 
 const HEADING = 'min-h-11 flex-row items-center gap-2';
 
-function DoneBlock({
-  block: { sets, plan, note },
-  exercise,
-  onOpen
-}: BlockProps): ReactNode {
-  const { t } = useTranslation();
-  const units = useUnits();
-  const done = sets.filter(({ kind }) => kind !== 'warmup').length;
+function DoneBlock({ block, exerciseOf, onOpen }: BlockProps): ReactNode {
+  const { exerciseId, sets, note } = block;
+  const exercise = exerciseOf(exerciseId);
   const heading = (
     <>
       <Text variant="subheading" className="flex-1 py-1">
@@ -53,28 +47,7 @@ function DoneBlock({
         <View className={HEADING}>{heading}</View>
       )}
       <View className="gap-2">
-        {plan && (
-          <View className="flex-row items-center gap-2">
-            <Text variant="small" tone="quiet" className="flex-1">
-              {t('history.sets.planned', {
-                targets: formatTargets(plan, exercise, units)
-              })}
-            </Text>
-            {done < plan.targetSets && (
-              <Badge
-                tone="caution"
-                label={
-                  sets.length > 0
-                    ? t('history.sets.ofPlanned', {
-                        done,
-                        planned: plan.targetSets
-                      })
-                    : t('history.sets.skipped')
-                }
-              />
-            )}
-          </View>
-        )}
+        <PlannedLine block={block} exerciseOf={exerciseOf} />
         {note ? <Text variant="small">{note}</Text> : null}
         {sets.length > 0 && <DoneSets sets={sets} exercise={exercise} />}
       </View>
@@ -84,6 +57,8 @@ function DoneBlock({
 
 interface Props extends Pick<BlockProps, 'onOpen'> {
   workout: Workout;
+  /** The workout of its assignment. */
+  assigned: TemplateData | null | undefined;
   /** For someone else's workout, whose custom exercises are not on this device. */
   exerciseOf?(id: string): Exercise;
 }
@@ -91,17 +66,19 @@ interface Props extends Pick<BlockProps, 'onOpen'> {
 /** Every block of a finished workout, read-only, with what was planned for it. */
 export function DoneExercises({
   workout,
-  exerciseOf,
+  assigned,
+  exerciseOf: theirs,
   onOpen
 }: Props): ReactNode {
   const { t } = useTranslation();
   const own = useExerciseIndex();
-  const blocks = doneOrPlanned(workout);
+  const exerciseOf = theirs ?? own.exerciseOf;
+  const blocks = againstPlan(workout, assigned);
 
   return (
     <View className="gap-3">
       {blocks.map((block, index) => {
-        const exercise = (exerciseOf ?? own.exerciseOf)(block.exerciseId);
+        const exercise = exerciseOf(block.exerciseId);
         const linkedAbove = isLinkedToNext(blocks, index - 1);
         const linkedBelow = isLinkedToNext(blocks, index);
 
@@ -122,7 +99,7 @@ export function DoneExercises({
                 <Text variant="label">{t('history.sets.superset')}</Text>
               </View>
             )}
-            <DoneBlock block={block} exercise={exercise} onOpen={onOpen} />
+            <DoneBlock {...{ block, exerciseOf, onOpen }} />
           </Card>
         );
       })}
