@@ -100,6 +100,12 @@ test('acceptance 7: the nightly check marks yesterday’s workout missed; assign
   expect(await statuses(maya)).toEqual(['missed']);
   await expect(scheduleRow(phone, 'Legs', -1)).toContainText('Missed');
   await expect(scheduleRow(coach, 'Legs', -1)).toContainText('Missed');
+
+  await scheduleRow(phone, 'Legs', -1).click();
+  await button(phone, 'Log as already done').click();
+  await expect(checkbox(phone, 'Squat set 3 done')).toBeChecked();
+  await button(phone, 'Save').click();
+  await expect(scheduleRow(coach, 'Legs', -1)).toContainText('Done');
 });
 
 test('an upcoming workout is previewed, resumed and done offline', async ({

@@ -1,5 +1,8 @@
 import { localDateOf, shiftDate } from '@ironcue/domain/dates';
-import { beginForgotten } from '@ironcue/domain/history/forgotten-workout';
+import {
+  beginForgotten,
+  forgottenSession
+} from '@ironcue/domain/history/forgotten-workout';
 import {
   applyRevision,
   beginRevision,
@@ -122,9 +125,14 @@ inEachZone(({ changes }) => {
 
   it('opens a forgotten workout on its day, never in the future', () => {
     const now = new Date('2026-06-02T00:20');
+    const begin = date =>
+      beginForgotten(
+        { session: forgottenSession('new', date, now), sets: [] },
+        false
+      );
 
     for (const date of ['2026-06-02', '2009-01-01', '2026-03-08']) {
-      const revision = beginForgotten('new', date, now, false);
+      const revision = begin(date);
 
       expect(localDateOf(new Date(revision.original.session.startedAt))).toBe(
         date
@@ -132,9 +140,9 @@ inEachZone(({ changes }) => {
       expect(detailProblems(revision, now)).toEqual({});
     }
 
-    expect(
-      detailProblems(beginForgotten('new', '2026-06-03', now, false), now)
-    ).toEqual({ date: 'future_date' });
+    expect(detailProblems(begin('2026-06-03'), now)).toEqual({
+      date: 'future_date'
+    });
   });
 });
 

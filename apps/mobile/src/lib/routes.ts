@@ -21,7 +21,7 @@ export type Routes = {
   Summary: { sessionId: string };
   SessionDetail: { sessionId: string; comments?: true };
   SessionEditor: { sessionId: string };
-  PastWorkout: { date: string };
+  PastWorkout: { date: string; assignmentId?: string };
   ExerciseDetail: { exerciseId: string };
   TemplateEditor: { templateId?: string } | undefined;
   Programmes: undefined;

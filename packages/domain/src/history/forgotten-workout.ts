@@ -1,18 +1,14 @@
 import { localDateOf } from '@ironcue/domain/dates';
 import { beginRevision, type Revision } from '@ironcue/domain/history/revision';
-import { sessionSchema } from '@ironcue/domain/records/session';
+import { sessionSchema, type Session } from '@ironcue/domain/records/session';
+import type { Workout } from '@ironcue/domain/training/workout';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
-/** An empty workout to fill in: the hour just gone if it is today's, else an hour from noon. */
-export function beginForgotten(
-  id: string,
-  date: string,
-  now: Date,
-  twelveHour: boolean
-): Revision {
+/** The hour just gone if it is today's, else an hour from noon. */
+export function forgottenSession(id: string, date: string, now: Date): Session {
   const end =
     date === localDateOf(now) ? startOfMinute(now) : parseISO(`${date}T13:00`);
   const session = sessionSchema.parse({
@@ -22,8 +18,12 @@ export function beginForgotten(
     endedAt: end.toISOString()
   });
 
-  return {
-    ...beginRevision({ session: { id, ...session }, sets: [] }, twelveHour),
-    isNew: true
-  };
+  return { id, ...session };
+}
+
+export function beginForgotten(
+  workout: Workout,
+  twelveHour: boolean
+): Revision {
+  return { ...beginRevision(workout, twelveHour), isNew: true };
 }

@@ -6,10 +6,10 @@ import {
 } from '@ironcue/domain/history/revision';
 import { z } from 'zod';
 
-/** A stored session, or the day for which a past workout is being logged. */
+/** A stored session, or the day, and perhaps the assignment, for which a past workout is being logged. */
 const subjectSchema = z.union([
   z.object({ sessionId: z.string() }),
-  z.object({ date: z.string() })
+  z.object({ date: z.string(), assignmentId: z.string().optional() })
 ]);
 
 const draftSchema = z.object({
@@ -30,9 +30,13 @@ export const DRAFTS: LocalValue<KeptDraft[]> = {
 export const draftsQuery = localQuery(DRAFTS);
 
 function keyOf(subject: DraftSubject): string {
-  return 'date' in subject
-    ? `date/${subject.date}`
-    : `session/${subject.sessionId}`;
+  if ('sessionId' in subject) {
+    return `session/${subject.sessionId}`;
+  }
+
+  return subject.assignmentId
+    ? `assignment/${subject.assignmentId}`
+    : `date/${subject.date}`;
 }
 
 export async function readDraft(

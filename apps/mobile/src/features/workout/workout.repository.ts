@@ -87,7 +87,8 @@ interface Start {
   replaced?: { id: string; by: 'finish' | 'discard' };
 }
 
-async function fill(
+/** A new session with its source's rows. A plan's rows start ticked in a past one. */
+export async function fillWorkout(
   store: LocalStore,
   { session, source, units }: Start
 ): Promise<Workout> {
@@ -106,7 +107,11 @@ async function fill(
   const { blocks, sets } = await prepareBlocks(store, {
     sessionId: session.id,
     units,
-    slots: plannedSlots(plan)
+    slots: plannedSlots(plan),
+    before:
+      session.state === 'finished'
+        ? { sessionId: session.id, startedAt: session.startedAt }
+        : undefined
   });
 
   return withSession({ session, sets }, { ...links, name: plan.name, blocks });
@@ -123,7 +128,7 @@ export async function beginWorkout(
     await finishWorkout(store, replaced.id, undefined, session.shared);
   }
 
-  const workout = await fill(store, start);
+  const workout = await fillWorkout(store, start);
 
   if (replaced?.by === 'discard') {
     await editWorkout(store, replaced.id, discarded);

@@ -18,6 +18,7 @@ export const assignments = {
   start: 'Start',
   startNow: 'Start now',
   resume: 'Resume',
+  logPast: 'Log as already done',
   more_one: '1 more exercise',
   more_other: '{{count}} more exercises',
   superset: 'superset',

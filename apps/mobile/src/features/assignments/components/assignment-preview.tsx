@@ -13,7 +13,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-type Choice = 'start' | 'change';
+type Choice = 'start' | 'change' | 'logPast';
 
 interface Preview {
   assignment: Assignment;
@@ -21,13 +21,15 @@ interface Preview {
   /** Left out for a trainer, who can't start a client's workout. */
   startLabel?: string;
   canChange: boolean;
+  canLogPast?: boolean;
 }
 
 export function previewAssignment({
   assignment,
   plan,
   startLabel,
-  canChange
+  canChange,
+  canLogPast
 }: Preview): Promise<Choice | undefined> {
   return openSheet<Choice>({
     title: assignment.workout.name,
@@ -46,6 +48,13 @@ export function previewAssignment({
               variant="outline"
               label={t('assignments.change.open')}
               onPress={() => close('change')}
+            />
+          )}
+          {canLogPast && (
+            <Button
+              variant="outline"
+              label={t('assignments.logPast')}
+              onPress={() => close('logPast')}
             />
           )}
           {startLabel ? (

@@ -14,6 +14,7 @@ import { t } from 'i18next';
 
 export interface OwnActions extends RowActions {
   start(assignment: Assignment): Promise<void>;
+  canLogPast(assignment: Assignment): boolean;
 }
 
 /** What users can do with the workouts on their own schedule. */
@@ -32,6 +33,14 @@ export function useOwnAssignments(today: string): OwnActions {
     return isOwnToChange(assignment, user);
   }
 
+  function canLogPast({ id, status, dueDate }: Assignment): boolean {
+    return status !== 'done' && dueDate <= today && id !== inProgressId;
+  }
+
+  function logPast({ id, dueDate }: Assignment): void {
+    navigation.navigate('PastWorkout', { date: dueDate, assignmentId: id });
+  }
+
   async function open(assignment: Assignment): Promise<void> {
     const { id, sessionId, workout } = assignment;
 
@@ -45,13 +54,14 @@ export function useOwnAssignments(today: string): OwnActions {
       startLabel: t(
         `assignments.${id === inProgressId ? 'resume' : 'startNow'}`
       ),
-      canChange: canChange(assignment)
+      canChange: canChange(assignment),
+      canLogPast: canLogPast(assignment)
     });
 
     if (choice) {
-      await (choice === 'start' ? start : change)(assignment);
+      await { start, change, logPast }[choice](assignment);
     }
   }
 
-  return { today, inProgressId, start, open, change, canChange };
+  return { today, inProgressId, start, open, change, canChange, canLogPast };
 }

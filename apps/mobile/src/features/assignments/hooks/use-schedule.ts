@@ -49,7 +49,7 @@ export function useScheduleRange(today: string): ScheduleRange {
 
 export function useOwnSchedule({
   span
-}: ScheduleRange): Assignment[] | undefined {
+}: Pick<ScheduleRange, 'span'>): Assignment[] | undefined {
   return useStoreQuery(ownScheduleQuery(span), { keepPrevious: !span.from });
 }
 

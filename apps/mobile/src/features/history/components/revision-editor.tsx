@@ -9,7 +9,7 @@ import { useOpeningRevision } from '@/features/history/hooks/use-opening-revisio
 import { useRevision } from '@/features/history/hooks/use-revision';
 import { WorkoutEditor } from '@/features/logging/components/workout-editor';
 import { useAddExercises } from '@/features/logging/hooks/use-add-exercises';
-import type { Revision } from '@ironcue/domain/history/revision';
+import { hasChanges, type Revision } from '@ironcue/domain/history/revision';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, type ReactNode } from 'react';
@@ -19,11 +19,14 @@ import { Keyboard, View, type ScrollView } from 'react-native';
 interface Props {
   title: string;
   subject: DraftSubject;
+  /** Other ways to begin, offered only while nothing would be lost by them. */
+  whileBlank?: ReactNode;
   onSaved(sessionId: string): void;
 }
 
 function OpenEditor({
   title,
+  whileBlank,
   ...options
 }: Props & { opening: Revision }): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +39,7 @@ function OpenEditor({
     }
   });
   const addExercises = useAddExercises({ edit, mode: 'past' });
+  const empty = revision.workout.session.blocks.length === 0;
 
   return (
     <Screen
@@ -55,7 +59,8 @@ function OpenEditor({
       }
     >
       <DetailsFields revision={revision} problems={problems} onChange={type} />
-      {revision.workout.session.blocks.length === 0 && (
+      {empty && !hasChanges(revision) && whileBlank}
+      {empty && (
         <NothingHere
           className="grow"
           icon={Dumbbell}
