@@ -182,9 +182,10 @@ test('weeks are copied, lightened and removed offline, and a programme duplicate
   await expect(field(page, 'Programme name')).toHaveValue(
     'Strength block copy'
   );
+  await expect(day(page, 1, 6)).toHaveText(/Legs copy/);
   await button(page, 'Back').click();
   await button(page, /^Strength block 2 weeks/).click();
-  await expect(day(page, 1, 4)).toHaveText(/Legs/);
+  await expect(day(page, 1, 4)).toHaveText(/Legs(?! copy)/);
   await button(page, 'More actions').click();
   await button(sheet(page), 'Delete').click();
   await expect(heading(page, 'Delete “Strength block”?')).toBeVisible();

@@ -23,7 +23,7 @@ export const programmes = {
     assign: 'Assign',
     saved: 'Programme saved',
     deleted: 'Programme deleted',
-    duplicateUnsaved: 'Changes to its name and weeks go into the copy only.',
+    duplicated: 'Duplicated with its templates. You’re now editing the copy.',
     deleteMessage:
       'Its templates stay, and so do the workouts already scheduled from it.',
     gone: 'This programme was deleted. Workouts already scheduled from it stay.',

@@ -50,7 +50,7 @@ export function DraftPage({
       ...menu,
       {
         label: t('templates.editor.duplicate'),
-        detail: unsaved ? t(`${kind}.editor.duplicateUnsaved`) : undefined,
+        detail: unsaved ? t('templates.editor.duplicateUnsaved') : undefined,
         icon: Copy,
         run: actions.duplicate
       },

@@ -8,16 +8,17 @@ import type {
 } from '@/features/programmes/hooks/use-programme-draft';
 import {
   eraseProgramme,
+  programmesQuery,
   storeProgramme
 } from '@/features/programmes/programmes.repository';
 import type { ScreenProps } from '@/lib/routes';
 import { useStore, useUser } from '@/providers/account-context';
 import { Refusal } from '@ironcue/domain/problems';
+import { copyOfProgramme } from '@ironcue/domain/programmes/copy';
 import {
   firstMissing,
   type TemplatesById
 } from '@ironcue/domain/programmes/draft';
-import { nameWithSuffix } from '@ironcue/domain/templates/draft';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
@@ -56,8 +57,8 @@ export function useProgrammeActions(
     }
   }
 
-  async function write(targetId: string, name = draft.name): Promise<void> {
-    await storeProgramme(store, targetId, { ...draft, name });
+  async function write(): Promise<void> {
+    await storeProgramme(store, id, draft);
 
     for (const { id: templateId } of draft.templates) {
       if (storedTemplates.some(template => template.id === templateId)) {
@@ -71,7 +72,7 @@ export function useProgrammeActions(
     offer: 'now' | 'later'
   ): Promise<void> {
     if (unsaved) {
-      await write(id);
+      await write();
     }
 
     await forget();
@@ -122,12 +123,18 @@ export function useProgrammeActions(
     duplicate: () =>
       ifNamed(async () => {
         const programmeId = randomUUID();
-        const suffix = t('templates.editor.copySuffix');
+        const programmes = await programmesQuery.read(store);
+        const copy = copyOfProgramme(draft, {
+          templates,
+          programmeNames: programmes.map(({ name }) => name),
+          suffix: t('templates.editor.copySuffix'),
+          newId: randomUUID
+        });
 
-        await write(programmeId, nameWithSuffix(draft.name.trim(), suffix));
+        await storeProgramme(store, programmeId, copy);
         await forget();
         navigation.setParams({ programmeId });
-        toast(t('templates.editor.duplicated'));
+        toast(t('programmes.editor.duplicated'));
       }),
     async remove(name) {
       if (
