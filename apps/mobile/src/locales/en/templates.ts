@@ -23,7 +23,13 @@ export const templates = {
   },
   delete: {
     title: 'Delete “{{name}}”?',
-    message: 'Workouts done from it stay in your history.'
+    message: 'Workouts done from it stay in your history.',
+    usedBy_one:
+      'The programme {{names}} uses it, and can’t be started or assigned until you replace it there.',
+    usedBy_other:
+      '{{count}} programmes use it: {{names}}. They can’t be started or assigned until you replace it in each.',
+    quoted: '“{{name}}”',
+    andMore: '{{named}} and {{more}} more'
   },
   row: {
     actions: 'Actions for {{name}}',

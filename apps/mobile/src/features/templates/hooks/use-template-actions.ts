@@ -2,6 +2,8 @@ import { askToConfirm } from '@/components/ui/question';
 import { attempt, toast } from '@/components/ui/toast';
 import { useLeaveGuard } from '@/components/ui/use-leave-guard';
 import { useOfferUpdate } from '@/features/assignments/hooks/use-offer-update';
+import { programmesQuery } from '@/features/programmes/programmes.repository';
+import { deletionText } from '@/features/templates/deletion-text.utils';
 import type { OpenDraft } from '@/features/templates/hooks/use-template-draft';
 import {
   eraseTemplate,
@@ -113,7 +115,7 @@ export function useTemplateActions(
     async remove(name) {
       const confirmed = await askToConfirm({
         title: t('templates.delete.title', { name }),
-        message: t('templates.delete.message'),
+        message: deletionText(id, await programmesQuery.read(store)),
         confirm: t('common.delete'),
         danger: true
       });
