@@ -7,7 +7,7 @@ import {
   text
 } from '@test/e2e/support/controls';
 import { test } from '@test/e2e/support/fixtures';
-import { aCoach, dueCard, openClient } from '@test/e2e/support/scheduling';
+import { aCoach, dueCard } from '@test/e2e/support/scheduling';
 import { finishWorkout } from '@test/e2e/support/workout';
 import { saveTemplate } from '@test/support/coaching';
 
@@ -23,7 +23,8 @@ test('a new client’s first workout is written while assigning, gets its weight
   const coach = await openDevice(trainer);
   const phone = await openDevice(maya);
 
-  await openClient(coach, 'Maya');
+  await button(coach, 'Inbox, 1 unread').click();
+  await button(coach, /^Maya is now your client/).click();
   await button(coach, 'Assign').click();
   await button(coach, 'New template').click();
   await field(coach, 'Template name').fill('Day one');

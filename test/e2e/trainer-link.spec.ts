@@ -106,6 +106,10 @@ test('a new lifter links at first run, past bad codes and a taken username', asy
     shareHistory: false,
     shareBodyStats: false
   });
+  expect((await trainer.get('/notifications')).body.items[0]).toMatchObject({
+    fromName: 'Maya',
+    event: { kind: 'clientJoined' }
+  });
 });
 
 test('a lifter links in Settings, sharing only what they switch on', async ({

@@ -149,3 +149,15 @@ it('allows ten wrong or taken codes an hour', async ({ trainer }) => {
     'rate_limited'
   ]);
 });
+
+it('tells the trainer who has joined', async ({ trainer, client }) => {
+  expect(await itemsOf(trainer, '/notifications')).toMatchObject([
+    {
+      fromId: client.user.id,
+      fromName: 'Chris',
+      event: { kind: 'clientJoined' },
+      readAt: null
+    }
+  ]);
+  expect(await itemsOf(client, '/notifications')).toEqual([]);
+});

@@ -34,10 +34,11 @@ const notificationReplySchema = notificationSchema.extend({
   updatedAt: instantSchema
 });
 
+/** Without the notice with which every link begins. */
 export async function inboxOf(account) {
-  return pageOf(notificationReplySchema).parse(
-    (await account.get('/notifications')).body
-  ).items;
+  return pageOf(notificationReplySchema)
+    .parse((await account.get('/notifications')).body)
+    .items.filter(({ event }) => event.kind !== 'clientJoined');
 }
 
 export async function eventsOf(account) {

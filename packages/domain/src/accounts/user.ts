@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 export const ROLES = ['lifter', 'client', 'trainer'] as const;
 
-/** Stands for a deleted trainer in the assignments and comments that their clients keep. */
+/** Stands for a deleted trainer in what their clients keep, and for the sender of an unlinking's notice. */
 export const DELETED_USER_ID = '00000000-0000-0000-0000-000000000000';
 
 const switchesSchema = z.object({

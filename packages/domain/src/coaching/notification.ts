@@ -49,6 +49,11 @@ const eventSchema = z.discriminatedUnion('kind', [
     localDate: dateSchema,
     text: z.string()
   }),
+  z.object({ kind: z.literal('clientJoined') }),
+  /** This and the next outlive the link, so they name no sender and no cause. */
+  z.object({ kind: z.literal('clientLeft') }),
+  /** `count` is how many workouts the unlinking cancelled. */
+  z.object({ kind: z.literal('trainerLeft'), count: z.int() }),
   z.object({ kind: z.literal('friendRequest') }),
   z.object({ kind: z.literal('friendAccepted') }),
   /** The session is the reader's own. */

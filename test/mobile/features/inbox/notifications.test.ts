@@ -164,7 +164,9 @@ it('takes back what it showed of a client who unlinks', async () => {
 
   await client.delete('/users/me/trainer');
   await app.settle();
-  expect(trainerPhone.push.held()).toEqual([]);
+  expect(titles(trainerPhone.push.held())).toEqual([
+    'A client is no longer linked to you'
+  ]);
 });
 
 it('reads offline, across a restart, and tells the server later', async () => {

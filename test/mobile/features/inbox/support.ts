@@ -92,6 +92,10 @@ export function withPairs() {
 
     client.user = await link(trainer, client);
 
+    const [joined] = (await trainer.get('/notifications')).body.items;
+
+    await trainer.post('/notifications/read', { ids: [joined.id] });
+
     return {
       server,
       client,

@@ -37,5 +37,29 @@ it.each([
     title,
     body: expect.stringMatching(body)
   });
-  expect(targetOf(notice, 'me')).toEqual({ screen: 'Schedule' });
+  expect(targetOf(notice, { id: 'me' })).toEqual({ screen: 'Schedule' });
+});
+
+it.each([
+  [{ kind: 'clientJoined' }, 'trainer', /^Maya is now your client/, 'Client'],
+  [{ kind: 'clientLeft' }, 'trainer', /^A client is no longer/, 'Clients'],
+  [{ kind: 'clientLeft' }, 'lifter', /^A client is no longer/, 'Today'],
+  [
+    { kind: 'trainerLeft', count: 0 },
+    'lifter',
+    /trainer: You keep/,
+    'Schedule'
+  ],
+  [
+    { kind: 'trainerLeft', count: 2 },
+    'lifter',
+    /: 2 upcoming workouts/,
+    'Schedule'
+  ]
+])('words %o for a %s', (event, role, words, screen) => {
+  const notice = { fromName: 'Maya', event };
+  const { title, body } = wordNotice(notice, { role });
+
+  expect(`${title}: ${body}`).toMatch(words);
+  expect(targetOf(notice, { role }).screen).toBe(screen);
 });

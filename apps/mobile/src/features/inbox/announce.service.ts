@@ -26,7 +26,7 @@ function payloadOf(notice: Notification, reader: Reader): PushPayload {
     kind: 'coaching',
     title,
     body: [body, ...bestLines, moreBests].filter(Boolean).join('\n'),
-    target: targetOf(notice, reader.id)
+    target: targetOf(notice, reader)
   };
 }
 

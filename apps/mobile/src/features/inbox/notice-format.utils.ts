@@ -104,10 +104,23 @@ export function wordNotice(
     };
   }
 
-  const names = {
-    who: senderName(fromName, reader),
-    workout: workoutName(event)
-  };
+  const who = senderName(fromName, reader);
+
+  if (event.kind === 'clientJoined' || event.kind === 'clientLeft') {
+    return {
+      title: t(`inbox.${event.kind}.title`, { who }),
+      body: t(`inbox.${event.kind}.body`)
+    };
+  }
+
+  if (event.kind === 'trainerLeft') {
+    return {
+      title: t('inbox.trainerLeft.title'),
+      body: t('inbox.trainerLeft.body', { count: event.count })
+    };
+  }
+
+  const names = { who, workout: workoutName(event) };
 
   if (event.kind === 'comment') {
     return { title: t('inbox.commented', names), body: event.text };
@@ -150,14 +163,23 @@ export function wordNotice(
 
 export function targetOf(
   { fromId, event }: Notification,
-  readerId: string
+  reader: Reader
 ): PushTarget {
-  if (event.kind === 'assigned' || event.kind === 'rescheduled') {
+  if (
+    event.kind === 'assigned' ||
+    event.kind === 'rescheduled' ||
+    event.kind === 'trainerLeft'
+  ) {
     return { screen: 'Schedule' };
   }
 
-  if (event.kind === 'workoutMissed') {
+  if (event.kind === 'workoutMissed' || event.kind === 'clientJoined') {
     return { screen: 'Client', clientId: fromId };
+  }
+
+  if (event.kind === 'clientLeft') {
+    // With their last client gone, a trainer may have become a lifter.
+    return { screen: reader.role === 'trainer' ? 'Clients' : 'Today' };
   }
 
   if (event.kind === 'friendRequest' || event.kind === 'friendAccepted') {
@@ -174,7 +196,7 @@ export function targetOf(
     return { screen: 'ClientSession', clientId: fromId, sessionId };
   }
 
-  return event.ownerId === readerId
+  return event.ownerId === reader.id
     ? { screen: 'SessionDetail', sessionId, comments: true }
     : {
         screen: 'ClientSession',

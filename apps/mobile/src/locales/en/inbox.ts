@@ -8,7 +8,7 @@ export const inbox = {
   markAllRead: 'Mark all as read',
   empty: {
     trainer:
-      'You’ll hear here when a client finishes or misses a workout, or comments on one.',
+      'You’ll hear here when a client joins, finishes or misses a workout, or comments on one.',
     client: 'News from your trainer and your friends will show here.',
     lifter:
       'Friend requests and likes show here. Link to a trainer in Settings to get their workouts and comments too.'
@@ -41,6 +41,22 @@ export const inbox = {
   cancelledDue_one: 'It was due on {{date}}',
   cancelledDue_other: 'The first was due on {{date}}',
   commented: '{{who}} commented on {{workout}}',
+  clientJoined: {
+    title: '{{who}} is now your client',
+    body: 'Open to assign their first workout'
+  },
+  clientLeft: {
+    title: 'A client is no longer linked to you',
+    body: 'Their training has left your Clients list and this inbox'
+  },
+  trainerLeft: {
+    title: 'You’re no longer linked to your trainer',
+    body_zero: 'You keep your history and comments.',
+    body_one:
+      '{{count}} upcoming workout was cancelled. You keep your history and comments.',
+    body_other:
+      '{{count, number}} upcoming workouts were cancelled. You keep your history and comments.'
+  },
   friendRequest: {
     title: '{{who}} wants to be friends',
     body: 'Open to accept or decline'

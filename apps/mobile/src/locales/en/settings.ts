@@ -48,6 +48,9 @@ export const settings = {
       assigned: { title: 'New assignments' },
       rescheduled: { title: 'Moved or cancelled workouts' },
       comment: { title: 'Comments' },
+      clientJoined: { title: 'New clients' },
+      clientLeft: { title: 'Clients who leave' },
+      trainerLeft: { title: 'Being unlinked' },
       friendRequest: { title: 'Friend requests' },
       friendAccepted: { title: 'Accepted requests' },
       liked: { title: 'Likes' }

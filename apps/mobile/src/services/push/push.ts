@@ -8,7 +8,14 @@ const sessionSchema = z.object({
 /** The screen that a notification opens. */
 const targetSchema = z.union([
   z.object({
-    screen: z.enum(['Today', 'Social', 'Inbox', 'Schedule', 'Friends'])
+    screen: z.enum([
+      'Today',
+      'Social',
+      'Clients',
+      'Inbox',
+      'Schedule',
+      'Friends'
+    ])
   }),
   sessionSchema.extend({ screen: z.literal('SessionDetail') }),
   z.object({ screen: z.literal('Client'), clientId: z.string() }),

@@ -15,6 +15,7 @@ import {
   spendInvite
 } from '@server/features/invites/invites.repository';
 import { inviteOf } from '@server/features/invites/invites.service';
+import { notify } from '@server/features/notifications/notifications.service';
 import { limitFailures } from '@server/features/rate-limits/rate-limits.service';
 import {
   writeWithin,
@@ -75,15 +76,19 @@ async function link(
     throw new Refusal('invite_used', 'code');
   }
 
-  return writeWithin(context, tx, [userId], ({ now, tell }) => {
-    tell(userId);
-    tell(trainerId);
+  return writeWithin(context, tx, [userId, trainerId], async write => {
+    write.tell(userId);
+    notify(context, write, {
+      to: trainerId,
+      from: await readPerson(tx, userId),
+      event: { kind: 'clientJoined' }
+    });
 
     return updateAccount(tx, userId, {
       ...sharing,
       role: 'client',
       trainerId,
-      linkedAt: now
+      linkedAt: write.now
     });
   });
 }

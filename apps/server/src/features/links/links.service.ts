@@ -1,3 +1,4 @@
+import { DELETED_USER_ID } from '@ironcue/domain/accounts/user';
 import type { LinkedPerson } from '@ironcue/domain/coaching/client';
 import { Refusal } from '@ironcue/domain/problems';
 import type { Context } from '@server/context';
@@ -10,9 +11,12 @@ import {
 import { findNotYetDue } from '@server/features/assignments/assignments.repository';
 import { clearLinks, lockLinks } from '@server/features/links/links.repository';
 import { findToldOf } from '@server/features/notifications/notifications.repository';
+import { notify } from '@server/features/notifications/notifications.service';
 import { writeWithin } from '@server/features/sync/server-write.service';
 import type { ServerWrite } from '@server/features/sync/sync.types';
 import { dateIn } from '@server/lib/local-date';
+
+const NOBODY = { userId: DELETED_USER_ID, name: '' };
 
 export async function readTrainer(
   { db }: Context,
@@ -34,15 +38,17 @@ export async function readTrainer(
   };
 }
 
-async function part(write: ServerWrite, client: LinkedClient): Promise<void> {
+/** Returns how many workouts it cancelled. */
+async function part(write: ServerWrite, client: LinkedClient): Promise<number> {
   const { tx, now, remove, tell } = write;
   const { trainerId } = client.link;
-
-  for (const { id } of await findNotYetDue(
+  const upcoming = await findNotYetDue(
     tx,
     client,
     dateIn(client.timeZone, now)
-  )) {
+  );
+
+  for (const { id } of upcoming) {
     remove('assignments', client.userId, id);
   }
 
@@ -52,17 +58,31 @@ async function part(write: ServerWrite, client: LinkedClient): Promise<void> {
 
   tell(client.userId);
   tell(trainerId);
+
+  return upcoming.length;
 }
 
-/** The clients' accounts must be locked, and then their counters and their trainers'. */
+/**
+ * Ends links of `userId`, and tells the other side of each. The clients' accounts
+ * must be locked, and then their counters and their trainers'.
+ */
 export async function endLinks(
+  context: Context,
   write: ServerWrite,
+  userId: string,
   clientIds: string[]
 ): Promise<void> {
   for (const client of (await findPeople(write.tx, clientIds)).filter(
     isLinked
   )) {
-    await part(write, client);
+    const count = await part(write, client);
+    const left = client.userId === userId;
+
+    notify(context, write, {
+      to: left ? client.link.trainerId : client.userId,
+      from: NOBODY,
+      event: left ? { kind: 'clientLeft' } : { kind: 'trainerLeft', count }
+    });
   }
 
   await clearLinks(write.tx, clientIds);
@@ -82,7 +102,7 @@ export async function unlink(
     }
 
     return writeWithin(context, tx, [clientId, link.trainerId], write =>
-      endLinks(write, [clientId])
+      endLinks(context, write, userId, [clientId])
     );
   });
 

@@ -33,7 +33,9 @@ export async function cutTies(
 
     await lockCounters(tx, [userId, ...otherIds]);
     await endLinks(
+      context,
       write,
+      userId,
       links.map(({ clientId }) => clientId)
     );
     await deletePosts(tx, userId);

@@ -17,7 +17,7 @@ import { randomUUID } from 'node:crypto';
 
 interface Notice {
   to: string;
-  from: Person;
+  from: Pick<Person, 'userId' | 'name'>;
   event: NotificationEvent;
   /** For one that must be found again. */
   id?: string;

@@ -60,6 +60,11 @@ export function useFirstRun(): FirstRun {
     schema,
     { displayName: '', username: '', weightKg: '', code: '' },
     async ({ weightKg, code, ...names }) => {
+      // Before linking, so that the trainer is told who has joined.
+      if (code !== null) {
+        await profile.update({ displayName: names.displayName });
+      }
+
       // Already linked if an earlier try stopped at a taken username.
       const linked =
         trainerId !== null ||

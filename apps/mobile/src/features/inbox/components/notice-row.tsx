@@ -18,6 +18,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +33,9 @@ const SIGNS: Record<
   assigned: { glyph: CalendarPlus, tone: 'ink', ground: 'bg-surface' },
   rescheduled: { glyph: CalendarClock, tone: 'ink', ground: 'bg-surface' },
   comment: { glyph: MessageCircle, tone: 'ink', ground: 'bg-surface' },
+  clientJoined: { glyph: UserCheck, tone: 'done', ground: 'bg-done-tint' },
+  clientLeft: { glyph: UserMinus, tone: 'ink', ground: 'bg-surface' },
+  trainerLeft: { glyph: UserMinus, tone: 'ink', ground: 'bg-surface' },
   friendRequest: { glyph: UserPlus, tone: 'ink', ground: 'bg-surface' },
   friendAccepted: { glyph: UserCheck, tone: 'done', ground: 'bg-done-tint' },
   liked: { glyph: ThumbsUp, tone: 'ink', ground: 'bg-surface' }

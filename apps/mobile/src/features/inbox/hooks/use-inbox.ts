@@ -51,7 +51,7 @@ export function useInbox(): Inbox {
       }
     },
     open(notice) {
-      navigation.dispatch(actionFor(targetOf(notice, user.id)));
+      navigation.dispatch(actionFor(targetOf(notice, user)));
       markOne(notice);
     },
     markAll() {

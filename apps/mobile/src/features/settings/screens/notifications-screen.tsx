@@ -21,6 +21,9 @@ const SENDERS: Record<NotificationEvent['kind'], Sender[]> = {
   assigned: ['trainer'],
   rescheduled: ['trainer'],
   comment: ['clients', 'trainer'],
+  clientJoined: ['clients'],
+  clientLeft: ['clients'],
+  trainerLeft: ['trainer'],
   friendRequest: ['friends'],
   friendAccepted: ['friends'],
   liked: ['friends']
