@@ -12,10 +12,17 @@ export const heading = byRole('heading');
 export const radio = byRole('radio');
 export const tab = byRole('tab');
 
+/** Lets a pattern's spaces match no-break ones too, as a string's do. */
+export function anySpacing({ source, flags }: RegExp) {
+  return new RegExp(source.replaceAll(' ', '(?:\\s+)'), flags);
+}
+
 /** Screens lower in the stack stay in the page, hidden. */
 export function text(within: Page | Locator, words: string | RegExp) {
   return within
-    .getByText(words, { exact: true })
+    .getByText(words instanceof RegExp ? anySpacing(words) : words, {
+      exact: true
+    })
     .and(within.locator(':not([aria-hidden="true"] *)'))
     .filter({ visible: true });
 }

@@ -1,5 +1,5 @@
 import { DayCell } from '@/components/calendar/day-cell';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { FIRST_WEEKDAY, formatDate } from '@/lib/date-format.utils';
 import { useToday } from '@/lib/use-clock';
 import { monthOf } from '@ironcue/domain/dates';
@@ -41,6 +41,7 @@ export function MonthGrid({
             key={weekday}
             variant="small"
             tone="quiet"
+            maxFontSizeMultiplier={MAX_PINNED_SCALE}
             className="flex-1 text-center"
           >
             {formatDate(date, 'weekdayInitial')}

@@ -5,7 +5,7 @@ import {
 import { chooseMonth } from '@/components/calendar/month-jump';
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { formatDate } from '@/lib/date-format.utils';
 import { useToday } from '@/lib/use-clock';
@@ -76,6 +76,7 @@ export function MonthPager({
             variant="subheading"
             weight="semibold"
             aria-live="polite"
+            maxFontSizeMultiplier={MAX_PINNED_SCALE}
             className="shrink"
           >
             {title}

@@ -1,5 +1,5 @@
 import { Icon, type Glyph } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import type { Tone } from '@/theme/theme';
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
@@ -28,7 +28,13 @@ export function Badge({ label, icon, tone = 'quiet' }: Props): ReactNode {
   return (
     <View className={styleOf({ tone })}>
       {icon && <Icon glyph={icon} tone={tone} size={14} />}
-      <Text variant="small" weight="semibold" tone={tone} numberOfLines={1}>
+      <Text
+        variant="small"
+        weight="semibold"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+      >
         {label}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { Icon, type Glyph } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { useTheme, type Tone } from '@/theme/theme';
 import { cva } from 'class-variance-authority';
@@ -12,7 +12,8 @@ const TONES = {
   selected: 'ember-ink',
   link: 'ember-ink',
   bare: 'ink',
-  danger: 'alert'
+  danger: 'alert',
+  grey: 'ink'
 } satisfies Record<string, Tone>;
 
 const styleOf = cva(
@@ -25,7 +26,8 @@ const styleOf = cva(
         selected: 'border-ember bg-ember-tint',
         link: '',
         bare: '',
-        danger: 'bg-alert-tint'
+        danger: 'bg-alert-tint',
+        grey: 'bg-line'
       },
       size: {
         regular: 'min-h-12 px-5 py-2',
@@ -45,6 +47,14 @@ interface Props extends Omit<TouchableProps, 'children'> {
   compact?: boolean;
 }
 
+/** Faded orange is muddy, and still looks like the thing to press. */
+function lookOf(
+  variant: keyof typeof TONES,
+  disabled: Props['disabled']
+): keyof typeof TONES {
+  return disabled && variant === 'solid' ? 'grey' : variant;
+}
+
 export function Button({
   label,
   icon,
@@ -57,7 +67,8 @@ export function Button({
   ...props
 }: Props & { busy?: boolean }): ReactNode {
   const { palette } = useTheme();
-  const ink = tone ?? TONES[variant];
+  const look = lookOf(variant, disabled);
+  const ink = tone ?? TONES[look];
 
   return (
     <Touchable
@@ -66,7 +77,7 @@ export function Button({
       {...props}
       disabled={disabled || busy}
       className={styleOf({
-        variant,
+        variant: look,
         size: compact ? 'compact' : 'regular',
         className
       })}
@@ -76,7 +87,12 @@ export function Button({
       ) : (
         icon && <Icon glyph={icon} tone={ink} size={18} />
       )}
-      <Text weight="semibold" tone={ink} className="shrink text-center">
+      <Text
+        weight="semibold"
+        tone={ink}
+        maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+        className="min-w-0 shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>
@@ -93,17 +109,19 @@ export function IconButton({
   className,
   ...props
 }: Props & { icon: Glyph }): ReactNode {
+  const look = lookOf(variant, props.disabled);
+
   return (
     <Touchable
       aria-label={label}
       {...props}
       className={styleOf({
-        variant,
+        variant: look,
         size: compact ? 'compactSquare' : 'square',
         className
       })}
     >
-      <Icon glyph={icon} tone={tone ?? TONES[variant]} />
+      <Icon glyph={icon} tone={tone ?? TONES[look]} />
     </Touchable>
   );
 }

@@ -1,19 +1,27 @@
 import { Icon, type Glyph } from '@/components/ui/icon';
 import type { ChoiceProps } from '@/components/ui/segments';
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import { Touchable, type TouchableProps } from '@/components/ui/touchable';
 import { classes } from '@/lib/classes.utils';
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+const TONES = {
+  idle: 'quiet',
+  chosen: 'on-ember',
+  ticked: 'ember-ink'
+} as const;
+
 const styleOf = cva(
   'min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4',
   {
     variants: {
-      selected: {
-        true: 'border-ember bg-ember',
-        false: 'border-line bg-surface'
+      state: {
+        idle: 'border-line bg-surface',
+        chosen: 'border-ember bg-ember',
+        // Quieter, since many can be on at once.
+        ticked: 'border-ember bg-ember-tint'
       }
     }
   }
@@ -34,16 +42,23 @@ export function Chip({
   className,
   ...props
 }: Props): ReactNode {
-  const tone = selected ? 'on-ember' : 'quiet';
+  const on = props.role === 'checkbox' ? 'ticked' : 'chosen';
+  const state = selected ? on : 'idle';
+  const tone = TONES[state];
 
   return (
     <Touchable
       aria-label={label}
       aria-checked={props.role && selected}
       {...props}
-      className={styleOf({ selected, className })}
+      className={styleOf({ state, className })}
     >
-      <Text variant="small" weight="semibold" tone={tone}>
+      <Text
+        variant="small"
+        weight="semibold"
+        tone={tone}
+        maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+      >
         {label}
       </Text>
       {icon && <Icon glyph={icon} tone={tone} size={14} />}

@@ -1,12 +1,14 @@
 import { Icon, type Glyph } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import { TextEntry, type TextEntryProps } from '@/components/ui/text-entry';
 import { classes } from '@/lib/classes.utils';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useAnnouncement } from '@/lib/use-announcement';
 import { cva } from 'class-variance-authority';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
+
+const NOTE_HEIGHT = 96;
 
 const frameOf = cva(
   'flex-row items-center gap-2 rounded-input border border-line bg-surface pl-3.5',
@@ -99,10 +101,17 @@ export function Field({
           aria-label={label}
           accessibilityHint={joinDetails(unit, error ?? hint)}
           aria-invalid={Boolean(error)}
+          style={
+            props.multiline && {
+              minHeight:
+                NOTE_HEIGHT *
+                Math.min(PixelRatio.getFontScale(), MAX_CONTROL_SCALE)
+            }
+          }
           {...props}
           className={classes(
             'flex-1',
-            props.multiline ? 'min-h-24 py-3' : 'min-h-[46px]'
+            props.multiline ? 'py-3' : 'min-h-[46px] web:text-ellipsis'
           )}
           onFocus={event => {
             setFocused(true);
@@ -113,7 +122,11 @@ export function Field({
             onBlur?.(event);
           }}
         />
-        {unit ? <Text tone="quiet">{unit}</Text> : null}
+        {unit ? (
+          <Text tone="quiet" maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
+            {unit}
+          </Text>
+        ) : null}
         {trailing}
       </View>
     </Labelled>

@@ -37,7 +37,7 @@ function Titles({
         <Text
           variant="small"
           tone="quiet"
-          numberOfLines={1}
+          numberOfLines={variant === 'title' ? 2 : 1}
           maxFontSizeMultiplier={MAX_PINNED_SCALE}
         >
           {subtitle}

@@ -11,7 +11,10 @@ import {
   type PropsWithChildren,
   type ReactNode
 } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
+
+/** From this font scale a value beside the title would break its words. */
+const STACK_FROM = 1.4;
 
 interface Props extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -41,6 +44,12 @@ export function ListRow({
   ...props
 }: Props): ReactNode {
   const Frame = props.onPress ? Touchable : View;
+  const stacked = PixelRatio.getFontScale() >= STACK_FROM;
+  const figure = value ? (
+    <Text weight="semibold" tabular>
+      {value}
+    </Text>
+  ) : null;
 
   return (
     <Frame
@@ -61,12 +70,9 @@ export function ListRow({
             {detail}
           </Text>
         ) : null}
+        {stacked && figure}
       </View>
-      {value ? (
-        <Text weight="semibold" tabular>
-          {value}
-        </Text>
-      ) : null}
+      {!stacked && figure}
       {trailing === undefined && props.onPress ? (
         <Icon glyph={ChevronRight} tone="quiet" size={18} />
       ) : (

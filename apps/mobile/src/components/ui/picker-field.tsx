@@ -1,6 +1,6 @@
 import { Labelled } from '@/components/ui/field';
 import { Icon, type Glyph } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { classes } from '@/lib/classes.utils';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -40,7 +40,11 @@ export function PickerField({
         )}
         onPress={onPress}
       >
-        <Text tone={empty ? 'quiet' : 'ink'} className="flex-1">
+        <Text
+          tone={empty ? 'quiet' : 'ink'}
+          maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+          className="min-w-0 flex-1"
+        >
           {value}
         </Text>
         <Icon glyph={icon} tone="quiet" size={18} />

@@ -1,4 +1,4 @@
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { classes } from '@/lib/classes.utils';
 import { haptic } from '@/lib/haptics';
@@ -35,7 +35,7 @@ export function Segments<Value extends string>({
           role="radio"
           aria-label={labelOf(option)}
           aria-checked={option === value}
-          className="min-h-11 max-w-full min-w-11 grow p-[3px]"
+          className="min-h-11 max-w-full min-w-11 grow rounded-input p-[3px]"
           onPress={() => {
             haptic('selection');
             onChange(option);
@@ -50,6 +50,7 @@ export function Segments<Value extends string>({
             <Text
               variant="small"
               weight={option === value ? 'bold' : 'regular'}
+              maxFontSizeMultiplier={MAX_CONTROL_SCALE}
               className="text-center"
             >
               {labelOf(option)}

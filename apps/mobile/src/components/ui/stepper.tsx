@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -35,6 +35,7 @@ export function Stepper({
       weight="semibold"
       tabular
       aria-live="polite"
+      maxFontSizeMultiplier={MAX_CONTROL_SCALE}
       className="min-w-11 text-center"
     >
       {format(value)}

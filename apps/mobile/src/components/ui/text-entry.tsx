@@ -1,6 +1,6 @@
 import { SheetTextInput } from '@/components/styled/sheet-text-input';
 import { InSheetContext } from '@/components/ui/sheet.store';
-import { MAX_TEXT_SCALE } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE } from '@/components/ui/text';
 import { classes } from '@/lib/classes.utils';
 import { useTheme } from '@/theme/theme';
 import { TYPEFACES, type Weight } from '@/theme/typefaces';
@@ -32,7 +32,7 @@ export function TextEntry({
     <Input
       placeholderTextColor={palette.quiet}
       cursorColor={palette.ember}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_CONTROL_SCALE}
       {...props}
       className={classes('min-w-0 p-0 text-ink web:outline-none', className)}
       style={[

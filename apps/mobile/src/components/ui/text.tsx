@@ -1,5 +1,6 @@
 /* eslint-disable wording/no-literal-label -- `title` and `label` are variants here */
 import { classes } from '@/lib/classes.utils';
+import { typeset } from '@/lib/typeset.utils';
 import type { Tone } from '@/theme/theme';
 import { TYPEFACES, type Weight } from '@/theme/typefaces';
 import { cva } from 'class-variance-authority';
@@ -18,10 +19,13 @@ const WEIGHTS = {
 } satisfies Record<string, Weight>;
 
 /** How far text follows the phone's font size. */
-export const MAX_TEXT_SCALE = 2;
+const MAX_TEXT_SCALE = 2;
 
 /** For text that never scrolls away, and so must leave room for the page. */
 export const MAX_PINNED_SCALE = 1.3;
+
+/** For the text of buttons, fields, chips and badges, which share a line. */
+export const MAX_CONTROL_SCALE = 1.5;
 
 // As in both systems' own apps, large type grows less than small.
 const MAX_SCALES: Partial<Record<keyof typeof WEIGHTS, number>> = {
@@ -75,6 +79,7 @@ export function Text({
   maxFontSizeMultiplier = MAX_SCALES[variant] ?? MAX_TEXT_SCALE,
   className,
   style,
+  children,
   ...props
 }: Props): ReactNode {
   // Larger text gets more lines, so that no more of it is cut.
@@ -93,6 +98,10 @@ export function Text({
         tabular && { fontVariant: ['tabular-nums'] },
         style
       ]}
-    />
+    >
+      {typeof children === 'string' && !props.selectable
+        ? typeset(children)
+        : children}
+    </PlainText>
   );
 }

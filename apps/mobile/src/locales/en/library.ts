@@ -62,6 +62,7 @@ export const library = {
     search: 'Search exercises',
     searchHint: 'Search by name or muscle',
     searchHintShort: 'Name or muscle',
+    searchHintShortest: 'Search',
     clearSearch: 'Clear search',
     muscle: 'Muscle',
     equipment: 'Equipment',

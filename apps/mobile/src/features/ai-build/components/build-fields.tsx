@@ -102,7 +102,7 @@ export function BuildFields({ control }: Props): ReactNode {
   return (
     <View className="gap-5">
       <Goal control={control} />
-      <View className="flex-row gap-2">
+      <View className="flex-row items-end gap-2">
         <Count control={control} name="days" />
         <Count control={control} name="weeks" />
       </View>

@@ -1,6 +1,7 @@
 import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
+import { typeset } from '@/lib/typeset.utils';
 import { Touchable } from '@/components/ui/touchable';
 import {
   datedName,
@@ -79,7 +80,7 @@ export function AssignmentRow({ assignment, actions }: Props): ReactNode {
             <Text variant="small" weight="semibold" tone={TONES[stage]}>
               {standing}
             </Text>
-            {` · ${detail}`}
+            {typeset(` · ${detail}`)}
           </Text>
         </View>
         {!changeable && <Icon glyph={ChevronRight} tone="quiet" size={18} />}

@@ -1,5 +1,6 @@
 import { IconButton } from '@/components/ui/button';
 import { Field } from '@/components/ui/field';
+import { useCrampedLayout } from '@/lib/use-cramped-layout';
 import {
   BrowserResults,
   type ResultsProps
@@ -32,6 +33,8 @@ export function ExerciseBrowser({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { filters, filter } = browsing;
+  const cramped = useCrampedLayout();
+  const roomy = actions ? 'searchHintShort' : 'searchHint';
 
   return (
     <View className="flex-1 gap-2">
@@ -42,7 +45,7 @@ export function ExerciseBrowser({
           icon={Search}
           label={t('library.browse.search')}
           placeholder={t(
-            `library.browse.${actions ? 'searchHintShort' : 'searchHint'}`
+            `library.browse.${cramped ? 'searchHintShortest' : roomy}`
           )}
           autoCapitalize="words"
           autoComplete="off"

@@ -1,5 +1,5 @@
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { instructionsOf } from '@ironcue/domain/catalogue/instructions';
 import { stepsOf } from '@ironcue/domain/library/steps';
 import type { Exercise } from '@ironcue/domain/records/exercise';
@@ -26,7 +26,12 @@ export function ExerciseSteps({ exercise }: { exercise: Exercise }): ReactNode {
             className="flex-row items-start gap-3"
           >
             <View className="min-h-6 min-w-6 items-center justify-center rounded-full border border-line bg-surface">
-              <Text variant="caption" weight="semibold" tabular>
+              <Text
+                variant="caption"
+                weight="semibold"
+                tabular
+                maxFontSizeMultiplier={MAX_PINNED_SCALE}
+              >
                 {index + 1}
               </Text>
             </View>

@@ -1,5 +1,7 @@
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useCrampedLayout } from '@/lib/use-cramped-layout';
+import { classes } from '@/lib/classes.utils';
 import { opacityOf } from '@/features/library/body/figure-drawing';
 import { MuscleFigure } from '@/features/library/components/muscle-figure';
 import {
@@ -24,7 +26,10 @@ function Fact({
   shade?: number;
 }): ReactNode {
   return (
-    <View accessible className="grow basis-28">
+    <View
+      accessible
+      className={useCrampedLayout() ? 'w-full' : 'grow basis-28'}
+    >
       <View className="flex-row items-center gap-1.5">
         {shade ? (
           <View
@@ -45,6 +50,7 @@ function Fact({
 
 export function WorkedMuscles({ exercise }: { exercise: Exercise }): ReactNode {
   const { t } = useTranslation();
+  const cramped = useCrampedLayout();
   const { primaryMuscle, secondaryMuscles, equipment, tracking } = exercise;
   const shading = {
     ...Object.fromEntries(
@@ -60,7 +66,12 @@ export function WorkedMuscles({ exercise }: { exercise: Exercise }): ReactNode {
         shading={shading}
         height={186}
       />
-      <View className="grow basis-28 flex-row flex-wrap gap-3">
+      <View
+        className={classes(
+          'grow flex-row flex-wrap gap-3',
+          cramped ? 'basis-full' : 'basis-28'
+        )}
+      >
         <Fact
           label={t('library.form.primaryMuscle')}
           value={muscleName(primaryMuscle)}

@@ -86,7 +86,7 @@ function RepeatSheet({
           )}
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row items-end gap-2">
         <Labelled label={t('programmes.repeat.times')} className="flex-1">
           <Stepper
             label={t('programmes.repeat.times')}

@@ -1,7 +1,7 @@
 import { Card } from '@/components/ui/card';
 import { Meter } from '@/components/ui/meter';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
+import { MAX_CONTROL_SCALE, Text } from '@/components/ui/text';
 import { MuscleFigure } from '@/features/library/components/muscle-figure';
 import type { MuscleSets } from '@ironcue/domain/progress/muscle-sets';
 import type { ReactNode } from 'react';
@@ -29,7 +29,11 @@ export function MuscleLoad({ muscles }: { muscles: MuscleSets[] }): ReactNode {
         />
         {trained.map(({ muscle, sets }) => (
           <View key={muscle} accessible className="flex-row items-center gap-3">
-            <Text variant="small" className="min-w-20">
+            <Text
+              variant="small"
+              maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+              className="min-w-20"
+            >
               {t(`library.muscles.${muscle}`)}
             </Text>
             <Meter share={sets / most} className="flex-1" />
@@ -37,6 +41,7 @@ export function MuscleLoad({ muscles }: { muscles: MuscleSets[] }): ReactNode {
               variant="small"
               weight="semibold"
               tabular
+              maxFontSizeMultiplier={MAX_CONTROL_SCALE}
               className="min-w-15 text-right"
             >
               {t('counts.sets', { count: sets })}

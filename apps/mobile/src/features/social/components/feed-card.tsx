@@ -61,9 +61,9 @@ export function FeedCard({
 
   return (
     <Card role="article" aria-label={`${who}, ${when}`} className="gap-0 p-0">
-      <View className="flex-row items-center gap-3 p-4">
+      <View className="flex-row flex-wrap items-center gap-3 p-4">
         <Avatar name={sortName(item.user)} />
-        <View className="flex-1">
+        <View className="min-w-24 flex-1">
           <Text weight="semibold" numberOfLines={2}>
             {who}
           </Text>
@@ -99,7 +99,7 @@ export function FeedCard({
           variant="small"
           tone="quiet"
           numberOfLines={2}
-          className={classes('flex-1 text-right', !own && 'pr-3')}
+          className={classes('min-w-0 flex-1 py-2 text-right', !own && 'pr-3')}
         >
           {likesText(item.likes, reader.id, friendNames)}
         </Text>

@@ -48,7 +48,7 @@ function BeatenRecords({ exercise, records }: ExerciseRecords): ReactNode {
             <Text variant="small" tone="quiet">
               {bestLabel(kind, exercise.tracking)}
             </Text>
-            <View className="ml-auto flex-row items-center gap-2">
+            <View className="ml-auto shrink flex-row flex-wrap items-center justify-end gap-x-2">
               {change !== null && (
                 <Text variant="small" weight="semibold" tone="done" tabular>
                   {formatChange(kind, change)}

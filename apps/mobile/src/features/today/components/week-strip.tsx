@@ -1,5 +1,5 @@
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { useWeek } from '@/features/today/hooks/use-week';
 import { classes } from '@/lib/classes.utils';
 import { formatDate } from '@/lib/date-format.utils';
@@ -29,7 +29,11 @@ export function WeekStrip({ today }: { today: string }): ReactNode {
             aria-label={trained ? t('today.trained', { date: name }) : name}
             className="w-[13%] max-w-10 items-center gap-1"
           >
-            <Text variant="caption" tone="quiet">
+            <Text
+              variant="caption"
+              tone="quiet"
+              maxFontSizeMultiplier={MAX_PINNED_SCALE}
+            >
               {formatDate(date, 'weekdayInitial')}
             </Text>
             <View
@@ -46,7 +50,7 @@ export function WeekStrip({ today }: { today: string }): ReactNode {
                   tabular
                   weight="semibold"
                   tone={date === today ? 'ember-ink' : 'quiet'}
-                  maxFontSizeMultiplier={1.4}
+                  maxFontSizeMultiplier={MAX_PINNED_SCALE}
                 >
                   {Number(date.slice(8))}
                 </Text>

@@ -1,12 +1,13 @@
 import { Icon } from '@/components/ui/icon';
 import { PAGE_WIDTH } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { TrainerBanner } from '@/features/live/components/trainer-banner';
 import { RestDigits } from '@/features/rest/components/rest-bar';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
 import { useMinimisedWorkout } from '@/features/workout/hooks/use-workout';
 import { classes } from '@/lib/classes.utils';
+import { OPEN_DOT } from '@/lib/typeset.utils';
 import { workoutName } from '@/lib/workout-name.utils';
 import { tickedSets } from '@ironcue/domain/lifecycle/finish';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
@@ -35,11 +36,22 @@ function MinimisedWorkout(): ReactNode {
       >
         <Icon glyph={ChevronUp} tone="ember-ink" />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
+          <Text
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_PINNED_SCALE}
+          >
             {name}
           </Text>
-          <Text variant="small" tone="quiet" tabular numberOfLines={1}>
-            <ElapsedTime since={workout.session.startedAt} /> ·{' '}
+          <Text
+            variant="small"
+            tone="quiet"
+            tabular
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_PINNED_SCALE}
+          >
+            <ElapsedTime since={workout.session.startedAt} />
+            {OPEN_DOT}
             {t('counts.sets', { count: tickedSets(workout) })}
           </Text>
         </View>
