@@ -10,11 +10,19 @@ import {
   type ReactNode,
   type RefObject
 } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 
 const ListContext = createContext<
   RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null>
 >({ current: null });
+
+// In a wide window the list reaches the screen's edges, so that the wheel works there too.
+const REACH = Platform.select({
+  web: {
+    list: { marginHorizontal: 'calc(-1 * var(--page-margin, 0px))' },
+    content: { marginHorizontal: 'var(--page-margin, 0px)' }
+  }
+}) as Record<'list' | 'content', ViewStyle> | undefined;
 
 // FlashList throws if a row reports its size after the data has shrunk past it:
 // https://github.com/Shopify/flash-list/issues/2291
@@ -41,7 +49,7 @@ function Cell({
 export function LongList<Item>({
   ref,
   ...props
-}: FlashListProps<Item> & {
+}: Omit<FlashListProps<Item>, 'style'> & {
   ref?: RefObject<FlashListRef<Item> | null>;
 }): ReactNode {
   const own = useRef<FlashListRef<Item>>(null);
@@ -49,7 +57,13 @@ export function LongList<Item>({
 
   return (
     <ListContext value={list}>
-      <FlashList {...props} ref={list} CellRendererComponent={Cell} />
+      <FlashList
+        {...props}
+        ref={list}
+        style={REACH?.list}
+        contentContainerStyle={[REACH?.content, props.contentContainerStyle]}
+        CellRendererComponent={Cell}
+      />
     </ListContext>
   );
 }

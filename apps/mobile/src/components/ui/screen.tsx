@@ -15,6 +15,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** Keeps content to a readable width on wide screens. */
 export const PAGE_WIDTH = 'w-full max-w-page self-center';
 
+/** Tells a LongList how much room there is on each side of the page. */
+const PAGE_MARGIN = 'web:[--page-margin:max(0px,50cqw_-_360px)]';
+
 export const ScreenScrollContext = createContext<RefObject<ScrollView | null>>({
   current: null
 });
@@ -49,7 +52,7 @@ export function Screen({
 
   return (
     <View
-      className="flex-1 bg-page"
+      className={classes('flex-1 bg-page', !scroll && 'web:@container')}
       style={{
         paddingTop: header ? 0 : insets.top,
         paddingLeft: insets.left,
@@ -76,7 +79,7 @@ export function Screen({
           </FormScrollView>
         ) : (
           <View
-            className={classes(PAGE_WIDTH, 'flex-1', className)}
+            className={classes(PAGE_WIDTH, PAGE_MARGIN, 'flex-1', className)}
             style={{ paddingBottom: footer ? 0 : bottom }}
           >
             {children}

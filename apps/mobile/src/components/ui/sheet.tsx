@@ -1,41 +1,22 @@
 import { IconButton } from '@/components/ui/button';
 import { Covered } from '@/components/ui/covered';
-import {
-  InSheetContext,
-  removeSheet,
-  type OpenSheet
-} from '@/components/ui/sheet.store';
+import { BottomPanel, CentredPanel, EXIT } from '@/components/ui/sheet-panels';
+import { removeSheet, type OpenSheet } from '@/components/ui/sheet.store';
 import { Text } from '@/components/ui/text';
 import { askToDiscard } from '@/components/ui/use-leave-guard';
 import { SheetGuardContext } from '@/components/ui/use-sheet-guard';
 import { useDismissKey } from '@/lib/use-dismiss-key';
 import { useFocusHome } from '@/lib/use-focus-home';
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps
-} from '@gorhom/bottom-sheet';
+import { useWideLayout } from '@/lib/use-wide-layout';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
-  Easing,
   useAnimatedStyle,
   useSharedValue
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-const ENTER = { duration: 180, easing: Easing.out(Easing.cubic) };
-const EXIT = { duration: 160, easing: Easing.in(Easing.cubic) };
-const FULL_HEIGHT = ['100%'];
-
-function Background({ style }: BottomSheetBackgroundProps): ReactNode {
-  return (
-    <View style={style}>
-      <View className="flex-1 rounded-t-sheet bg-surface" />
-    </View>
-  );
-}
 
 export function Sheet({
   sheet,
@@ -46,8 +27,10 @@ export function Sheet({
 }): ReactNode {
   const { id, title, variant, content, closing, dismiss } = sheet;
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
-  const panel = useRef<BottomSheet>(null);
+  const { bottom } = useSafeAreaInsets();
+  // Chosen once: another panel after turning a tablet would lose what was typed.
+  const [centred] = useState(useWideLayout());
+  const Panel = centred ? CentredPanel : BottomPanel;
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
   const heading = useFocusHome(onTop);
@@ -67,8 +50,6 @@ export function Sheet({
       return;
     }
 
-    panel.current?.close(EXIT);
-
     // A sheet closed before it has opened reports no end of its animation.
     const timer = setTimeout(() => removeSheet(id), EXIT.duration);
 
@@ -82,7 +63,7 @@ export function Sheet({
       aria-label={title}
       onAccessibilityEscape={leave}
       className={tall ? 'flex-1' : ''}
-      style={{ paddingBottom: bottom }}
+      style={{ paddingBottom: centred ? 0 : bottom }}
     >
       <View className="flex-row items-center gap-2 pr-2 pb-1 pl-4">
         <Text
@@ -91,7 +72,7 @@ export function Sheet({
           variant="subheading"
           weight="semibold"
           numberOfLines={3}
-          className="min-w-0 flex-1 web:outline-none"
+          className="min-w-0 flex-1 py-2 web:outline-none"
         >
           {title}
         </Text>
@@ -104,9 +85,7 @@ export function Sheet({
         />
       </View>
       <View className={tall ? 'flex-1' : 'gap-4 px-4 pb-4'}>
-        <InSheetContext value>
-          <SheetGuardContext value={setUnsaved}>{content}</SheetGuardContext>
-        </InSheetContext>
+        <SheetGuardContext value={setUnsaved}>{content}</SheetGuardContext>
       </View>
     </View>
   );
@@ -121,46 +100,9 @@ export function Sheet({
           onPress={variant === 'form' ? undefined : dismiss}
         />
       </Animated.View>
-      <View
-        pointerEvents="box-none"
-        // Merely hidden, the overflow scrolls when a field takes focus mid-slide.
-        className="w-full max-w-[560px] flex-1 self-center web:*:overflow-clip!"
-      >
-        <BottomSheet
-          ref={panel}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animatedIndex={position}
-          animationConfigs={ENTER}
-          topInset={top + 24}
-          snapPoints={tall ? FULL_HEIGHT : undefined}
-          enableDynamicSizing={!tall}
-          enablePanDownToClose={variant !== 'form'}
-          enableContentPanningGesture={variant === 'fit'}
-          keyboardBehavior={tall ? 'extend' : 'interactive'}
-          keyboardBlurBehavior="restore"
-          backgroundComponent={Background}
-          handleComponent={Grip}
-          onClose={dismiss}
-        >
-          {tall ? (
-            body
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {body}
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </View>
+      <Panel sheet={sheet} position={position}>
+        {body}
+      </Panel>
     </Covered>
-  );
-}
-
-function Grip(): ReactNode {
-  return (
-    <View className="items-center pt-2 pb-1">
-      <View className="h-1 w-9 rounded-full bg-line" />
-    </View>
   );
 }
