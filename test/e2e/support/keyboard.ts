@@ -5,7 +5,10 @@ const MOST_TABS = 80;
 /** Runs in the page. */
 function focusReport(wanted: Element) {
   const focused = document.activeElement;
-  const { outlineStyle, outlineWidth } = getComputedStyle(focused);
+  const { outlineStyle, outlineWidth } = getComputedStyle(
+    focused,
+    focused.matches('.press-surface') ? '::after' : null
+  );
 
   return {
     name: focused.ariaLabel ?? focused.textContent.slice(0, 40),

@@ -69,7 +69,7 @@ export function DayCell({
       accessibilityState={{ selected }}
       aria-current={today ? 'date' : undefined}
       disabled={disabled}
-      className="flex-1 items-center py-0.5"
+      className="flex-1 items-center rounded-full py-0.5"
       onPress={() => onPress(date)}
     >
       <View className={circleOf({ look })}>

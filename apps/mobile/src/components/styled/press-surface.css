@@ -8,10 +8,44 @@
   transition-duration: 120ms;
 }
 
+/* The pointer's tint and the focus ring. */
+.press-surface:is(:hover, :focus-visible)::after {
+  position: absolute;
+  inset: 0;
+  border-radius: inherit;
+  pointer-events: none;
+}
+
+.press-surface:is(:hover, :focus-visible):not([class*='rounded-'])::after {
+  border-radius: 12px;
+}
+
+/* An unboxed row's text starts at its edge. */
+.press-surface:is(:hover, :focus-visible):not(
+    [class*='rounded-'],
+    [class*='px-'],
+    [class*='pl-'],
+    [role='tab']
+  )::after {
+  inset: 1px -8px;
+}
+
 /* Not orange, like the next set's borders, and partly inside, where nothing clips it. */
-.press-surface:focus-visible {
+.press-surface:focus-visible::after {
+  content: '';
   outline: 2px solid var(--ink);
   outline-offset: -1px;
+}
+
+.press-surface:focus-visible {
+  outline: none;
+}
+
+@media (hover: hover) {
+  .press-surface:hover:not([aria-disabled='true'])::after {
+    content: '';
+    background: color-mix(in srgb, var(--ink) 6%, transparent);
+  }
 }
 
 @media (prefers-reduced-motion: reduce) {
