@@ -122,6 +122,8 @@ test('only one workout is active: a second start resumes, finishes or discards i
   await tab(app, 'History').click();
   await expect(button(app, 'Return to Workout')).toContainText('1 set');
   await tab(app, 'Today').click();
+  await button(app, 'Resume workout').click();
+  await button(app, 'Minimise workout').click();
   await start.click();
   await button(app, 'Resume').click();
   await expect(checkbox(app, 'Squat set 1 done')).toBeChecked();

@@ -27,6 +27,12 @@ export const inProgressQuery: StoreQuery<string | null> = {
     (await workouts.active())?.session.assignmentId ?? null
 };
 
+export const trainingQuery: StoreQuery<boolean> = {
+  key: ['training'],
+  topics: ['active'],
+  read: async ({ workouts }) => (await workouts.active()) !== null
+};
+
 /** Looks further ahead only when nothing is coming up soon. */
 async function around(
   { assignments }: LocalStore,

@@ -1,5 +1,6 @@
 export const today = {
   startEmpty: 'Start empty workout',
+  resume: 'Resume workout',
   week: 'This week',
   trained: '{{date}}, trained',
   templates: 'Templates',

@@ -20,9 +20,11 @@ import { View } from 'react-native';
 interface Props {
   assignment: Assignment;
   actions: OwnActions;
+  /** Whether its button is the screen's main action. */
+  main: boolean;
 }
 
-export function DueCard({ assignment, actions }: Props): ReactNode {
+export function DueCard({ assignment, actions, main }: Props): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const { id, workout, trainerId, programme } = assignment;
@@ -52,6 +54,7 @@ export function DueCard({ assignment, actions }: Props): ReactNode {
         <OwnPlan brief workout={workout} />
       </Touchable>
       <Button
+        variant={main ? 'solid' : 'outline'}
         icon={Play}
         label={t(`assignments.${started ? 'resume' : 'start'}`)}
         onPress={() => actions.start(assignment)}

@@ -1,8 +1,7 @@
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { TabTitle } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
 import { AgendaSection } from '@/features/assignments/components/agenda-section';
-import { DueCard } from '@/features/assignments/components/due-card';
 import { UpdateNotices } from '@/features/assignments/components/update-notices';
 import { useAgenda } from '@/features/assignments/hooks/use-agenda';
 import { useOwnAssignments } from '@/features/assignments/hooks/use-own-assignments';
@@ -11,6 +10,7 @@ import { LostLogOffer } from '@/features/auth/components/lost-log-offer';
 import { InboxButton } from '@/features/inbox/components/inbox-button';
 import { ProgrammesSection } from '@/features/programmes/components/programmes-section';
 import { SyncNotice } from '@/features/settings/components/sync-notice';
+import { StartChoices } from '@/features/today/components/start-choices';
 import { TemplateList } from '@/features/today/components/template-list';
 import { WeekStrip } from '@/features/today/components/week-strip';
 import { useInviteOffer } from '@/features/trainer/hooks/use-invite-links';
@@ -19,7 +19,6 @@ import { useStartWorkout } from '@/features/workout/hooks/use-start-workout';
 import { formatDate } from '@/lib/date-format.utils';
 import { useToday } from '@/lib/use-clock';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,12 +59,10 @@ export function TodayScreen(): ReactNode {
         above={
           <>
             <WeekStrip today={today} />
-            {featured && <DueCard assignment={featured} actions={actions} />}
-            <Button
-              variant={featured ? 'outline' : 'solid'}
-              icon={Plus}
-              label={t('today.startEmpty')}
-              onPress={() => start()}
+            <StartChoices
+              featured={featured}
+              actions={actions}
+              onStartEmpty={() => start()}
             />
             {agenda && <AgendaSection agenda={agenda} actions={actions} />}
           </>
