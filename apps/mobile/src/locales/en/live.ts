@@ -51,7 +51,7 @@ export const live = {
     title: 'Live workout',
     shut: 'This workout isn’t live. It has ended, or your client isn’t sharing it.',
     unreachable:
-      'You’re offline. The workout will show once you’re back online.',
+      'Can’t reach the server. The workout will show once it answers.',
     behind: 'Reconnecting. This is the workout as you last saw it.',
     failed: 'The workout couldn’t be opened.',
     empty: 'No sets yet. They’ll show here as they’re added.',

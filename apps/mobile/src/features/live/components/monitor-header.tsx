@@ -4,6 +4,7 @@ import { MAX_PINNED_SCALE, Text } from '@/components/ui/text';
 import { LiveMark } from '@/features/live/components/live-badge';
 import type { RoomState } from '@/features/live/room.service';
 import { ElapsedTime } from '@/features/workout/components/elapsed-time';
+import { OPEN_DOT } from '@/lib/typeset.utils';
 import { workoutName } from '@/lib/workout-name.utils';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
@@ -27,7 +28,7 @@ export function MonitorHeader({ phase, room }: RoomState): ReactNode {
             {workoutName(room.session)}
             {phase !== 'ended' && (
               <>
-                {' · '}
+                {OPEN_DOT}
                 <ElapsedTime since={room.session.startedAt} />
               </>
             )}
@@ -38,7 +39,7 @@ export function MonitorHeader({ phase, room }: RoomState): ReactNode {
       <View aria-live="polite" className="pr-3">
         {phase === 'live' && <LiveMark />}
         {phase === 'ended' && <Badge tone="done" label={t('live.finished')} />}
-        {(phase === 'offline' || phase === 'failed') && (
+        {room && (phase === 'offline' || phase === 'failed') && (
           <Badge icon={CloudOff} label={t('live.offline')} />
         )}
       </View>
