@@ -49,6 +49,11 @@ export function formatRecentDate(date: string, today: string): string {
   );
 }
 
+/** For a line that may start with "today". */
+export function capitalised(line: string): string {
+  return line.charAt(0).toUpperCase() + line.slice(1);
+}
+
 export function formatTimeOfDay(instant: string): string {
   return new Date(instant).toLocaleTimeString(LOCALE, {
     hour: 'numeric',

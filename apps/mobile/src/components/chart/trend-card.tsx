@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { chooseOne } from '@/components/ui/menu';
 import { NothingHere } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { formatRecentDate } from '@/lib/date-format.utils';
+import { capitalised, formatRecentDate } from '@/lib/date-format.utils';
 import { joinDetails } from '@/lib/number-format.utils';
 import { useToday } from '@/lib/use-clock';
 import {
@@ -47,9 +47,8 @@ function Trend<Point extends ChartPoint>({
       <TrendReadout
         value={shown.value}
         change={roundTo(shown.value - points[0]!.value, 3)}
-        detail={joinDetails(
-          describe?.(shown),
-          formatRecentDate(shown.date, today)
+        detail={capitalised(
+          joinDetails(describe?.(shown), formatRecentDate(shown.date, today))
         )}
         better={better}
         formatValue={formatValue}

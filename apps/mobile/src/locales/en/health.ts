@@ -3,7 +3,7 @@ export const health = {
     name: 'Health store',
     title: 'A browser has no health store',
     detail:
-      'Connect Apple Health or Health Connect in Ironcue on your phone. What it imports appears here too.'
+      'Connect Apple Health or Health Connect on your phone. Its workouts show here too.'
   },
   healthConnect: {
     name: 'Health Connect',

@@ -3,8 +3,11 @@ export const watch = {
   reach: {
     unsupported: {
       title: 'No watch here',
-      detail: 'This version of Ironcue can’t link to a watch.',
-      browser: 'A browser can’t link to a watch. Use Ironcue on your phone.'
+      detail: 'This version of Ironcue can’t link to a watch.'
+    },
+    browser: {
+      title: 'A browser can’t link to a watch',
+      detail: 'Open Ironcue on your phone to tick sets from your wrist.'
     },
     unpaired: {
       title: 'No watch paired',

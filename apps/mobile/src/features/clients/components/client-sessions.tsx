@@ -6,7 +6,7 @@ import { NothingHere } from '@/components/ui/states';
 import { UnsharedHistoryNote } from '@/features/clients/components/notes';
 import { useClientSessions } from '@/features/clients/hooks/use-client-training';
 import { SessionRow } from '@/features/history/components/session-row';
-import { formatRecentDate } from '@/lib/date-format.utils';
+import { capitalised, formatRecentDate } from '@/lib/date-format.utils';
 import type { ClientDetail } from '@ironcue/domain/coaching/client';
 import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -65,7 +65,7 @@ export function ClientSessions({
         renderItem={({ item }) => (
           <SessionRow
             summary={item}
-            when={formatRecentDate(item.localDate, client.today)}
+            when={capitalised(formatRecentDate(item.localDate, client.today))}
             onPress={() =>
               navigation.navigate('ClientSession', {
                 clientId: client.id,

@@ -8,7 +8,7 @@ import { DoneSets } from '@/features/history/components/done-sets';
 import { ExerciseBests } from '@/features/library/detail/exercise-bests';
 import { useExercisePast } from '@/features/library/hooks/use-exercise-past';
 import { ExerciseTrend } from '@/features/progress/components/exercise-trend';
-import { formatRecentDate } from '@/lib/date-format.utils';
+import { capitalised, formatRecentDate } from '@/lib/date-format.utils';
 import { useToday } from '@/lib/use-clock';
 import { workoutName } from '@/lib/workout-name.utils';
 import type { Exercise } from '@ironcue/domain/records/exercise';
@@ -67,7 +67,9 @@ export function ExerciseRecord({
                   {workoutName(workout.session)}
                 </Text>
                 <Text variant="small" tone="quiet">
-                  {formatRecentDate(workout.session.localDate, today)}
+                  {capitalised(
+                    formatRecentDate(workout.session.localDate, today)
+                  )}
                 </Text>
                 <Icon glyph={ChevronRight} tone="quiet" size={18} />
               </View>

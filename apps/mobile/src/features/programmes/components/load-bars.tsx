@@ -17,8 +17,8 @@ export function LoadBars({ weeks }: { weeks: Week[] }): ReactNode {
         <View
           key={index}
           className={classes(
-            'flex-1 rounded-[3px]',
-            deload ? 'bg-rest' : 'bg-ember'
+            'flex-1 rounded-[3px] border-t-2',
+            deload ? 'border-rest bg-rest-tint' : 'border-ember bg-ember-tint'
           )}
           style={{ height: `${(load / peak) * 100}%` }}
         />

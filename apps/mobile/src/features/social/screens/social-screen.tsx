@@ -25,7 +25,8 @@ function Staleness({
   const { t } = useTranslation();
 
   return (
-    (offline || (items && query.isError)) && (
+    items &&
+    (offline || query.isError) && (
       <View
         role="status"
         className="flex-row items-center gap-2 px-4 pt-3 pb-1"
@@ -35,11 +36,9 @@ function Staleness({
           icon={WifiOff}
           label={t(`social.feed.${offline ? 'offline' : 'notRefreshed'}`)}
         />
-        {items && (
-          <Text variant="small" tone="quiet" className="flex-1">
-            {t('social.feed.lastCopy')}
-          </Text>
-        )}
+        <Text variant="small" tone="quiet" className="flex-1">
+          {t('social.feed.lastCopy')}
+        </Text>
       </View>
     )
   );

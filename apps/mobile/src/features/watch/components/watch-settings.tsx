@@ -9,7 +9,9 @@ import { Platform } from 'react-native';
 
 export function WatchSettings(): ReactNode {
   const { t } = useTranslation();
-  const reach = useWatchReach();
+  const found = useWatchReach();
+  const reach =
+    found === 'unsupported' && Platform.OS === 'web' ? 'browser' : found;
 
   return (
     reach && (
@@ -19,11 +21,7 @@ export function WatchSettings(): ReactNode {
             icon={Watch}
             iconTone={reach === 'near' ? 'done' : 'quiet'}
             title={t(`watch.reach.${reach}.title`)}
-            detail={
-              reach === 'unsupported' && Platform.OS === 'web'
-                ? t('watch.reach.unsupported.browser')
-                : t(`watch.reach.${reach}.detail`)
-            }
+            detail={t(`watch.reach.${reach}.detail`)}
           />
         </Card>
       </Section>
