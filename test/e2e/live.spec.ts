@@ -118,7 +118,7 @@ test('a proposed exercise shows wherever the client has scrolled, and ignores a 
   await expect(button(phone, 'Accept')).toBeEnabled();
   await expect(banner(phone, SUGGESTS)).toBeInViewport({ ratio: 1 });
   await expect(banner(phone, SUGGESTS)).toContainText(
-    /Add Deadlift: 3.×.\d+ · 90.kg/
+    /Add Deadlift: 3.×.\d+\s+·\s+90.kg/
   );
   await expect(group(phone, 'Deadlift')).toBeHidden();
   await button(phone, 'Accept').click();

@@ -70,7 +70,7 @@ test('a lifter builds twelve rising weeks with deloads and starts them', async (
   await radio(sheet(page), '4 weeks').click();
   await expect(text(page, 'Week 11: 120%')).toBeVisible();
   await button(sheet(page), 'Add 11 weeks').click();
-  await expect(week(page, 4)).toHaveText(/4 workouts.+63%Deload/);
+  await expect(week(page, 4)).toHaveText(/4\sworkouts.+63%Deload/);
   await button(page, 'Start').click();
   await expect(heading(page, 'Start programme')).toBeVisible();
   await button(page, 'Start programme').click();
