@@ -11,6 +11,7 @@ const ACTIVITY = 'android/app/src/main/java/app/ironcue/MainActivity.kt';
 const LAUNCHER_ICON =
   'android/app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml';
 const INFO = 'ios/Ironcue/Info.plist';
+const ENTITLEMENTS = 'ios/Ironcue/Ironcue.entitlements';
 const XCODE_PROJECT = 'ios/Ironcue.xcodeproj/project.pbxproj';
 const HEALTH_KIT = '../../node_modules/react-native-health';
 const WATCH_LIBRARY = 'react-native-watch-connectivity';
@@ -25,16 +26,19 @@ const PERMISSIONS = [
   'BLUETOOTH_SCAN',
   'INTERNET',
   'MODIFY_AUDIO_SETTINGS',
-  'READ_EXTERNAL_STORAGE',
   'SCHEDULE_EXACT_ALARM',
-  'SYSTEM_ALERT_WINDOW',
   'VIBRATE',
-  'WRITE_EXTERNAL_STORAGE',
   'health.READ_EXERCISE',
   'health.READ_HEALTH_DATA_HISTORY',
   'health.READ_HEART_RATE',
   'health.WRITE_EXERCISE',
   'health.WRITE_HEART_RATE'
+];
+
+const BLOCKED = [
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE'
 ];
 
 const USAGES = ['BluetoothAlways', 'HealthShare', 'HealthUpdate'];
@@ -49,14 +53,24 @@ function holds(whole: string | string[], parts: string[], wanted = true): void {
   }
 }
 
+/** A blocked one is taken out of the libraries' manifests too. */
+function permissionsIn(manifest: string, kind: 'asked' | 'blocked'): string[] {
+  const tags = manifest.matchAll(
+    /<uses-permission\S* android:name="(?:android\.permission\.)?(.+?)".*/g
+  );
+
+  return [...tags]
+    .filter(([tag]) => tag.includes('node="remove"') === (kind === 'blocked'))
+    .map(([, name]) => name!)
+    .sort();
+}
+
 function checkAndroid({ read, linked }: NativeProjects, watch: boolean): void {
   const manifest = read(MANIFEST);
-  const asked = manifest.matchAll(
-    /<uses-permission\S* android:name="(?:android\.permission\.)?(.+?)"/g
-  );
   const libraries = linked('android');
 
-  deepEqual([...asked].map(([, name]) => name).sort(), PERMISSIONS);
+  deepEqual(permissionsIn(manifest, 'asked'), PERMISSIONS);
+  deepEqual(permissionsIn(manifest, 'blocked'), BLOCKED);
   holds(manifest, [
     'BLUETOOTH_SCAN" android:usesPermissionFlags="neverForLocation"',
     'ACCESS_COARSE_LOCATION" android:maxSdkVersion="30"',
@@ -90,7 +104,7 @@ function checkIos({ read, linked }: NativeProjects, watch: boolean): void {
     '<string>ironcue</string>'
   ]);
   match(
-    read('ios/Ironcue/Ironcue.entitlements'),
+    read(ENTITLEMENTS),
     /<key>com\.apple\.developer\.healthkit<\/key>\s*<true\/>/
   );
   holds(libraries, ['react-native-ble-plx', 'react-native-health']);
@@ -103,18 +117,38 @@ function checkIos({ read, linked }: NativeProjects, watch: boolean): void {
   holds(read(XCODE_PROJECT), ['IroncueWatch', 'Embed Watch Content'], watch);
 }
 
-for (const watch of [false, true]) {
-  const settings = { IRONCUE_WATCH: watch ? '1' : '' };
+function checkInviteLinks({ read }: NativeProjects, claimed: boolean): void {
+  holds(read(ENTITLEMENTS), ['<string>applinks:gym.example</string>'], claimed);
+  holds(
+    read(MANIFEST),
+    [
+      'android:autoVerify="true"',
+      'android:scheme="https" android:host="gym.example" android:pathPrefix="/app/join/"'
+    ],
+    claimed
+  );
+}
+
+for (const { watch, scheme } of [
+  { watch: false, scheme: 'http' },
+  { watch: true, scheme: 'https' }
+]) {
+  const settings = {
+    IRONCUE_WATCH: watch ? '1' : '',
+    EXPO_PUBLIC_API_URL: `${scheme}://gym.example`
+  };
 
   withNativeProjects('apps/mobile', settings, projects => {
     checkAndroid(projects, watch);
     checkIos(projects, watch);
+    checkInviteLinks(projects, scheme === 'https');
     console.log(`iOS and Android, ${watch ? 'with' : 'without'} the watch: ok`);
   });
 }
 
 withNativeProjects('apps/watch', {}, ({ read }) => {
   holds(read(MANIFEST), ['android.hardware.type.watch']);
+  deepEqual(permissionsIn(read(MANIFEST), 'blocked'), BLOCKED);
   holds(read(LAUNCHER_ICON), ['<foreground']);
   // Wear OS links only apps that have the same id.
   holds(read('android/app/build.gradle'), ["applicationId 'app.ironcue'"]);

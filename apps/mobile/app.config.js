@@ -3,6 +3,14 @@ const withHealthRationale = require('./plugins/with-health-rationale');
 const colors = require('./src/theme/colors.json');
 const { withWatch } = require('./watch.config');
 
+// Raised for every upload to a store.
+const BUILD = 1;
+
+// Both systems verify a link's host over HTTPS on its usual port, and no other way.
+const linkHost = process.env.EXPO_PUBLIC_API_URL?.toLowerCase().match(
+  /^https:\/\/([^/:]+)\/?$/
+)?.[1];
+
 // Absolute, so that the dev project can take this config as it is.
 function asset(name) {
   return join(__dirname, 'assets', name);
@@ -15,9 +23,15 @@ module.exports = withWatch({
   scheme: 'ironcue',
   icon: asset('icon.png'),
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.ironcue', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.ironcue',
+    buildNumber: String(BUILD),
+    supportsTablet: true,
+    associatedDomains: linkHost && [`applinks:${linkHost}`]
+  },
   android: {
     package: 'app.ironcue',
+    versionCode: BUILD,
     adaptiveIcon: {
       foregroundImage: asset('adaptive-icon.png'),
       monochromeImage: asset('adaptive-icon.png'),
@@ -31,6 +45,20 @@ module.exports = withWatch({
       'android.permission.health.READ_HEART_RATE',
       'android.permission.health.WRITE_EXERCISE',
       'android.permission.health.WRITE_HEART_RATE'
+    ],
+    // Expo's defaults. Files pass through the system's picker and the app's cache.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE'
+    ],
+    intentFilters: linkHost && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: { scheme: 'https', host: linkHost, pathPrefix: '/app/join/' }
+      }
     ]
   },
   web: { output: 'single', favicon: asset('favicon.png') },

@@ -31,12 +31,10 @@ module.exports = {
   android: {
     // The data layer joins only apps with the same package and signing key.
     package: phone.android.package,
+    // Google Play takes each code once for a package.
+    versionCode: 1_000_000 + phone.android.versionCode,
     adaptiveIcon: phone.android.adaptiveIcon,
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE'
-    ]
+    blockedPermissions: phone.android.blockedPermissions
   },
   plugins: [withWearOs],
   experiments: { reactCompiler: true }

@@ -16,7 +16,7 @@ test('a running app takes an invite link, and tries again if it had no signal', 
   await act(async () => {
     network.setOnline(false);
     Linking.addEventListener.mock.calls.forEach(([, hear]) =>
-      hear({ url: 'ironcue://app/join/ABC234' })
+      hear({ url: 'https://gym.example/app/join/ABC234' })
     );
   });
   await screen.findByText(/^Can’t reach the server/);
