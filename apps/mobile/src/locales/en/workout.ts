@@ -31,7 +31,7 @@ export const workout = {
     message_one: 'The set you logged won’t be kept.',
     message_other: 'The {{count, number}} sets you logged won’t be kept.',
     confirm: 'Discard',
-    done: 'Workout discarded',
+    done: '“{{name}}” discarded',
     kept: '“{{name}}” is saved in History'
   },
   keepGoing: 'Keep going',

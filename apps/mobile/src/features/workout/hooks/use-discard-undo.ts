@@ -23,7 +23,9 @@ export function useDiscardUndo(): (workout: Workout) => void {
 
   return workout => {
     if (tickedSets(workout) > 0) {
-      offerUndo(t('workout.discard.done'), () => undo(workout));
+      const name = workoutName(workout.session);
+
+      offerUndo(t('workout.discard.done', { name }), () => undo(workout));
     }
   };
 }
