@@ -5,7 +5,6 @@ import {
   heading,
   radio,
   sheet,
-  tab,
   text
 } from '@test/e2e/support/controls';
 import { test } from '@test/e2e/support/fixtures';

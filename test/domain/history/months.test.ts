@@ -1,10 +1,13 @@
 import { monthOf } from '@ironcue/domain/dates';
 import {
   shiftMonth,
+  totalsOf,
   weeksOf,
   yearsSpanning
 } from '@ironcue/domain/history/months';
+import { summarise } from '@ironcue/domain/training/summary';
 import { inEachZone } from '@test/domain/history/zones';
+import { aWorkout } from '@test/support/records';
 import { expect, it } from 'vitest';
 
 const DAYS_2026 = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
@@ -47,4 +50,16 @@ it('offers every year between the first workout and now', () => {
     '2026',
     '2027'
   ]);
+});
+
+it('totals logged and imported workouts, and no external one', () => {
+  const month = ['logged', 'imported', 'external'].map(origin =>
+    summarise(aWorkout([{}], { origin }), () => 'weightReps')
+  );
+
+  expect(totalsOf(month)).toEqual({
+    workouts: 2,
+    seconds: 7200,
+    volumeKg: 1000
+  });
 });
