@@ -1,7 +1,7 @@
 import { localDateOf } from '@ironcue/domain/dates';
 import { beginRevision, type Revision } from '@ironcue/domain/history/revision';
 import { sessionSchema, type Session } from '@ironcue/domain/records/session';
-import type { Workout } from '@ironcue/domain/training/workout';
+import { visibleSets, type Workout } from '@ironcue/domain/training/workout';
 import { addHours } from 'date-fns/addHours';
 import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
@@ -21,9 +21,17 @@ export function forgottenSession(id: string, date: string, now: Date): Session {
   return { id, ...session };
 }
 
+/** Its unticked rows are only in the draft, so they are stored only once ticked. */
 export function beginForgotten(
   workout: Workout,
   twelveHour: boolean
 ): Revision {
-  return { ...beginRevision(workout, twelveHour), isNew: true };
+  const ticked = { ...workout, sets: visibleSets(workout) };
+  const revision = beginRevision(ticked, twelveHour);
+
+  return {
+    ...revision,
+    workout: { ...revision.workout, sets: workout.sets },
+    isNew: true
+  };
 }

@@ -12,8 +12,8 @@ vi.mock('expo-crypto', () => import('node:crypto'));
 
 const signUp = withServer();
 
-/** A client who missed three sets of Squat at 100 kg. */
-async function missed() {
+/** A client who missed three sets of Squat at 100 kg, unless told otherwise. */
+async function missed(items = [{}]) {
   const { server, account, phone } = await signUp();
   const trainer = await server.createAccount({ role: 'trainer' });
   const date = inDays(-2);
@@ -21,7 +21,7 @@ async function missed() {
   await link(trainer, account);
 
   const [{ id }] = await assign(trainer, account, {
-    templateId: await saveTemplate(trainer),
+    templateId: await saveTemplate(trainer, { items }),
     dueDate: date
   });
 
@@ -60,6 +60,24 @@ it('completes a missed assignment with a past workout, filled from its plan', as
   expect((await account.get('/sets')).body.items).toMatchObject([
     { weight: 100, reps: 5 },
     { weight: 100, reps: 4 }
+  ]);
+});
+
+it('ticks no set whose weight is unknown, and stores only those then filled in', async () => {
+  const { phone, subject, open } = await missed([{ targetWeight: null }]);
+  const revision = await open(subject);
+  const { session, sets } = revision.workout;
+  const filled = { weight: 40, completed: true };
+
+  expect(sets.map(({ completed }) => completed)).toEqual([false, false, false]);
+
+  await saveRevision(phone.store, {
+    ...revision,
+    workout: patchSet(revision.workout, sets[0].id, filled)
+  });
+
+  expect((await phone.store.workouts.get(session.id)).sets).toMatchObject([
+    filled
   ]);
 });
 

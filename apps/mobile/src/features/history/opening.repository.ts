@@ -3,13 +3,16 @@ import {
   readDraft,
   type DraftSubject
 } from '@/features/history/drafts.repository';
+import { currentExercises } from '@/features/library/library.repository';
 import { fillWorkout } from '@/features/workout/workout.repository';
 import {
   beginForgotten,
   forgottenSession
 } from '@ironcue/domain/history/forgotten-workout';
 import { beginRevision, type Revision } from '@ironcue/domain/history/revision';
-import { isInHistory } from '@ironcue/domain/training/workout';
+import { missingMeasure } from '@ironcue/domain/logging/measures';
+import { lacksWeight } from '@ironcue/domain/logging/plausibility';
+import { isInHistory, type Workout } from '@ironcue/domain/training/workout';
 import type { Units } from '@ironcue/domain/units';
 import { randomUUID } from 'expo-crypto';
 
@@ -17,6 +20,25 @@ interface Setting {
   now: Date;
   units: Units;
   twelveHour: boolean;
+}
+
+/** A row that the plan and last time leave blank waits for its numbers, as in a live workout. */
+async function untickBlanks(
+  store: LocalStore,
+  workout: Workout
+): Promise<Workout> {
+  const sets = workout.sets.map(async set => {
+    const exercise = currentExercises(store).get(set.exerciseId);
+    const standing = await store.history.standing(set.exerciseId);
+    const blank =
+      exercise &&
+      (missingMeasure(set, exercise) ||
+        lacksWeight(set, workout, standing?.bests ?? {}, exercise.tracking));
+
+    return blank ? { ...set, completed: false } : set;
+  });
+
+  return { ...workout, sets: await Promise.all(sets) };
 }
 
 /** What the editor opens with: the kept draft, or else a fresh one. Null if there is no such workout. */
@@ -48,5 +70,5 @@ export async function openRevision(
     units
   });
 
-  return beginForgotten(workout, twelveHour);
+  return beginForgotten(await untickBlanks(store, workout), twelveHour);
 }
