@@ -18,7 +18,7 @@ const PASSWORD_STAYS =
   'If you didn’t ask for it, ignore this e-mail. Your password stays as it is.';
 
 const RESET_CUTS_TIES =
-  'This address is not confirmed, so a reset also unlinks your trainer or your clients, cancels the upcoming workouts assigned between you, and ends your friendships. Your log stays. To keep them all, first confirm the address on a device where you are still signed in: open the reminder on Today.';
+  'This address is not confirmed, so a reset also unlinks your trainer or your clients, cancels the upcoming workouts assigned between you, and ends your friendships. To avoid that, first confirm the address on a device where you are still signed in: open the reminder on Today. Your log stays either way.';
 
 export const CODE_MAILS = {
   confirm: {
