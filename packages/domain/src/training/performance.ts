@@ -1,6 +1,5 @@
 import { compareText, groupBy } from '@ironcue/domain/collections';
 import type { Tracking } from '@ironcue/domain/records/exercise';
-import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import {
   BEST_KINDS,
   beats,

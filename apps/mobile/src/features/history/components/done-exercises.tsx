@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DoneSets } from '@/features/history/components/done-sets';
 import { PlannedLine } from '@/features/history/components/planned-line';
+import { useAssignedWorkout } from '@/features/history/hooks/use-history';
 import { useExerciseIndex } from '@/features/library/hooks/use-exercise-index';
 import { classes } from '@/lib/classes.utils';
 import { againstPlan } from '@ironcue/domain/history/against-plan';
@@ -57,9 +58,8 @@ function DoneBlock({ block, exerciseOf, onOpen }: BlockProps): ReactNode {
 
 interface Props extends Pick<BlockProps, 'onOpen'> {
   workout: Workout;
-  /** The workout of its assignment. */
-  assigned: TemplateData | null | undefined;
-  /** For someone else's workout, whose custom exercises are not on this device. */
+  /** These two are for someone else's workout, whose assignment and custom exercises are not on this device. */
+  assigned?: TemplateData | null;
   exerciseOf?(id: string): Exercise;
 }
 
@@ -73,7 +73,10 @@ export function DoneExercises({
   const { t } = useTranslation();
   const own = useExerciseIndex();
   const exerciseOf = theirs ?? own.exerciseOf;
-  const blocks = againstPlan(workout, assigned);
+  const ownPlan = useAssignedWorkout(
+    theirs ? null : workout.session.assignmentId
+  );
+  const blocks = againstPlan(workout, assigned ?? ownPlan);
 
   return (
     <View className="gap-3">

@@ -21,7 +21,7 @@ export function useTrainedMonths(): string[] | undefined {
 }
 
 export function useAssignedWorkout(
-  assignmentId: string | null = null
+  assignmentId: string | null
 ): TemplateData | null | undefined {
   return useStoreQuery(assignedWorkoutQuery(assignmentId));
 }

@@ -9,7 +9,6 @@ import { DoneExercises } from '@/features/history/components/done-exercises';
 import { KeptDrafts } from '@/features/history/components/kept-drafts';
 import { SessionFacts } from '@/features/history/components/session-facts';
 import { useDeleteWorkout } from '@/features/history/hooks/use-delete-workout';
-import { useAssignedWorkout } from '@/features/history/hooks/use-history';
 import { WorkoutSharing } from '@/features/social/components/workout-sharing';
 import { WorkoutResults } from '@/features/summary/components/workout-results';
 import { saveAsTemplate } from '@/features/templates/components/save-as-template';
@@ -33,7 +32,6 @@ export function SessionDetailScreen({
   const { sessionId } = route.params;
   const { t } = useTranslation();
   const workout = useWorkout(sessionId);
-  const assigned = useAssignedWorkout(workout?.session.assignmentId);
   const startWorkout = useStartWorkout();
   const deleteWorkout = useDeleteWorkout();
 
@@ -90,7 +88,6 @@ export function SessionDetailScreen({
       <WorkoutResults workout={workout} />
       <DoneExercises
         workout={workout}
-        assigned={assigned}
         onOpen={exerciseId => navigation.push('ExerciseDetail', { exerciseId })}
       />
       <HeartRateReview workout={workout} />
