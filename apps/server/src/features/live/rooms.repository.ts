@@ -1,4 +1,5 @@
 import type { RoomKey } from '@ironcue/domain/live/events';
+import { createBatchRead, createLookUp } from '@server/db/look-up';
 import { prepared, type Executor } from '@server/db/prepared';
 import { exercises } from '@server/db/schema/exercises';
 import { liveCues, liveRooms } from '@server/db/schema/live';
@@ -14,13 +15,11 @@ import {
   type RecordTable
 } from '@server/features/records/tables.repository';
 import type { Caller } from '@server/lib/route';
-import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 
 const { placeholder } = sql;
 
-const visits = sql`rows from (json_to_recordset(${placeholder('visits')}) as (
-  "userId" uuid, "sessionId" text, "viewerId" uuid, "signInId" uuid, revision bigint, "cueMark" int
-)) with ordinality visit`;
+type Since = Partial<Pick<Glance, 'revision' | 'cueMark'>>;
 
 function inSession(table: { userId: Column; sessionId: Column }): SQL {
   return sql`${table.userId} = ${sessions.userId} and ${table.sessionId} = ${sessions.id}`;
@@ -51,11 +50,11 @@ const contents = sql`${glance}, 'clientName', coalesce(${users.displayName}, '')
   'session', ${recordOf(sessions)} || jsonb_build_object('userId', ${users.id}),
   'sets', array(
     (select case when ${sets.completed} or ${active} then ${recordOf(sets)} else ${deletionOf(sets)} end
-    from ${sets} where ${inSession(sets)} and ${sets.revision} + 0 > coalesce(visit.revision, 0)
+    from ${sets} where ${inSession(sets)} and ${sets.revision} + 0 > coalesce(asked.revision, 0)
     order by ${sets.revision} + 0)
     union all
     select ${deletionOf(tombstones)} from ${tombstones}
-    where ${tombstones.userId} = ${users.id} and ${tombstones.revision} > visit.revision
+    where ${tombstones.userId} = ${users.id} and ${tombstones.revision} > asked.revision
       and ${tombstones.resource} = 'sets' and ${tombstones.parentId} = ${sessions.id}),
   'exercises', array(
     select ${recordOf(exercises)} || jsonb_build_object('ownerId', ${users.id}) from ${exercises}
@@ -65,38 +64,25 @@ const contents = sql`${glance}, 'clientName', coalesce(${users.displayName}, '')
     order by ${exercises.id}),
   'cues', array(
     select ${liveCues.event} || jsonb_build_object('accepted', ${liveCues.accepted})
-    from ${cues} and ${cueMark} is distinct from visit."cueMark" order by ${liveCues.position})`;
+    from ${cues} and ${cueMark} is distinct from asked."cueMark" order by ${liveCues.position})`;
 
 /** Admission and contents come from one statement, so nothing is read after consent has ended. */
-async function visitRooms<Found>(
-  db: Executor,
-  name: string,
-  fields: SQL,
-  wanted: Visit[]
-): Promise<(Found | null)[]> {
-  const rows = await prepared(db, name, () => {
-    const room = sql`select json_build_object(${fields}) from ${sessions}
+function createRoomsRead<Found>(name: string, fields: SQL) {
+  return createBatchRead<Visit & Since, Found | null>(
+    name,
+    sql`"userId" uuid, "sessionId" text, "viewerId" uuid, "signInId" uuid, revision bigint, "cueMark" int`,
+    sql`select json_build_object(${fields}) from ${sessions}
       join ${users} on ${users.id} = ${sessions.userId}
       join ${syncCounters} on ${syncCounters.userId} = ${sessions.userId}
       left join ${liveRooms} on ${inSession(liveRooms)}
-      where ${sessions.userId} = visit."userId" and ${sessions.id} = visit."sessionId"
-        and ${admittedLive(sql`visit."viewerId"`, sql`visit."signInId"`)}`;
-
-    return db
-      .select({ found: sql<Found | null>`(${room})` })
-      .from(visits)
-      .orderBy(sql`visit.ordinality`);
-  }).execute({ visits: JSON.stringify(wanted) });
-
-  return rows.map(({ found }) => found);
+      where ${sessions.userId} = asked."userId" and ${sessions.id} = asked."sessionId"
+        and ${admittedLive(sql`asked."viewerId"`, sql`asked."signInId"`)}`
+  );
 }
 
-export function glanceAtRooms(
-  db: Executor,
-  wanted: Visit[]
-): Promise<(Glance | null)[]> {
-  return visitRooms(db, 'glance at rooms', glance, wanted);
-}
+export const glanceAtRooms = createRoomsRead<Glance>('glance at rooms', glance);
+
+const readRooms = createRoomsRead<Contents>('read rooms', contents);
 
 /** Null for anyone who is not admitted. */
 export async function readRoom(
@@ -109,33 +95,27 @@ export async function readRoom(
     revision: since?.revision,
     cueMark: since?.cueMark
   };
-  const [found] = await visitRooms<Contents>(db, 'read room', contents, [
-    wanted
-  ]);
+  const [found] = await readRooms(db, [wanted]);
 
   return found ?? null;
 }
 
 /** The clients who allow live coaching, each with the session that can be watched now. */
-export function findWatchable(
-  db: Executor,
-  { userId, signInId }: Caller
-): Promise<{ userId: string; sessionId: string | null; revision: number }[]> {
-  return prepared(db, 'watchable clients', () =>
-    db
-      .select({
-        userId: users.id,
-        revision: syncCounters.revision,
-        sessionId: sql<string | null>`(select ${sessions.id} from ${sessions}
-          where ${sessions.userId} = ${users.id} and ${active}
-            and ${admittedLive(placeholder('userId'), placeholder('signInId'))} limit 1)`
-      })
-      .from(users)
-      .innerJoin(syncCounters, eq(syncCounters.userId, users.id))
-      .where(and(eq(users.trainerId, placeholder('userId')), users.allowLive))
-      .orderBy(users.id)
-  ).execute({ userId, signInId });
-}
+export const findWatchable = createLookUp<
+  Caller,
+  { userId: string; sessionId: string | null; revision: number }[]
+>(
+  'watchable clients',
+  sql`"userId" uuid, "signInId" uuid`,
+  sql`array(
+    select json_build_object('userId', ${users.id}, 'revision', ${syncCounters.revision}, 'sessionId', (
+      select ${sessions.id} from ${sessions}
+      where ${sessions.userId} = ${users.id} and ${active}
+        and ${admittedLive(sql`asked."userId"`, sql`asked."signInId"`)} limit 1))
+    from ${users} join ${syncCounters} on ${syncCounters.userId} = ${users.id}
+    where ${users.trainerId} = asked."userId" and ${users.allowLive}
+    order by ${users.id})`
+);
 
 /** Does nothing for a session that has been deleted. */
 export async function markRoom(
