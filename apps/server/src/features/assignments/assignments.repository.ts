@@ -31,9 +31,10 @@ export type HeldAssignment = Held<'assignments'>;
 // A parameter in place of a literal would not match the partial indexes.
 export const isPending = sql`${assignments.status} = 'pending'`;
 
+// With `=`, the planner could go through all of the user's assigned sessions.
 export const notInProgress = sql`not exists (select from ${sessions}
   where ${sessions.userId} = ${assignments.userId} and ${sessions.state} = 'active'
-    and ${sessions.assignmentId} = ${assignments.id})`;
+    and ${sessions.assignmentId} is not distinct from ${assignments.id})`;
 
 function assignedBy(authorId: string): SQL {
   return sql`coalesce(${assignments.trainerId}, ${assignments.userId}) = ${authorId}`;

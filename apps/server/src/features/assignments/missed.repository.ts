@@ -42,24 +42,25 @@ export async function markMissed(
   days: { userId: string; today: string }[],
   now: Date
 ): Promise<Missed[]> {
+  // Revisions come from the counter as it was: joined to its update, each row would meet every user's.
   const { rows } = await tx.execute<Missed>(sql`
     with overdue as materialized (
       select day."userId" as owner, late.*
       from json_to_recordset(${JSON.stringify(days)}) day ("userId" uuid, today date)
       cross join lateral (
-        select ${assignments.id} as late_id, row_number() over () - 1 as from_last
+        select ${assignments.id} as late_id, row_number() over () + (
+          select ${syncCounters.revision} from ${syncCounters} where ${syncCounters.userId} = day."userId") as next
         from ${assignments}
         where ${assignments.userId} = day."userId" and ${assignments.dueDate} < day.today and ${isPending} and ${notInProgress}
       ) late
     ), counters as (
-      update ${syncCounters} set revision = revision + taken.count
-      from (select owner, count(*) from overdue group by owner) taken
+      update ${syncCounters} set revision = taken.last
+      from (select owner, max(next) as last from overdue group by owner) taken
       where ${syncCounters.userId} = taken.owner
-      returning taken.owner, revision as last
     ), marked as (
       update ${assignments}
-      set status = 'missed', updated_at = ${now}, revision = last - from_last
-      from overdue join counters using (owner)
+      set status = 'missed', updated_at = ${now}, revision = next
+      from overdue
       where ${assignments.userId} = owner and ${assignments.id} = late_id
       returning user_id, trainer_id, id, due_date, workout
     )
