@@ -5,7 +5,9 @@ import { followCatalogue } from '@/db/history/built-in-tracking';
 import { createIndexValues } from '@/db/history/index-values';
 import {
   assignmentList,
+  listNameOf,
   placementsOf,
+  unchangedLists,
   type Placement
 } from '@/db/history/lists';
 import { readHistory } from '@/db/history/read-history';
@@ -76,6 +78,8 @@ export function createHistoryIndex(
   const history = readHistory(index, trackingOf);
   /** Sessions whose rows are right in memory, and perhaps not on disk. */
   const refreshed = new Set<string>();
+  /** The noted sessions' old rows, if those are sure to be on their shelves. */
+  let shelved: Placement[] = [];
 
   // By month, because an external session has a summary but no performances.
   async function sessionsWith(exerciseIds: Set<string>): Promise<string[]> {
@@ -89,13 +93,20 @@ export function createHistoryIndex(
       .map(({ sessionId }) => sessionId);
   }
 
-  async function refresh({ sessionIds, places }: Stale): Promise<void> {
+  async function refresh(
+    { sessionIds, places }: Stale,
+    before: Placement[] = []
+  ): Promise<void> {
     const bundles = await Promise.all(
       sessionIds.map(id => readBundle(values, workoutKey(id)))
     );
-    const placements = bundles
-      .flatMap(bundle => placementsOf(workoutOf(bundle), trackingOf))
-      .concat(places);
+    const after = bundles.flatMap(bundle =>
+      placementsOf(workoutOf(bundle), trackingOf)
+    );
+    const unchanged = unchangedLists(before, after);
+    const placements = after
+      .concat(places)
+      .filter(each => !unchanged.has(listNameOf(each)));
 
     await reindex(index, new Set(sessionIds), placements, trackingOf);
     sessionIds.forEach(id => refreshed.add(id));
@@ -107,7 +118,7 @@ export function createHistoryIndex(
 
     if (stale && sessionIds.length > 0) {
       onStale?.();
-      await refresh({ ...stale, sessionIds });
+      await refresh({ ...stale, sessionIds }, shelved);
     }
   }
 
@@ -148,10 +159,10 @@ export function createHistoryIndex(
     },
     async prepare(revisions) {
       const edited = revisions.filter(touchesHistory);
-      const sessionIds = [
-        ...edited.map(({ key }) => partsOf(key)[1]),
-        ...(await sessionsWith(retrackedBy(revisions)))
-      ];
+      const rescored = await sessionsWith(retrackedBy(revisions));
+      const sessionIds = edited
+        .map(({ key }) => partsOf(key)[1])
+        .concat(rescored);
 
       if (sessionIds.length === 0) {
         return;
@@ -162,6 +173,7 @@ export function createHistoryIndex(
         placementsOf(workoutOf(before), trackingOf)
       );
 
+      shelved = earlier || rescored.length > 0 ? [] : places;
       sessionIds.forEach(id => refreshed.delete(id));
       await values.write(NOTE_KEY, {
         sessionIds: [...new Set(sessionIds.concat(earlier?.sessionIds ?? []))],

@@ -5,10 +5,12 @@ import {
 } from '@/db/history/packed-performance';
 import type { List, Place, Row } from '@/db/history/shelves';
 import { isOwnFinish } from '@ironcue/domain/coaching/assignment';
+import { groupBy } from '@ironcue/domain/collections';
 import { monthOf } from '@ironcue/domain/dates';
 import type { TrackingOf } from '@ironcue/domain/training/performance';
 import { summariseAndCount } from '@ironcue/domain/training/summary';
 import { isInHistory, type Workout } from '@ironcue/domain/training/workout';
+import { replaceEqualDeep } from '@tanstack/query-core';
 
 // The names and periods here are part of the stored format. The rooms are not.
 
@@ -92,4 +94,22 @@ export function placementsOf(
       ? [place('assignment', assignmentId, { sessionId, startedAt })]
       : [])
   ];
+}
+
+export function listNameOf({ kind, id }: Placement): string {
+  return `${kind}/${id}`;
+}
+
+/** The lists in which these sessions have the very rows that they had. */
+export function unchangedLists(
+  before: Placement[],
+  after: Placement[]
+): Set<string> {
+  const now = groupBy(after, listNameOf);
+
+  return new Set(
+    [...groupBy(before, listNameOf)]
+      .filter(([name, was]) => replaceEqualDeep(was, now.get(name)) === was)
+      .map(([name]) => name)
+  );
 }

@@ -1,6 +1,6 @@
 import type { IndexValues } from '@/db/history/index-values';
 import { withLines, type Line } from '@/db/history/lines';
-import { LISTS, MONTHS, type Placement } from '@/db/history/lists';
+import { listNameOf, LISTS, MONTHS, type Placement } from '@/db/history/lists';
 import { reshelve } from '@/db/history/shelves';
 import { standingFrom, standingsTableOf } from '@/db/history/standings';
 import { groupBy } from '@ironcue/domain/collections';
@@ -50,7 +50,7 @@ export async function reindex(
       : [];
   }
 
-  const byList = groupBy(placements, ({ kind, id }) => `${kind}/${id}`);
+  const byList = groupBy(placements, listNameOf);
   const changes = await Promise.all([...byList.values()].map(updateList));
 
   await Promise.all(

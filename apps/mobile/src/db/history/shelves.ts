@@ -41,23 +41,27 @@ interface Shelf<Item extends Row = Row> {
   parts?: Line<Digest<Item>>[];
 }
 
-function digestOf(list: List, { rows = [], parts }: Shelf): Digest {
-  return parts
-    ? {
-        count: parts.reduce((sum, [, { count }]) => sum + count, 0),
-        notable: list.notable(parts.flatMap(([, { notable }]) => notable))
-      }
-    : { count: rows.length, notable: list.notable(rows) };
+function digestOf(list: List, { rows = [], parts = [] }: Shelf): Digest {
+  const digests = parts.map(line => line[1]);
+
+  return {
+    count: digests.reduce((sum, { count }) => sum + count, rows.length),
+    notable: list.notable(rows.concat(...digests.map(each => each.notable)))
+  };
 }
 
 /** Gives `rows` itself if nothing differs. */
 function refill(rows: Row[], stale: Set<string>, places: Place[]): Row[] {
-  const held = new Map(
-    rows
-      .filter(row => stale.has(row.sessionId))
-      .map(row => [row.sessionId, row])
-  );
-  const after = rows.filter(row => !stale.has(row.sessionId));
+  const held = new Map<string, Row>();
+  const after: Row[] = [];
+
+  for (const row of rows) {
+    if (stale.has(row.sessionId)) {
+      held.set(row.sessionId, row);
+    } else {
+      after.push(row);
+    }
+  }
 
   for (const { row } of places) {
     if (row) {
