@@ -1,3 +1,4 @@
+import { groupBy } from '@ironcue/domain/collections';
 import { isSameWorkout, spanOf } from '@ironcue/domain/health/span';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 
@@ -7,7 +8,7 @@ function isRecordingOf(
   workout: WorkoutSummary,
   recording: WorkoutSummary
 ): boolean {
-  if (workout.sets === 0 || workout.localDate !== recording.localDate) {
+  if (workout.sets === 0) {
     return false;
   }
 
@@ -28,11 +29,14 @@ function isRecordingOf(
 export function withoutHealthCopies(
   summaries: WorkoutSummary[]
 ): WorkoutSummary[] {
+  const byDay = groupBy(summaries, ({ localDate }) => localDate);
   const kept = summaries.filter(
     summary =>
       summary.origin !== 'external' ||
       summary.sets > 0 ||
-      !summaries.some(workout => isRecordingOf(workout, summary))
+      !byDay
+        .get(summary.localDate)
+        ?.some(workout => isRecordingOf(workout, summary))
   );
 
   return kept.length < summaries.length ? kept : summaries;

@@ -17,7 +17,7 @@ import {
   groupRecordings,
   type ExternalSession
 } from '@ironcue/domain/health/external';
-import { isSameWorkout, spanOf } from '@ironcue/domain/health/span';
+import { isSameWorkout, spanOf, type Span } from '@ironcue/domain/health/span';
 import { LONG_AGO } from '@ironcue/domain/sync/conflicts';
 
 type Recordings = [ExternalSession, ...ExternalSession[]];
@@ -26,48 +26,49 @@ function arrivalOf({ id, ...data }: ExternalSession): Arrival {
   return { resource: 'sessions', id, updatedAt: LONG_AGO, data };
 }
 
-/** A watch often records the very workout that was logged here. */
-async function isInHistory(
-  { history }: LocalStore,
-  session: ExternalSession
-): Promise<boolean> {
-  const days = [-1, 0, 1].map(shift => shiftDate(session.localDate, shift));
-  const months = [...new Set(days.map(monthOf))];
-
-  return (await Promise.all(months.map(month => history.month(month))))
-    .flat()
-    .filter(({ localDate }) => days.includes(localDate))
-    .some(summary => isSameWorkout(session, spanOf(summary)));
+function daysAround({ localDate }: ExternalSession): string[] {
+  return [-1, 0, 1].map(shift => shiftDate(localDate, shift));
 }
 
-async function isInProgress(
-  { store, clock }: HealthContext,
-  session: ExternalSession
-): Promise<boolean> {
-  const startedAt = (await store.workouts.active())?.session.startedAt;
+/** A watch often records the very workout that was logged here, or still is. */
+async function readLogged(
+  { store: { workouts, history }, clock }: HealthContext,
+  sessions: ExternalSession[]
+): Promise<Set<ExternalSession>> {
+  // First, so that one that is finished meanwhile is found in the history.
+  const startedAt = (await workouts.active())?.session.startedAt;
   const endedAt = clock.now().toISOString();
+  const months = [...new Set(sessions.flatMap(daysAround).map(monthOf))];
+  const summaries = await Promise.all(
+    months.map(month => history.month(month))
+  );
+  const byDay: Map<string, Span[]> = groupBy(
+    summaries.flat().map(each => ({ ...spanOf(each), day: each.localDate })),
+    ({ day }) => day
+  );
 
-  return startedAt ? isSameWorkout(session, { startedAt, endedAt }) : false;
+  return new Set(
+    sessions.filter(session =>
+      daysAround(session)
+        .flatMap(day => byDay.get(day) ?? [])
+        .concat(startedAt ? { startedAt, endedAt } : [])
+        .filter(
+          span =>
+            span.startedAt < session.endedAt && span.endedAt > session.startedAt
+        )
+        .some(span => isSameWorkout(session, span))
+    )
+  );
 }
 
+/** One that was deleted or moved must not return as another app's recording. */
 async function isNew(
-  context: HealthContext,
+  { bulk }: LocalStore,
   group: Recordings
 ): Promise<boolean> {
-  const { store } = context;
-
-  if (
-    (await isInProgress(context, group[0])) ||
-    (await isInHistory(store, group[0]))
-  ) {
-    return false;
-  }
-
-  // One that was deleted or moved must not return as another app's recording.
   return (
     group.length === 1 ||
-    (await store.bulk.survey(group.map(arrivalOf))).fresh.sessions ===
-      group.length
+    (await bulk.survey(group.map(arrivalOf))).fresh.sessions === group.length
   );
 }
 
@@ -79,13 +80,17 @@ async function add(
   const { health, store } = context;
   const arrivals: Arrival[] = [];
   const known: ExternalSession[] = [];
+  const logged = await readLogged(
+    context,
+    groups.map(([first]) => first)
+  );
 
   try {
     for (const group of groups) {
       const [session] = group;
       const measurable = grant.heartRate && session.endedAt > session.startedAt;
 
-      if (await isNew(context, group)) {
+      if (!logged.has(session) && (await isNew(store, group))) {
         const heartRate =
           measurable && believable(await health.heartRate(session));
 
