@@ -1,11 +1,18 @@
 import type { Executor } from '@server/db/prepared';
+import { rowsByKey } from '@server/db/rows-by-key';
 import { feedItems } from '@server/db/schema/feed';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 type Post = Pick<
   typeof feedItems.$inferSelect,
   'sessionId' | 'localDate' | 'summary'
 > & { createdAt: string };
+
+function ofSessions(userId: string, sessionIds: string[]): SQL {
+  const { id, sessionId } = feedItems;
+
+  return sql`${id} = any(array(select ${id} from ${rowsByKey(feedItems, userId, sessionId, sessionIds)}))`;
+}
 
 /** An item that is there keeps its id, likes and place. Returns whether anything changed. */
 export async function savePosts(
@@ -36,8 +43,7 @@ export async function saveBestCounts(
     .set({ summary: sql`jsonb_set(${summary}, '{pbCount}', ${count})` })
     .where(
       and(
-        eq(feedItems.userId, userId),
-        sql`${sessionId} = any(${sql.param(Object.keys(counts))})`,
+        ofSessions(userId, Object.keys(counts)),
         sql`${summary} -> 'pbCount' <> ${count}`
       )
     );
@@ -54,11 +60,7 @@ export async function deletePosts(
   const rows = await db
     .delete(feedItems)
     .where(
-      and(
-        eq(feedItems.userId, userId),
-        sessionIds &&
-          sql`${feedItems.sessionId} = any(${sql.param(sessionIds)})`
-      )
+      sessionIds ? ofSessions(userId, sessionIds) : eq(feedItems.userId, userId)
     )
     .returning({ sessionId: feedItems.sessionId });
 
