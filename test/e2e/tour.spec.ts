@@ -25,6 +25,7 @@ const test = base.extend({
   ]
 });
 
+const MS_PER_STOP = 60_000;
 const TALLEST = 2400;
 const NARROWEST = 320;
 const FIRST_SCREEN = /^(Ironcue|Welcome|Today)$/;
@@ -119,11 +120,13 @@ for (const who of new Set(STOPS.map(stop => stop.who))) {
     world,
     openDevice
   }) => {
-    test.slow();
+    const stops = STOPS.filter(stop => stop.who === who);
+
+    test.setTimeout(test.info().timeout + stops.length * MS_PER_STOP);
 
     const page = await openDevice(world[who], { reducedMotion: 'reduce' });
 
-    for (const stop of STOPS.filter(each => each.who === who)) {
+    for (const stop of stops) {
       await test.step(nameOf(stop), () =>
         visit(page, stop, addressOf(stop, world))
       );
