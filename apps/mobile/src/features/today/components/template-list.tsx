@@ -1,5 +1,4 @@
 import { Field } from '@/components/ui/field';
-import { LongList } from '@/components/ui/long-list';
 import { Section } from '@/components/ui/section';
 import { LoadingRows } from '@/components/ui/states';
 import { NoTemplates } from '@/features/today/components/no-templates';
@@ -11,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 interface Props {
   today: string;
@@ -44,11 +43,11 @@ export function TemplateList({
   };
 
   return (
-    <LongList
+    // LongList would bring FlashList into the first load.
+    <FlatList
       data={rows}
       keyExtractor={({ template }) => template.id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16 }}
       ListHeaderComponent={
         <View className="gap-4 pt-3">
