@@ -8,14 +8,12 @@ import {
 import { FilterChips } from '@/features/library/components/filter-chips';
 import { NothingFound } from '@/features/library/components/nothing-found';
 import type { Browsing } from '@/features/library/hooks/use-browsing';
-import { later } from '@/later/later';
+import { BodyMap } from '@/features/library/body/body-map';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
-const BodyMap = later('BodyMap');
 
 interface Props extends ResultsProps {
   browsing: Browsing;
