@@ -74,7 +74,7 @@ test('the list puts those who need attention first, with the reason and adherenc
   );
   await expect(row(page, 'Pia')).toContainText('Programme ends tomorrow–');
   await expect(row(page, 'Zoë Hart')).toContainText(
-    /Not synced since 2 Mar.*0%/
+    /Not synced since 2\sMar.*0%/
   );
   await expect(row(page, 'Ana')).toContainText(
     'Trained today · due tomorrow100%'
