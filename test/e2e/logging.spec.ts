@@ -53,6 +53,29 @@ test('acceptance 4: the first row shows last time, and repeats it in one tap', a
   await expect(text(page, 'last: 100 kg × 5')).toHaveCount(1);
 });
 
+test('a double tap leaves a set unticked, as it is stored', async ({
+  account,
+  resume
+}) => {
+  const { page, workout } = await resume([{}, {}]);
+  const done = checkbox(page, 'Squat set 1 done');
+
+  // The second tap lands once the row shows the first, before the rest is drawn.
+  await done.evaluate((control: HTMLElement) => {
+    new MutationObserver((_changes, observer) => {
+      observer.disconnect();
+      control.click();
+    }).observe(control, { attributeFilter: ['aria-checked'] });
+    control.click();
+  });
+  await tick(page, 'Squat set 2');
+  await onServer(account, workout.sets[1]).toMatchObject({ completed: true });
+  await expect(done).not.toBeChecked();
+
+  await tick(page, 'Squat set 1');
+  await onServer(account, workout.sets[0]).toMatchObject({ completed: true });
+});
+
 test('last time is what was done, not what was planned or left unticked', async ({
   account,
   resume

@@ -21,7 +21,8 @@ import {
 import {
   blockOfSet,
   findSet,
-  tickSet
+  tickSet,
+  untickSet
 } from '@ironcue/domain/logging/set-edits';
 import { readMeasure, withColons } from '@ironcue/domain/logging/typed-values';
 import type { Exercise } from '@ironcue/domain/records/exercise';
@@ -47,6 +48,7 @@ export interface RowControl extends Pick<RowTyping, 'state'> {
   /** Stores what is shown. False, with the field at fault in focus, if it cannot. */
   settle(row: RowFacts): Promise<boolean>;
   tick(row: RowFacts): Promise<void>;
+  untick(): Promise<void>;
 }
 
 /** A row added to a past workout is ticked while still blank; that is no failed attempt. */
@@ -205,6 +207,12 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
     }
   }
 
+  async function untick(): Promise<void> {
+    await editor.change(workout => untickSet(workout, id));
+    // If the tick was never drawn, the set is as it was and no newer one arrives.
+    state.setState({ ticked: undefined });
+  }
+
   function type(
     { set, exercise, units }: RowFacts,
     measure: Measure,
@@ -247,6 +255,7 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
     type,
     leave,
     settle,
-    tick
+    tick,
+    untick
   };
 }

@@ -10,7 +10,6 @@ import { rowsJustShifted } from '@/features/logging/row-shift.store';
 import { watchRow } from '@/features/logging/unsaved-entries.store';
 import { formatClock } from '@ironcue/domain/clock';
 import { measuresOf, type Measure } from '@ironcue/domain/logging/measures';
-import { untickSet } from '@ironcue/domain/logging/set-edits';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import type { TextInput } from 'react-native';
@@ -58,7 +57,7 @@ export function useSetRow(
     if (completed) {
       // Just after a shift, the tap was meant for the row that lay here.
       if (!rowsJustShifted()) {
-        await editor.change(workout => untickSet(workout, set.id));
+        await control.untick();
       }
 
       return;
