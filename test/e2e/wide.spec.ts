@@ -14,6 +14,7 @@ test('in a wide window, lists scroll from the margin and sheets are centred', as
 
   await page.getByRole('tab', { name: 'Library' }).click();
   await expect(squat).toBeInViewport();
+  await expect(squat).toHaveCSS('cursor', 'pointer');
   await page.mouse.move(1200, 500);
   await page.mouse.wheel(0, 400);
   await expect(squat).not.toBeInViewport();

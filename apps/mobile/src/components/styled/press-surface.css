@@ -1,6 +1,12 @@
 .press-surface {
   text-align: start;
   transition: scale 100ms;
+  /* Two quick taps press twice, and do not zoom. */
+  touch-action: manipulation;
+}
+
+.press-surface:not([aria-disabled='true']) {
+  cursor: pointer;
 }
 
 .press-surface:active {
