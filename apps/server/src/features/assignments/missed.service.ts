@@ -52,6 +52,24 @@ function checkUsers(
   });
 }
 
+async function checkInTurn(
+  context: Context,
+  userIds: string[],
+  todayIn: (timeZone: string) => string
+): Promise<number> {
+  let total = 0;
+
+  for (let start = 0; start < userIds.length; start += USERS_AT_ONCE) {
+    total += await checkUsers(
+      context,
+      userIds.slice(start, start + USERS_AT_ONCE),
+      todayIn
+    );
+  }
+
+  return total;
+}
+
 /** Marks what was due on a day that has ended where its owner lives, and counts it. Safe to run twice at once. */
 export async function checkMissed(context: Context): Promise<number> {
   const now = context.clock.now();
@@ -69,15 +87,12 @@ export async function checkMissed(context: Context): Promise<number> {
   const userIds = (await findWaiting(context.db, todayIn('UTC')))
     .filter(({ earliest, timeZone }) => earliest < todayIn(timeZone))
     .map(({ userId }) => userId);
-  let total = 0;
+  // A statement uses one core. Neighbours share a trainer's counter, and halves seldom do.
+  const middle = Math.max(USERS_AT_ONCE, Math.ceil(userIds.length / 2));
+  const [first, second] = await Promise.all([
+    checkInTurn(context, userIds.slice(0, middle), todayIn),
+    checkInTurn(context, userIds.slice(middle), todayIn)
+  ]);
 
-  for (let start = 0; start < userIds.length; start += USERS_AT_ONCE) {
-    total += await checkUsers(
-      context,
-      userIds.slice(start, start + USERS_AT_ONCE),
-      todayIn
-    );
-  }
-
-  return total;
+  return first + second;
 }
