@@ -17,7 +17,6 @@ export { SessionDetailScreen } from '@/features/history/screens/session-detail-s
 export { SessionEditorScreen } from '@/features/history/screens/session-editor-screen';
 export { ImportScreen } from '@/features/import/screens/import-screen';
 export { InboxScreen } from '@/features/inbox/screens/inbox-screen';
-export { BodyMap } from '@/features/library/body/body-map';
 export {
   OnePicker,
   SeveralPicker

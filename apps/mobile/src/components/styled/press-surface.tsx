@@ -16,6 +16,7 @@ export interface PressSurfaceProps extends ViewProps {
 /** Reanimated makes the timings immediate under reduced motion. */
 export function PressSurface({
   style,
+  onPress,
   ...props
 }: PressSurfaceProps): ReactNode {
   const scale = useSharedValue(1);
@@ -27,6 +28,7 @@ export function PressSurface({
     <AnimatedPressable
       {...props}
       style={[style, shrink]}
+      onPress={onPress && (() => onPress())}
       onPressIn={() => scale.set(withTiming(0.97, { duration: 120 }))}
       onPressOut={() => scale.set(withTiming(1, { duration: 100 }))}
     />

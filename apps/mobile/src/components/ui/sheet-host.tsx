@@ -2,6 +2,7 @@ import { Button } from '@/components/ui/button';
 import { Covered } from '@/components/ui/covered';
 import { dismissSheets, useSheets } from '@/components/ui/sheet.store';
 import { Awaited, later, type AwaitedProps } from '@/later/later';
+import { useDismissKey } from '@/lib/use-dismiss-key';
 import { t } from 'i18next';
 import {
   useEffect,
@@ -17,9 +18,16 @@ function clearSheets(): void {
 }
 
 function AwaitedSheet({ retry }: AwaitedProps): ReactNode {
+  useDismissKey(clearSheets);
+
   return (
     <View className="absolute inset-0 justify-end bg-scrim">
-      <View className="w-full max-w-[560px] gap-4 self-center rounded-t-sheet bg-surface py-4">
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={t('common.appName')}
+        className="w-full max-w-[560px] gap-4 self-center rounded-t-sheet bg-surface py-4"
+      >
         <Awaited retry={retry} />
         <Button
           variant="link"
