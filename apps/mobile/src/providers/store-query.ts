@@ -9,9 +9,11 @@ import { useStore } from '@/providers/account-context';
 import {
   keepPreviousData,
   useQuery,
+  useQueryClient,
   type Query,
   type QueryClient
 } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 const SCOPE = 'store';
 
@@ -35,6 +37,26 @@ export function useStoreQuery<Result>(
     throwOnError: true,
     placeholderData: keepPrevious ? keepPreviousData : undefined
   }).data;
+}
+
+/** Renders in the task that stored the write, where useQuery's timer can lose a frame. */
+export function useUrgentStoreQuery<Result>(
+  query: StoreQuery<Result>
+): Result | undefined {
+  const client = useQueryClient();
+
+  useSyncExternalStore(
+    listener =>
+      client.getQueryCache().subscribe(event => {
+        // Other events also fire while a component renders.
+        if (event.type === 'updated' && event.action.type === 'success') {
+          listener();
+        }
+      }),
+    () => client.getQueryData([SCOPE, ...query.key])
+  );
+
+  return useStoreQuery(query);
 }
 
 /** The slot's initial value stands in until the stored one is read. */

@@ -5,6 +5,7 @@ import {
   createRowTyping,
   type RowTyping
 } from '@/features/logging/row-typing.store';
+import { showTickFirst } from '@/features/logging/ticking.store';
 import { afterPaint } from '@/lib/after-paint';
 import { haptic } from '@/lib/haptics';
 import { formatWeight } from '@/lib/number-format.utils';
@@ -21,8 +22,7 @@ import {
 import {
   blockOfSet,
   findSet,
-  tickSet,
-  untickSet
+  tickSet
 } from '@ironcue/domain/logging/set-edits';
 import { readMeasure, withColons } from '@ironcue/domain/logging/typed-values';
 import type { Exercise } from '@ironcue/domain/records/exercise';
@@ -48,7 +48,6 @@ export interface RowControl extends Pick<RowTyping, 'state'> {
   /** Stores what is shown. False, with the field at fault in focus, if it cannot. */
   settle(row: RowFacts): Promise<boolean>;
   tick(row: RowFacts): Promise<void>;
-  untick(): Promise<void>;
 }
 
 /** A row added to a past workout is ticked while still blank; that is no failed attempt. */
@@ -191,8 +190,9 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
       return;
     }
 
-    const after = await editor.change(workout =>
-      tickSet(workout, id, editor.now())
+    const after = await showTickFirst(
+      id,
+      editor.change(workout => tickSet(workout, id, editor.now()))
     );
     const block = blockOfSet(after, id);
     const best =
@@ -200,17 +200,10 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
       bestSetIds(after.sets, row.exercise, row.bests).has(id);
 
     if (block) {
-      state.setState({ ticked: row.set });
       inputs.forEach(input => input?.blur());
       haptic(best ? 'success' : 'tick');
       afterPaint(() => editor.onSetDone(findSet(after, id)!, block));
     }
-  }
-
-  async function untick(): Promise<void> {
-    await editor.change(workout => untickSet(workout, id));
-    // If the tick was never drawn, the set is as it was and no newer one arrives.
-    state.setState({ ticked: undefined });
   }
 
   function type(
@@ -255,7 +248,6 @@ export function createRowControl(first: SetEntry, editor: Editor): RowControl {
     type,
     leave,
     settle,
-    tick,
-    untick
+    tick
   };
 }

@@ -7,7 +7,6 @@ import {
   type Entry
 } from '@ironcue/domain/logging/entry';
 import type { Measure } from '@ironcue/domain/logging/measures';
-import type { SetEntry } from '@ironcue/domain/records/set-entry';
 import { createStore, type StoreApi } from 'zustand';
 
 /** What a field shows in place of the stored value. */
@@ -25,8 +24,6 @@ interface Typing extends Partial<Record<Measure, Typed>> {
   zeroMeant: boolean;
   /** Whether a weight of 0 was typed and is not a blank. */
   noWeightMeant?: boolean;
-  /** The set as it was drawn when its tick was stored. The row shows as done until a newer one arrives. */
-  ticked?: SetEntry;
 }
 
 export interface RowTyping {

@@ -7,9 +7,11 @@ import {
   type RowFacts
 } from '@/features/logging/row-control';
 import { rowsJustShifted } from '@/features/logging/row-shift.store';
+import { useTicking } from '@/features/logging/ticking.store';
 import { watchRow } from '@/features/logging/unsaved-entries.store';
 import { formatClock } from '@ironcue/domain/clock';
 import { measuresOf, type Measure } from '@ironcue/domain/logging/measures';
+import { untickSet } from '@ironcue/domain/logging/set-edits';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import type { TextInput } from 'react-native';
@@ -37,8 +39,9 @@ export function useSetRow(
   const { units } = editor;
   const [control] = useState(() => createRowControl(set, editor));
   const typing = useStore(control.state);
+  const justTicked = useTicking(ticking => ticking?.storedId === set.id);
+  const completed = set.completed || justTicked;
   const row = { set, exercise, bests, units };
-  const completed = set.completed || typing.ticked === set;
   const showsZero: Partial<Record<Measure, boolean>> = {
     weight: typing.noWeightMeant,
     reps: typing.zeroMeant || set.completedAt !== null
@@ -57,7 +60,7 @@ export function useSetRow(
     if (completed) {
       // Just after a shift, the tap was meant for the row that lay here.
       if (!rowsJustShifted()) {
-        await control.untick();
+        await editor.change(workout => untickSet(workout, set.id));
       }
 
       return;

@@ -7,13 +7,13 @@ import {
   workoutQuery
 } from '@/features/workout/workout.repository';
 import { useStore } from '@/providers/account-context';
-import { useStoreQuery } from '@/providers/store-query';
+import { useStoreQuery, useUrgentStoreQuery } from '@/providers/store-query';
 import type { WorkoutSummary } from '@ironcue/domain/training/summary';
 import type { Workout } from '@ironcue/domain/training/workout';
 
 /** Undefined until read; null if there is none. */
 export function useWorkoutInProgress(): Workout | null | undefined {
-  return useStoreQuery(activeWorkoutQuery);
+  return useUrgentStoreQuery(activeWorkoutQuery);
 }
 
 export function useMinimisedWorkout(): Workout | null | undefined {

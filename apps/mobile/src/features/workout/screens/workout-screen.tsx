@@ -1,5 +1,6 @@
 import { PageHeader } from '@/components/ui/headers';
 import { Screen } from '@/components/ui/screen';
+import { useTicking } from '@/features/logging/ticking.store';
 import {
   EndedElsewhere,
   NoWorkout
@@ -8,12 +9,16 @@ import { WorkoutInProgress } from '@/features/workout/components/workout-in-prog
 import { useWorkoutInProgress } from '@/features/workout/hooks/use-workout';
 import { ShownWorkoutContext } from '@/features/workout/shown-workout-context';
 import type { Workout } from '@ironcue/domain/training/workout';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 function ShownWorkout({ workout }: { workout: Workout }): ReactNode {
-  // A row shows its own tick or typing, and the rest must not hold up that frame.
-  const shown = useDeferredValue(workout);
+  const [shown, setShown] = useState(workout);
+  const ticking = useTicking(Boolean);
+
+  if (!ticking && shown !== workout) {
+    setShown(workout);
+  }
 
   return (
     <ShownWorkoutContext value={shown}>
