@@ -10,7 +10,7 @@ function project(platform) {
   );
   const [, { caller }] = preset.transform['\\.[jt]sx?$'];
   const babel = [
-    'babel-jest',
+    require.resolve('./support/babel-transform.js'),
     {
       configFile: join(rootDir, 'apps/mobile/babel.config.js'),
       caller: { ...caller, supportsReactCompiler: true }
