@@ -193,3 +193,13 @@ test('a moved workout takes its hints from its new date, and a swap corrects its
       }
     ]);
 });
+
+test('the editor opens once its workout has reached the device', async ({
+  account,
+  app
+}) => {
+  await app.goto('/app/sessions/late/edit');
+  await expect(text(app, /hasn’t reached this device yet/)).toBeVisible();
+  await seed(account, aWorkout([{}], { id: 'late' }));
+  await expect(field(app, 'Squat set 1 weight')).toHaveValue('100');
+});

@@ -5,19 +5,19 @@ import { useUnits } from '@/providers/account-context';
 import { useServices } from '@/providers/services-context';
 import { useStoreQuery } from '@/providers/store-query';
 import type { Revision } from '@ironcue/domain/history/revision';
-import { useId } from 'react';
+import { useId, useState } from 'react';
 
-/** Read once for each visit, and undefined until then. */
+/** Undefined until read. Once found it stays for the visit; until then a pull may still bring it. */
 export function useOpeningRevision(
   subject: DraftSubject
 ): Revision | null | undefined {
   const { clock } = useServices();
   const units = useUnits();
   const visit = useId();
-
-  return useStoreQuery({
+  const [opening, setOpening] = useState<Revision>();
+  const read = useStoreQuery({
     key: ['history', 'opening', visit],
-    topics: [],
+    topics: opening ? [] : ['history'],
     read: store =>
       openRevision(store, subject, {
         now: clock.now(),
@@ -25,4 +25,10 @@ export function useOpeningRevision(
         twelveHour: TWELVE_HOUR
       })
   });
+
+  if (read && !opening) {
+    setOpening(read);
+  }
+
+  return opening ?? read;
 }
