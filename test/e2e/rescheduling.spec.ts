@@ -153,6 +153,9 @@ test('a saved edit is offered to assigned workouts, and waits on Today if it was
   await coach.context().setOffline(true);
   await rename('Legs C');
   await expect(button(coach, 'Start Legs C')).toBeVisible();
+  await button(coach, 'Settings').click();
+  await expect(text(coach, '1 change not synced yet')).toBeVisible();
+  await button(coach, 'Back').click();
   await coach.context().setOffline(false);
   await button(notice, 'Update').click();
   await expect(dueCard(phone)).toContainText('Legs C');

@@ -209,5 +209,8 @@ it('keeps apart the notices of a trainer and client who are friends too', async 
   await befriend(ana, trainer);
   await ana.put((await post(trainer)).like);
   await ana.delete('/users/me/trainer');
-  expect(await eventsOf(trainer)).toMatchObject([{ kind: 'liked' }]);
+  expect(await eventsOf(trainer)).toMatchObject([
+    { kind: 'clientLeft' },
+    { kind: 'liked' }
+  ]);
 });
