@@ -15,12 +15,21 @@ const SHORT_LIVED = [
   '--min-semi-space-size=32'
 ].join(' ');
 
+const ACCEPTANCE = /acceptance \d/;
+
 export default defineConfig({
   testDir: 'test/e2e',
   // The longest tests start first, so that no core waits for them at the end.
   projects: [
     { name: 'tour', testMatch: 'tour.spec.ts' },
-    { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'tour.spec.ts' }
+    { name: 'acceptance', testMatch: '*.spec.ts', grep: ACCEPTANCE },
+    {
+      name: 'flows',
+      testMatch: '*.spec.ts',
+      testIgnore: 'tour.spec.ts',
+      grepInvert: ACCEPTANCE,
+      use: { contextOptions: { reducedMotion: 'reduce' } }
+    }
   ],
   tsconfig: 'tsconfig.json',
   fullyParallel: true,

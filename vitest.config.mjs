@@ -30,6 +30,7 @@ export default defineConfig({
   resolve: { alias },
   test: {
     projects: [project('shared', false), project('isolated', true)],
+    setupFiles: 'test/support/phone-modules.ts',
     // More would use up the 100 connections that PostgreSQL allows by default.
     maxWorkers: Math.min(availableParallelism(), 4),
     expect: { poll: { timeout: 20_000 } },

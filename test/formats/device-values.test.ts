@@ -10,9 +10,7 @@ import { LOCAL_SLOTS } from '@test/formats/local-slots';
 import { fixturesOf } from '@test/formats/support';
 import { openTestStore, USER } from '@test/mobile/db/support';
 import { readdirSync, readFileSync } from 'node:fs';
-import { describe, expect, test, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
+import { describe, expect, test } from 'vitest';
 
 const SOURCE = 'apps/mobile/src';
 

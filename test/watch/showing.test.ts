@@ -5,13 +5,7 @@ import { tickSet } from '@ironcue/domain/logging/set-edits';
 import { newBlock } from '@ironcue/domain/training/workout';
 import { anExercise, workoutNamed } from '@test/mobile/db/support';
 import { settle, startPair } from '@test/watch/support';
-import { expect, it, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
+import { expect, it } from 'vitest';
 
 it('shows the set to do, in the words of the phone', async () => {
   const pair = await startPair([{ kind: 'warmup', weight: 60 }, {}]);

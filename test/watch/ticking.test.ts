@@ -11,12 +11,6 @@ import { newBlock } from '@ironcue/domain/training/workout';
 import { settle, START, startPair } from '@test/watch/support';
 import { expect, it, vi } from 'vitest';
 
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
-
 const at = (seconds: number) => new Date(START + seconds * 1000).toISOString();
 
 async function tickedOutOfRange() {

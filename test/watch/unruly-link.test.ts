@@ -1,13 +1,7 @@
 import { tickSet, untickSet } from '@ironcue/domain/logging/set-edits';
 import { settle, startPair } from '@test/watch/support';
 import fc from 'fast-check';
-import { expect, it, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
+import { expect, it } from 'vitest';
 
 const SETS = 5;
 const steps = fc.array(

@@ -12,9 +12,7 @@ import {
 } from '@test/mobile/db/support';
 import { syncInTurn, withServer } from '@test/mobile/sync/support';
 import { setTimeout as wait } from 'node:timers/promises';
-import { expect, it, onTestFinished, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
+import { expect, it, onTestFinished } from 'vitest';
 
 const START = Date.parse('2026-03-02T10:00:00Z');
 const signUp = withServer();

@@ -6,9 +6,7 @@ import { patchSet } from '@ironcue/domain/logging/set-edits';
 import { runNightly } from '@server/jobs';
 import { withServer } from '@test/mobile/sync/support';
 import { assign, inDays, link, saveTemplate } from '@test/support/coaching';
-import { expect, it, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
+import { expect, it } from 'vitest';
 
 const signUp = withServer();
 

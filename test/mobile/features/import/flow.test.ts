@@ -10,12 +10,6 @@ import { it } from '@test/support/sync';
 import { strongLog, THREE_DAYS } from '@test/support/training-logs';
 import { expect, vi } from 'vitest';
 
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB' }],
-  getCalendars: () => [{}]
-}));
-
 it('asks for the unit, then previews without storing anything', async ({
   server,
   lifter

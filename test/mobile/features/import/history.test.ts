@@ -6,13 +6,7 @@ import { fileOf, openImporter } from '@test/mobile/features/import/support';
 import { aWorkout } from '@test/support/records';
 import { it } from '@test/support/sync';
 import { arrivalsFor } from '@test/support/training-logs';
-import { expect, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB' }],
-  getCalendars: () => [{}]
-}));
+import { expect } from 'vitest';
 
 function recording(activity, start, end) {
   const [startedAt, endedAt] = [start, end].map(time =>

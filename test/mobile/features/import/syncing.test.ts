@@ -7,12 +7,6 @@ import { createLifter, it } from '@test/support/sync';
 import { THREE_DAYS } from '@test/support/training-logs';
 import { expect, vi } from 'vitest';
 
-vi.mock('expo-crypto', () => import('node:crypto'));
-vi.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB' }],
-  getCalendars: () => [{}]
-}));
-
 async function inTurn(...devices) {
   for (const device of devices) {
     await device.syncOnce();

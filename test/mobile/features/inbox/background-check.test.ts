@@ -6,15 +6,6 @@ import { logWorkout } from '@test/support/coaching';
 import { aWorkout } from '@test/support/records';
 import { expect, it, vi } from 'vitest';
 
-vi.mock(
-  'react-native',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
-
 const linkedPair = withPairs();
 
 /** Like MMKV, lets any number of stores open. Counts them. */

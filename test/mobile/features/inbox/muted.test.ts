@@ -8,16 +8,7 @@ import {
   logWorkout,
   saveTemplate
 } from '@test/support/coaching';
-import { expect, it, vi } from 'vitest';
-
-vi.mock(
-  'react-native',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
+import { expect, it } from 'vitest';
 
 const linkedPair = withPairs();
 

@@ -17,16 +17,7 @@ import {
   saveTemplate
 } from '@test/support/coaching';
 import { changesOf } from '@test/support/records';
-import { expect, it, vi } from 'vitest';
-
-vi.mock(
-  'react-native',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
+import { expect, it } from 'vitest';
 
 const linkedPair = withPairs();
 const titles = payloads => payloads.map(({ title }) => title);

@@ -1,16 +1,7 @@
 import { targetOf, wordNotice } from '@/features/inbox/notice-format.utils';
 import { english } from '@/locales/en/english';
 import { init } from 'i18next';
-import { beforeAll, expect, it, vi } from 'vitest';
-
-vi.mock(
-  'react-native',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
+import { beforeAll, expect, it } from 'vitest';
 
 beforeAll(async () => {
   await init({ lng: 'en', resources: { en: { translation: english } } });

@@ -17,8 +17,6 @@ import { startDevice } from '@test/support/device';
 import { it } from '@test/support/sync';
 import { expect, onTestFinished, vi } from 'vitest';
 
-vi.mock('expo-crypto', () => import('node:crypto'));
-
 const DEADLIFTS = {
   exerciseId: 'deadlift',
   targetSets: 2,

@@ -3,16 +3,7 @@ import { localDateOf, shiftDate } from '@ironcue/domain/dates';
 import { withPairs } from '@test/mobile/features/inbox/support';
 import { assign, saveProgramme, saveTemplate } from '@test/support/coaching';
 import { aWorkout } from '@test/support/records';
-import { expect, it, vi } from 'vitest';
-
-vi.mock(
-  'react-native',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
-vi.mock(
-  'expo-localization',
-  () => import('@test/mobile/features/inbox/platform-doubles')
-);
+import { expect, it } from 'vitest';
 
 const linkedPair = withPairs();
 const TODAY = localDateOf(new Date());

@@ -1,9 +1,7 @@
 import { startingItems } from '@/features/templates/templates.repository';
 import { trackingOf } from '@test/domain/templates/support';
 import { openTestStore, workoutNamed } from '@test/mobile/db/support';
-import { expect, it, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
+import { expect, it } from 'vitest';
 
 it.each([
   ['lifter', { targetSets: 1, targetReps: 2, targetWeight: 180 }],

@@ -6,9 +6,7 @@ import { discarded, finished } from '@ironcue/domain/lifecycle/finish';
 import { tickSet } from '@ironcue/domain/logging/set-edits';
 import { syncInTurn, withServer } from '@test/mobile/sync/support';
 import { aWorkout } from '@test/support/records';
-import { expect, it, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
+import { expect, it } from 'vitest';
 
 const signUp = withServer();
 

@@ -8,9 +8,7 @@ import { templateSchema } from '@ironcue/domain/records/template';
 import { workoutNamed } from '@test/mobile/db/support';
 import { syncInTurn, withServer } from '@test/mobile/sync/support';
 import { aSession } from '@test/support/records';
-import { expect, it, vi } from 'vitest';
-
-vi.mock('expo-crypto', () => import('node:crypto'));
+import { expect, it } from 'vitest';
 
 const LAST_SET = '2026-03-02T17:40:00.000Z';
 const IN_HISTORY = [{ sessionId: 'old', sets: 1, autoClosed: false }];
