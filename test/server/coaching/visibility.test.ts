@@ -267,3 +267,24 @@ it('gives a workout the plan that this trainer assigned, and never the client’
   });
   expect(await planShown(client)).toBeNull();
 });
+
+it('shows a custom exercise that a shared workout swapped for another', async ({
+  trainer,
+  client
+}) => {
+  const path = `/exercises/secret-lift?userId=${client.user.id}`;
+
+  await logSecret(client, BEFORE);
+  expect((await trainer.get(path)).status).toBe(404);
+
+  await logWorkout(client, [{}], {
+    blocks: [
+      {
+        id: 'block-squat',
+        exerciseId: 'squat',
+        plannedExerciseId: 'secret-lift'
+      }
+    ]
+  });
+  expect((await trainer.get(path)).status).toBe(200);
+});

@@ -56,7 +56,8 @@ const SHARED: Record<AnyResource, (link: Link, userId: string) => SQL> = {
     (select true from ${sets} where ${sets.userId} = ${userId}
       and ${sets.exerciseId} = ${exercises.id} and ${shownSets(sharedSessions(link))} limit 1) is true
     or ${exercises.id} in (
-      select block ->> 'exerciseId' from ${sessions}, jsonb_array_elements(${sessions.blocks}) block
+      select unnest(array[block ->> 'exerciseId', block ->> 'plannedExerciseId'])
+      from ${sessions}, jsonb_array_elements(${sessions.blocks}) block
       where ${sessions.userId} = ${userId} and ${sharedSessions(link)}))`,
   templates: never,
   programmes: never,
