@@ -1,4 +1,4 @@
-/* global jest */
+/* global __dirname, jest */
 
 jest.mock(
   'react-native-safe-area-context',
@@ -37,3 +37,23 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100)
   };
 });
+
+// Jest has no assets, so Skia gets one real font for every weight.
+jest.mock('@shopify/react-native-skia/lib/module/skia/core/Data', () => ({
+  loadData: async (_, make) =>
+    make(
+      global.SkiaApi.Data.fromBytes(
+        jest
+          .requireActual('node:fs')
+          .readFileSync(
+            `${__dirname}/../../../node_modules/@expo-google-fonts/instrument-sans/600SemiBold/InstrumentSans_600SemiBold.ttf`
+          )
+      )
+    )
+}));
+
+// Jest has no import().
+jest.mock('@/features/import/load-readers', () => ({
+  loadReaders: async () =>
+    jest.requireActual('@/features/import/readers/open-file')
+}));

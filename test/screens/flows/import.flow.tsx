@@ -2,12 +2,6 @@ import { openApp } from '@test/screens/support/open-app';
 import { strongLog, THREE_DAYS } from '@test/support/training-logs';
 import { screen, userEvent } from '@testing-library/react-native';
 
-// Jest has no import().
-jest.mock('@/features/import/load-readers', () => ({
-  loadReaders: async () =>
-    jest.requireActual('@/features/import/readers/open-file')
-}));
-
 async function press(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -4,20 +4,6 @@ import { openApp } from '@test/screens/support/open-app';
 import { aWorkout, changesOf } from '@test/support/records';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-// Jest has no assets, so Skia gets one real font for every weight.
-jest.mock('@shopify/react-native-skia/lib/module/skia/core/Data', () => ({
-  loadData: async (_, make) =>
-    make(
-      global.SkiaApi.Data.fromBytes(
-        jest
-          .requireActual('node:fs')
-          .readFileSync(
-            `${__dirname}/../../node_modules/@expo-google-fonts/instrument-sans/600SemiBold/InstrumentSans_600SemiBold.ttf`
-          )
-      )
-    )
-}));
-
 test('a workout leaves the phone as a picture and as text', async () => {
   const startedAt = new Date(Date.now() - 1000).toISOString();
   const sets = [{ weight: 60, kind: 'warmup' }, {}, {}, { completed: false }];
