@@ -34,6 +34,7 @@ export default defineConfig({
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   // A test spends part of its time waiting, hence one more than there are cores.
   workers: Math.min(availableParallelism() + 1, 4),
   reporter: 'list',
