@@ -7,6 +7,7 @@ import { aSet, changeOf } from '@test/support/records';
 import { connect } from 'node:net';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import {
   brotliCompressSync,
   constants,
@@ -50,10 +51,12 @@ function put(resource: string, fields: object) {
   });
 }
 
-function* forever(first: string | Buffer, piece: string | Buffer) {
+async function* forever(first: string | Buffer, piece: string | Buffer) {
   yield first;
 
   while (true) {
+    // Or writes that never wait would keep the reply from being read.
+    await setImmediate();
     yield piece;
   }
 }
