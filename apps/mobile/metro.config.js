@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
 config.transformer.minifierPath = require.resolve('./minifier.config');
-// Running each module only when it is first used halves a browser's work at start-up.
+// Running each module only when it is first used cuts a browser's work at start-up.
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: {
     experimentalImportSupport: true,

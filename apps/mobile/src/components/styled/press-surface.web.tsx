@@ -44,7 +44,7 @@ function answerKey(event: KeyboardEvent<HTMLElement>): void {
   }
 }
 
-/** Not a Pressable, which renders five times a tap for states that the stylesheet shows. */
+/** Not a Pressable, which renders several times a tap for states that the stylesheet shows. */
 export function PressSurface({
   className,
   disabled,
