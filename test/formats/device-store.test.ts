@@ -6,12 +6,12 @@ import { SERVER_RESOURCES } from '@ironcue/domain/sync/server-resources';
 import { createFakeStorage } from '@test/fakes/storage';
 import { fixturesOf } from '@test/formats/support';
 import {
-  expectTrueIndexes,
   openTestStore,
   unsentOf,
   USER,
   workoutNamed
 } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { expect, onTestFinished, test } from 'vitest';
 
 const fixtures = fixturesOf('device-store');

@@ -9,10 +9,10 @@ function everyStep(check: () => void): () => void {
   return () => clearInterval(timer);
 }
 
-/** Rounded up, so that a rest of 1:30 never opens on 1:31. */
+/** Never ahead of the clock, or Done would show while a tap is still a double tap. */
 export function useNow(clock: Clock): Date {
   const step = useSyncExternalStore(everyStep, () =>
-    Math.ceil(clock.now().getTime() / STEP_MS)
+    Math.floor(clock.now().getTime() / STEP_MS)
   );
 
   return new Date(step * STEP_MS);

@@ -1,10 +1,6 @@
 import { StorageFailure } from '@/services/storage/storage-failure';
-import {
-  expectTrueIndexes,
-  openTestStore,
-  unsentOf,
-  workoutNamed
-} from '@test/mobile/db/support';
+import { openTestStore, unsentOf, workoutNamed } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { arrivalsFor } from '@test/support/training-logs';
 import { describe, expect, it } from 'vitest';
 

@@ -3,7 +3,6 @@ import {
   anExercise,
   deleteSet,
   editSet,
-  expectTrueIndexes,
   findSet,
   heaviest,
   openTestStore,
@@ -12,6 +11,7 @@ import {
   unsentOf,
   workoutNamed
 } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { arrivalsFor } from '@test/support/training-logs';
 import { describe, expect, it } from 'vitest';
 

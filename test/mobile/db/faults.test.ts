@@ -5,7 +5,6 @@ import {
   anExercise,
   editSession,
   editSet,
-  expectTrueIndexes,
   heaviest,
   openTestStore,
   started,
@@ -14,6 +13,7 @@ import {
   USER,
   workoutNamed
 } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { describe, expect, it } from 'vitest';
 
 const IDS = ['old', 'w'];

@@ -4,11 +4,11 @@ import {
   deleteSet,
   editSession,
   editSet,
-  expectTrueIndexes,
   heaviest,
   openTestStore,
   workoutNamed
 } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { array, assert, asyncProperty } from 'fast-check';
 import { expect, it } from 'vitest';
 

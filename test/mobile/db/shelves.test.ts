@@ -5,11 +5,11 @@ import { bestsOf } from '@ironcue/domain/training/bests';
 import {
   anExercise,
   editSet,
-  expectTrueIndexes,
   openTestStore,
   USER,
   workoutNamed
 } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { changesOf } from '@test/support/records';
 import {
   array,

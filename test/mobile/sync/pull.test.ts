@@ -1,12 +1,12 @@
 import { workoutKey } from '@/db/bundle';
 import {
-  expectTrueIndexes,
   findSet,
   listenTo,
   started,
   tick,
   workoutNamed
 } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { syncInTurn, withServer } from '@test/mobile/sync/support';
 import { pushAll } from '@test/support/api-client';
 import { changeOf, changesOf } from '@test/support/records';

@@ -4,13 +4,13 @@ import {
   deleteSet,
   editSession,
   editSet,
-  expectTrueIndexes,
   findSet,
   heaviest,
   started,
   tick,
   workoutNamed
 } from '@test/mobile/db/support';
+import { expectTrueIndexes } from '@test/mobile/db/true-indexes';
 import { pushesOf, syncInTurn, withServer } from '@test/mobile/sync/support';
 import { pushAll } from '@test/support/api-client';
 import { sql } from 'drizzle-orm';

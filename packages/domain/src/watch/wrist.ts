@@ -114,7 +114,10 @@ export function faceOf(wrist: Wrist, tappedAtMs: number, now: Date): Face {
     }
   }
 
-  const seconds = rest ? secondsLeft(rest, now) : 0;
+  // `now` may lag a little, and a rest of 1:30 must not open on 1:31.
+  const seconds = rest
+    ? secondsLeft(rest, new Date(Math.max(now.getTime(), rest.startMs)))
+    : 0;
 
   return {
     subject: subjectOf(wrist),
