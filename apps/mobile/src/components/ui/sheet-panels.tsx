@@ -90,7 +90,8 @@ export function BottomPanel({
         onClose={dismiss}
       >
         {tall ? (
-          body
+          // The sheet has no height until it is measured, and a list would draw every row.
+          <View className="flex-1 web:max-h-screen">{body}</View>
         ) : (
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             {body}
