@@ -5,6 +5,8 @@ const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('wasm');
 config.transformer.minifierPath = require.resolve('./minifier.config');
+// The minifier shortens `require` and its kin too, in less time and fewer bytes.
+config.transformer.unstable_disableNormalizePseudoGlobals = true;
 // Running each module only when it is first used cuts a browser's work at start-up.
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: {

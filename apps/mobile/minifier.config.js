@@ -1,20 +1,17 @@
-const minify = require('metro-minify-terser');
+const remap = require('@jridgewell/remapping');
+const { minifySync } = require('@swc/core');
 
-const LETTERS = 'etnrioasculdfbghjkmpqvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
-
-function nameAt(index) {
-  const rounds = Math.floor(index / LETTERS.length);
-
-  return LETTERS[index % LETTERS.length] + (rounds ? nameAt(rounds - 1) : '');
-}
-
-// Metro minifies each module alone, and Terser orders its short names anew for
-// each. With one order for all, modules look alike and compress better.
-module.exports = ({ config, ...input }) =>
-  minify({
-    ...input,
-    config: {
-      ...config,
-      mangle: { ...config.mangle, nth_identifier: { get: nameAt } }
-    }
+// SWC takes Terser's options, and a fraction of its time.
+module.exports = ({ code, map, reserved, config }) => {
+  const minified = minifySync(code, {
+    ...config,
+    module: false,
+    // Metro minifies each module alone. With one order of short names for all,
+    // modules look alike and compress better.
+    mangle: { ...config.mangle, reserved, disableCharFreq: true },
+    // SWC would join the two maps only roughly, which Expo refuses.
+    sourceMap: true
   });
+
+  return { code: minified.code, map: remap([minified.map, map], () => null) };
+};
