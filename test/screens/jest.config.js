@@ -9,8 +9,8 @@ function project(platform) {
     `jest-expo/${platform}/jest-preset`
   );
   const [, { caller }] = preset.transform['\\.[jt]sx?$'];
-  const babel = [
-    require.resolve('./support/babel-transform.js'),
+  const script = [
+    require.resolve('./support/script-transform.js'),
     {
       configFile: join(rootDir, 'apps/mobile/babel.config.js'),
       caller: { ...caller, supportsReactCompiler: true }
@@ -34,8 +34,8 @@ function project(platform) {
     },
     transform: {
       ...preset.transform,
-      '\\.[jt]sx?$': babel,
-      '\\.[mc][jt]s$': babel,
+      '\\.[jt]sx?$': script,
+      '\\.[mc][jt]s$': script,
       '\\.css$': require.resolve('./support/css-transform.js')
     },
     transformIgnorePatterns: [`/node_modules/(?!${UNBUILT_PACKAGES})`],
@@ -50,5 +50,7 @@ function project(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
+  // Each further worker would compile the same files at the same time.
+  maxWorkers: 1,
   testTimeout: 180_000
 };
