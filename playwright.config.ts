@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { LAUNCH_OPTIONS, PHONE } from '@test/support/chromium';
+import { findChromium, LAUNCH_OPTIONS, PHONE } from '@test/support/chromium';
 import { availableParallelism } from 'node:os';
 
 // A test's page is gone before optimised code has repaid its compiling.
@@ -15,22 +15,9 @@ const SHORT_LIVED = [
   '--min-semi-space-size=32'
 ].join(' ');
 
-const ACCEPTANCE = /acceptance \d/;
-
 export default defineConfig({
   testDir: 'test/e2e',
-  // The longest tests start first, so that no core waits for them at the end.
-  projects: [
-    { name: 'tour', testMatch: 'tour.spec.ts' },
-    { name: 'acceptance', testMatch: '*.spec.ts', grep: ACCEPTANCE },
-    {
-      name: 'flows',
-      testMatch: '*.spec.ts',
-      testIgnore: 'tour.spec.ts',
-      grepInvert: ACCEPTANCE,
-      use: { contextOptions: { reducedMotion: 'reduce' } }
-    }
-  ],
+  testMatch: '*.spec.ts',
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
@@ -43,7 +30,8 @@ export default defineConfig({
   use: {
     ...PHONE,
     launchOptions: {
-      ...LAUNCH_OPTIONS,
+      // The headless shell is faster: it builds no window round each page.
+      executablePath: findChromium('chromium-headless-shell'),
       args: [...LAUNCH_OPTIONS.args, `--js-flags=${SHORT_LIVED}`]
     },
     // Each device would store the whole app. See test/e2e/support/offline.ts.

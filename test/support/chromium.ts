@@ -1,14 +1,19 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const onPath = (process.env.PATH ?? '')
-  .split(delimiter)
-  .flatMap(folder =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map(name =>
-      join(folder, name)
-    )
-  )
-  .find(existsSync);
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** If it finds none, Playwright looks for a Chromium of its own. */
+export function findChromium(...preferred: string[]) {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+
+  return (
+    process.env.CHROMIUM_PATH ??
+    [...preferred, ...NAMES]
+      .flatMap(name => folders.map(folder => join(folder, name)))
+      .find(existsSync)
+  );
+}
 
 const FEATURES_OFF = [
   // Each new context would start two renderers that no page uses.
@@ -33,9 +38,8 @@ const FEATURES_OFF = [
   'ThirdPartyStoragePartitioning'
 ];
 
-/** With neither, Playwright looks for a Chromium of its own. */
 export const LAUNCH_OPTIONS = {
-  executablePath: process.env.CHROMIUM_PATH ?? onPath,
+  executablePath: findChromium(),
   args: ['--disable-quic', `--disable-features=${FEATURES_OFF.join()}`]
 };
 

@@ -55,13 +55,15 @@ export const test = base.extend({
     provide(await createAccount(server.url)),
 
   /** Opens the app in a browser of its own, signed in if given an account. A console error or a policy violation fails the test. */
-  openDevice: async ({ browser, server }, provide) => {
+  openDevice: async ({ browser, server }, provide, { title }) => {
     const contexts = [];
     const errors = [];
 
     await provide(async (account, options = {}) => {
       const context = await browser.newContext({
         baseURL: server.url,
+        // Animations take time, so only the acceptance tests wait for them.
+        reducedMotion: /^acceptance/.test(title) ? 'no-preference' : 'reduce',
         ...options
       });
 

@@ -124,7 +124,7 @@ for (const who of new Set(STOPS.map(stop => stop.who))) {
 
     test.setTimeout(test.info().timeout + stops.length * MS_PER_STOP);
 
-    const page = await openDevice(world[who], { reducedMotion: 'reduce' });
+    const page = await openDevice(world[who]);
 
     for (const stop of stops) {
       await test.step(nameOf(stop), () =>
