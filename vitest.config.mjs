@@ -30,9 +30,10 @@ export default defineConfig({
   resolve: { alias },
   test: {
     projects: [project('shared', false), project('isolated', true)],
-    setupFiles: 'test/support/phone-modules.ts',
-    // More would use up the 100 connections that PostgreSQL allows by default.
-    maxWorkers: Math.min(availableParallelism(), 4),
+    setupFiles: 'test/support/shared-mocks.ts',
+    // Tests also wait, hence one more than there are cores. More than four
+    // would use up the 100 connections that PostgreSQL allows by default.
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     expect: { poll: { timeout: 20_000 } },
     testTimeout: 60_000,
     hookTimeout: 60_000

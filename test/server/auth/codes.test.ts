@@ -10,8 +10,6 @@ import {
 import { startTestServer } from '@test/support/server';
 import { beforeAll, expect, test, vi } from 'vitest';
 
-vi.mock('@node-rs/argon2', { spy: true });
-
 let server;
 
 beforeAll(async () => {

@@ -1,5 +1,6 @@
 import { signedInSchema } from '@ironcue/domain/accounts/credentials';
 import { PROBLEMS } from '@ironcue/domain/problems';
+import { hash } from '@node-rs/argon2';
 import { apiClient, PASSWORD } from '@test/support/api-client';
 import { lastCode } from '@test/support/mail';
 import { startTestServer } from '@test/support/server';
@@ -123,6 +124,10 @@ test('a password that is replaced while it is being checked signs no one in', as
 });
 
 test('passwords, tokens and codes are stored hashed', async () => {
+  const argon2 = await vi.importActual('@node-rs/argon2');
+
+  vi.mocked(hash).mockImplementationOnce(argon2.hash);
+
   const { email, token } = await server.createAccount();
   const {
     rows: [row]

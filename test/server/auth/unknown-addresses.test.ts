@@ -5,12 +5,6 @@ import { it } from '@test/support/sync';
 import { randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 
-vi.mock('@node-rs/argon2', async original => {
-  const argon2 = await original();
-
-  return { hash: vi.fn(argon2.hash), verify: vi.fn(argon2.verify) };
-});
-
 /** All that a caller could tell two requests apart by. The work stands for the time taken. */
 async function observe(server, path: string, body: object) {
   const query = vi.spyOn(server.context.db.$client, 'query');
