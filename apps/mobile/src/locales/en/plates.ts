@@ -6,7 +6,7 @@ export const plates = {
   perSide: 'Each side: {{plates}}',
   several: '{{count}} × {{size}}',
   emptyBar: 'The bar alone',
-  exact: 'Makes exactly {{total}}',
+  exact: 'Exactly {{total}}',
   under: 'Nearest is {{total}}, {{difference}} under',
   over: 'Nearest is {{total}}, {{difference}} over',
   prompt: 'Enter the total and the bar’s weight.'

@@ -8,6 +8,7 @@ import {
   type Lifted
 } from '@/features/plates/hooks/use-plate-calculator';
 import { formatNumber, formatWeight } from '@/lib/number-format.utils';
+import { useCrampedLayout } from '@/lib/use-cramped-layout';
 import { useUnits } from '@/providers/account-context';
 import { PLATE_SIZES, USUAL_BARS } from '@ironcue/domain/plates/gear';
 import {
@@ -55,7 +56,7 @@ function PlateCalculator(lifted: Lifted): ReactNode {
     unit: t(`units.${units}`),
     inputMode: 'decimal',
     selectTextOnFocus: true,
-    className: 'flex-1'
+    className: useCrampedLayout() ? 'w-full' : 'flex-1'
   } as const;
 
   return (
@@ -80,7 +81,7 @@ function PlateCalculator(lifted: Lifted): ReactNode {
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Field label={t('plates.weight')} {...entry} {...targetField} />
         <Field label={t('plates.bar')} {...entry} {...barField} />
       </View>

@@ -6,6 +6,7 @@ import { Stepper } from '@/components/ui/stepper';
 import { chooseRest, formatRest } from '@/features/rest/components/choose-rest';
 import { MeasuredTargetField } from '@/features/templates/components/measured-target-field';
 import type { TargetsForm } from '@/features/templates/hooks/use-targets-form';
+import { useCrampedLayout } from '@/lib/use-cramped-layout';
 import { useUnits } from '@/providers/account-context';
 import { LIMITS } from '@ironcue/domain/limits';
 import { measuresOf } from '@ironcue/domain/logging/measures';
@@ -17,7 +18,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 const LOADS = ['weight', 'percent'] as const;
-const PAIR = 'flex-row gap-3';
+const PAIR = 'flex-row flex-wrap gap-3';
 
 interface Props {
   form: TargetsForm;
@@ -33,12 +34,13 @@ export function TargetFields({
   const { tracking, equipment } = exercise;
   const measures = measuresOf(exercise);
   const rest = formatRest(entries.restSeconds);
+  const column = useCrampedLayout() ? 'w-full' : 'flex-1';
   const number = {
     control,
     inputMode: 'decimal',
     selectTextOnFocus: true,
     placeholder: t('templates.targets.optional'),
-    className: 'flex-1'
+    className: column
   } as const;
 
   async function changeRest(): Promise<void> {
@@ -52,7 +54,7 @@ export function TargetFields({
   return (
     <>
       <View className={PAIR}>
-        <Labelled label={t('templates.targets.sets')} className="flex-1">
+        <Labelled label={t('templates.targets.sets')} className={column}>
           <Stepper
             label={t('templates.targets.sets')}
             value={entries.targetSets}
@@ -61,7 +63,7 @@ export function TargetFields({
             onChange={sets => setValue('targetSets', sets)}
           />
         </Labelled>
-        <Labelled label={t('templates.targets.rest')} className="flex-1">
+        <Labelled label={t('templates.targets.rest')} className={column}>
           <Button
             compact
             variant="bare"
