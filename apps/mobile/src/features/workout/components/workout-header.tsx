@@ -12,6 +12,7 @@ import { ElapsedTime } from '@/features/workout/components/elapsed-time';
 import { editSessionText } from '@/features/workout/components/session-text-sheet';
 import { useShownWorkout } from '@/features/workout/shown-workout-context';
 import { formatWeight, joinDetails } from '@/lib/number-format.utils';
+import { OPEN_DOT, typeset } from '@/lib/typeset.utils';
 import { workoutName } from '@/lib/workout-name.utils';
 import { useUnits } from '@/providers/account-context';
 import type { Session } from '@ironcue/domain/records/session';
@@ -50,9 +51,11 @@ function Totals(): ReactNode {
   const { trackingOf } = useExerciseIndex();
   const { sets, volumeKg } = summarise(useShownWorkout(), trackingOf);
 
-  return joinDetails(
-    t('counts.sets', { count: sets }),
-    volumeKg > 0 && formatWeight(volumeKg, units, 0)
+  return typeset(
+    joinDetails(
+      t('counts.sets', { count: sets }),
+      volumeKg > 0 && formatWeight(volumeKg, units, 0)
+    )
   );
 }
 
@@ -104,7 +107,9 @@ export function WorkoutHeader({
           tabular
           maxFontSizeMultiplier={MAX_PINNED_SCALE}
         >
-          <ElapsedTime since={session.startedAt} /> · <Totals />
+          <ElapsedTime since={session.startedAt} />
+          {OPEN_DOT}
+          <Totals />
         </Text>
       }
       back={{ label: t('workout.minimise'), icon: ChevronDown }}
