@@ -71,11 +71,11 @@ test('a session shows planned against done, in the trainer’s units and with th
   await expect(card('Squat')).toContainText(
     anySpacing(/Planned: 3 × 5.*220\.46 lb2 of 3 setsSets 1–2220\.46 lb × 5/)
   );
-  await expect(card('Deadlift')).toContainText('Skipped');
+  await expect(card('Deadlift')).toContainText('Not done');
   await expect(card('Yoke Squat')).toContainText(
     anySpacing(/Planned: Leg Press.*3 × 5.*Swapped.*110\.23 lb × 5/)
   );
-  await expect(card('Hip Thrust')).toContainText('Skipped');
+  await expect(card('Hip Thrust')).toContainText('Not done');
 });
 
 test('history and body stats show while shared, and go from screen and cache when switched off', async ({

@@ -30,7 +30,7 @@ export const history = {
     planned: 'Planned: {{targets}}',
     ofPlanned: '{{done}} of {{planned}} sets',
     superset: 'Superset',
-    skipped: 'Skipped',
+    notDone: 'Not done',
     swapped: 'Swapped'
   },
   detail: {

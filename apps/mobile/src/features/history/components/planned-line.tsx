@@ -24,7 +24,7 @@ function shortfallOf({ sets, plan }: BlockWithSets): string | null {
 
   return sets.length > 0
     ? t('history.sets.ofPlanned', { done, planned: plan.targetSets })
-    : t('history.sets.skipped');
+    : t('history.sets.notDone');
 }
 
 /** What was planned in a block's place, and how the block departs from it. */
