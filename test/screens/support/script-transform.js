@@ -1,6 +1,9 @@
-const { transformSync } = require('@swc/core');
+const { transformSync, version } = require('@swc/core');
 const { createTransformer } = require('babel-jest');
+const { readFileSync } = require('node:fs');
 
+// Cached output must not outlive a change to SWC or to this file.
+const SETUP = version + readFileSync(module.filename);
 // What only Babel's plugins understand: worklets, native specs, the platform's name and hoisted mocks.
 const NEEDS_BABEL =
   /['"](react-native-(reanimated|worklets)|worklet['"])|codegenNative|EXPO_OS|jest\.mock/;
@@ -53,7 +56,8 @@ exports.createTransformer = options => {
   }
 
   return {
-    getCacheKey: forSource.getCacheKey,
+    getCacheKey: (source, path, jest) =>
+      forSource.getCacheKey(SETUP + source, path, jest),
     process(source, path, jest) {
       const platform = source.includes('EXPO_OS') && options.caller.platform;
       const key = [platform, path, source].join();
