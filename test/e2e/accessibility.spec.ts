@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { button, heading, tab } from '@test/e2e/support/controls';
+import { button, heading, radio, tab } from '@test/e2e/support/controls';
 import { test as base } from '@test/e2e/support/fixtures';
 import {
   hiddenHeight,
@@ -7,6 +7,7 @@ import {
   switchTheme,
   violations
 } from '@test/e2e/tour/checks';
+import { NAMES } from '@test/e2e/tour/names';
 import {
   addressOf,
   eachView,
@@ -28,6 +29,7 @@ const test = base.extend({
 const MS_PER_STOP = 60_000;
 const TALLEST = 2400;
 const NARROWEST = 320;
+const WIDE = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 const FIRST_SCREEN = /^(Ironcue|Welcome|Today)$/;
 
 async function audit(page: Page, name: string) {
@@ -133,3 +135,21 @@ for (const who of new Set(STOPS.map(stop => stop.who))) {
     }
   });
 }
+
+test('the layouts of a wide window meet WCAG 2.2 AA in both themes', async ({
+  world,
+  openDevice
+}) => {
+  const page = await openDevice(world.trainer, WIDE);
+
+  await tab(page, 'Clients').click();
+  await button(page, new RegExp(`^${NAMES.lifter}`)).click();
+  await expect(radio(page, 'Sessions')).toBeVisible();
+  await audit(page, 'Clients in two panes');
+
+  const editor = STOPS.find(stop => stop.route === 'ProgrammeEditor');
+
+  await page.goto(addressOf(editor, world));
+  await expectAt(page, editor);
+  await eachView(page, editor, name => audit(page, name));
+});
