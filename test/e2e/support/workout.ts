@@ -78,3 +78,24 @@ export async function openInProgress(
 
   return { page, workout };
 }
+
+export async function startWith(
+  page: Page,
+  exercise: string,
+  weight: number,
+  reps: number
+) {
+  await button(page, 'Start empty workout').click();
+  await addExercise(page, exercise);
+  await logSet(page, exercise, 1, weight, reps);
+}
+
+/** Polls the server for the account's records of one kind. */
+export function onServer(account, resource: string, keep = data => data) {
+  return expect.poll(async () =>
+    (await account.get('/sync/pull')).body.changes
+      .filter(change => change.resource === resource)
+      .map(change => change.data)
+      .filter(keep)
+  );
+}
