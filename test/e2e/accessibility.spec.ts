@@ -17,6 +17,7 @@ import {
 } from '@test/e2e/tour/stop';
 import { STOPS } from '@test/e2e/tour/stops';
 import { seedWorld } from '@test/e2e/tour/world';
+import { DESKTOP } from '@test/support/chromium';
 import { readFileSync } from 'node:fs';
 
 const test = base.extend({
@@ -29,7 +30,6 @@ const test = base.extend({
 const MS_PER_STOP = 60_000;
 const TALLEST = 2400;
 const NARROWEST = 320;
-const WIDE = { viewport: { width: 1280, height: 800 }, hasTouch: false };
 const FIRST_SCREEN = /^(Ironcue|Welcome|Today)$/;
 
 async function audit(page: Page, name: string) {
@@ -140,7 +140,7 @@ test('the layouts of a wide window meet WCAG 2.2 AA in both themes', async ({
   world,
   openDevice
 }) => {
-  const page = await openDevice(world.trainer, WIDE);
+  const page = await openDevice(world.trainer, DESKTOP);
 
   await tab(page, 'Clients').click();
   await button(page, new RegExp(`^${NAMES.lifter}`)).click();

@@ -1,15 +1,14 @@
 import { expect } from '@playwright/test';
 import { button, field, radio, sheet } from '@test/e2e/support/controls';
 import { test } from '@test/e2e/support/fixtures';
+import { row, seed } from '@test/e2e/support/templates';
+import { DESKTOP } from '@test/support/chromium';
 
 test('in a wide window, lists scroll from the margin and sheets are centred', async ({
   account,
   openDevice
 }) => {
-  const page = await openDevice(account, {
-    viewport: { width: 1280, height: 800 },
-    hasTouch: false
-  });
+  const page = await openDevice(account, DESKTOP);
   const squat = button(page, /^Squat/).first();
 
   await page.getByRole('tab', { name: 'Library' }).click();
@@ -37,4 +36,20 @@ test('in a wide window, lists scroll from the margin and sheets are centred', as
     await button(page, 'Create exercise').click();
     await expect(field(page, 'Name')).toBeHidden();
   });
+});
+
+test('in a wide window, a template’s exercises scroll from the margin', async ({
+  account,
+  openDevice
+}) => {
+  await seed(account, Array(12).fill({}));
+
+  const page = await openDevice(account, DESKTOP);
+  const squat = row(page, 'Squat').first();
+
+  await row(page, 'Lower').click();
+  await expect(squat).toBeInViewport();
+  await page.mouse.move(1200, 500);
+  await page.mouse.wheel(0, 400);
+  await expect(squat).not.toBeInViewport();
 });

@@ -49,3 +49,8 @@ export const PHONE = {
   timezoneId: 'UTC',
   hasTouch: true
 };
+
+export const DESKTOP = {
+  viewport: { width: 1280, height: 800 },
+  hasTouch: false
+};

@@ -1,3 +1,4 @@
+import { REACH } from '@/components/ui/list-reach';
 import {
   FlashList,
   type FlashListProps,
@@ -10,19 +11,11 @@ import {
   type ReactNode,
   type RefObject
 } from 'react';
-import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 const ListContext = createContext<
   RefObject<Pick<FlashListRef<unknown>, 'getLayout'> | null>
 >({ current: null });
-
-// In a wide window the list reaches the screen's edges, so that the wheel works there too.
-const REACH = Platform.select({
-  web: {
-    list: { marginHorizontal: 'calc(-1 * var(--page-margin, 0px))' },
-    content: { marginHorizontal: 'var(--page-margin, 0px)' }
-  }
-}) as Record<'list' | 'content', ViewStyle> | undefined;
 
 // FlashList throws if a row reports its size after the data has shrunk past it:
 // https://github.com/Shopify/flash-list/issues/2291

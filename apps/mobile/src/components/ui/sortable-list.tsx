@@ -1,4 +1,5 @@
 import { Icon } from '@/components/ui/icon';
+import { REACH } from '@/components/ui/list-reach';
 import { haptic } from '@/lib/haptics';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -124,6 +125,7 @@ export function SortableList<Item>({
         scheduleOnRN(expectDrop, drop);
       }}
       {...(Platform.OS === 'web' && {
+        contentContainerStyle: REACH?.content,
         initialNumToRender: items.length,
         onContentSizeChange: remeasure
       })}
@@ -134,7 +136,7 @@ export function SortableList<Item>({
   return Platform.OS === 'web' ? (
     <View
       className="shrink grow"
-      style={{ paddingRight: (layouts % 4) * UNSEEN_PX }}
+      style={[REACH?.list, { paddingRight: (layouts % 4) * UNSEEN_PX }]}
     >
       {list}
     </View>
