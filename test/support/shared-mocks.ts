@@ -1,6 +1,6 @@
 import { vi } from 'vitest';
 
-// Tests make thousands of accounts, and Argon2 is slow on purpose.
+// Tests make many accounts, and Argon2 is slow on purpose.
 vi.mock('@node-rs/argon2', () => import('@test/fakes/cheap-argon2'));
 
 // What the app's logic touches of the modules that Node cannot load.
